@@ -1,0 +1,51 @@
+/** Returns the pattern that leaves `node_modules` untransformed, except packages whose name starts with one of `packagePrefixes`. */
+function createIgnorePattern(packagePrefixes) {
+  return `/node_modules/(?!${packagePrefixes.join('|')})`;
+}
+
+const ES_MODULE_PACKAGES = ['kysely', 'd3-', 'internmap'];
+
+/** `*.test.ts`: rules, queries, sync and the server, in plain Node. */
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [createIgnorePattern(ES_MODULE_PACKAGES)],
+};
+
+/** `*.test.tsx`: components and screens, in React Native's test environment. */
+const screenProject = {
+  displayName: 'screen',
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/**/*.test.tsx'],
+  transformIgnorePatterns: [
+    createIgnorePattern([
+      ...ES_MODULE_PACKAGES,
+      'react-native',
+      '@react-native',
+      '@react-navigation',
+      '@reduxjs',
+      '@shopify',
+      'immer',
+      'react-redux',
+      'uuid',
+    ]),
+  ],
+};
+
+module.exports = {
+  projects: [nodeProject, screenProject],
+  testTimeout: 60_000,
+};
