@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { MAX_PUSH_CHANGE_COUNT } from '../limits';
+import type { Change } from '../records/entities';
+import { instantSchema, nameSchema } from '../records/fields';
+
+/** `POST /sync/push`. Each change is validated separately, so that one bad record never blocks its batch. */
+export const pushRequestSchema = z.object({
+  deviceId: nameSchema,
+  sentAt: instantSchema,
+  changes: z.array(z.unknown()).max(MAX_PUSH_CHANGE_COUNT),
+});
+export type PushRequest = z.output<typeof pushRequestSchema>;
+
+export const REJECTION_CODES = [
+  'invalid_record',
+  'forbidden',
+  'parent_not_found',
+  'record_immutable',
+  'corrective_action_required',
+  'invalid_correction',
+  'amendment_reason_required',
+] as const;
+export type RejectionCode = (typeof REJECTION_CODES)[number];
+
+export interface Rejection {
+  errorCode: RejectionCode;
+  message: string;
+}
+
+export interface PushResult extends Partial<Rejection> {
+  /** The pushed `record.id`, or `null` when it is not a string. */
+  id: string | null;
+  status: 'accepted' | 'superseded' | 'rejected';
+  /**
+   * The server's version. It is omitted when there is none, and for an append-only
+   * record that this push inserted, whose `receivedAt` is `serverTime`.
+   */
+  record?: Change['record'];
+}
+
+export interface PushResponse {
+  serverTime: string;
+  results: PushResult[];
+}
+
+export const cursorSchema = z.string().max(200);
+
+/** `GET /sync/pull` */
+export const pullQuerySchema = z.object({ since: cursorSchema.optional() });
+
+export interface PullResponse {
+  changes: Change[];
+  cursor: string;
+  hasMore: boolean;
+  /** An upper bound on the number of changes after this page, for a progress bar. */
+  remainingCount: number;
+}

@@ -1,0 +1,8 @@
+import { z } from 'zod';
+
+export const LOCALES = ['fr', 'en'] as const;
+export type Locale = (typeof LOCALES)[number];
+
+export const DEFAULT_LOCALE: Locale = 'fr';
+
+export const localeSchema = z.enum(LOCALES);

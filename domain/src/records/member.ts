@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { idSchema, nameSchema, type ServerFields } from './fields';
+
+export const roleSchema = z.enum(['owner', 'staff']);
+export type Role = z.output<typeof roleSchema>;
+
+/** A member with an account has that user's id. */
+export const memberSchema = z.object({
+  id: idSchema,
+  displayName: nameSchema,
+  role: roleSchema.default('staff'),
+  active: z.boolean().default(true),
+});
+
+export interface Member extends z.output<typeof memberSchema>, ServerFields {
+  /** A member with no account, selected by name on a shared device. */
+  isNameOnly: boolean;
+}

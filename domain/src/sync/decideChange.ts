@@ -1,0 +1,145 @@
+import isEqual from 'fast-deep-equal';
+import type { Rejection } from '../api/sync';
+import { getMissingCorrectiveField } from '../readings/correctiveAction';
+import {
+  CORRECTABLE_TYPES,
+  hasEntityType,
+  LAST_WRITER_WINS_TYPES,
+  type Change,
+  type LastWriterWinsType,
+  type ParsedChange,
+} from '../records/entities';
+import { getLargeClockSkewMs } from '../time/clockSkew';
+import { checkCorrection } from './checkCorrection';
+import { checkPermission } from './checkPermission';
+import type { PushContext } from './pushContext';
+import { formatRecordKey, getParentKey } from './references';
+
+export type Decision =
+  | { outcome: 'write'; change: ParsedChange }
+  | { outcome: 'replay' }
+  | { outcome: 'superseded' }
+  | { outcome: 'rejected'; rejection: Rejection };
+
+/** Tells whether `stored` already holds every pushed field, apart from `ignoredFields`. */
+function hasSameContent(
+  change: ParsedChange,
+  stored: Change,
+  ignoredFields: string[] = [],
+): boolean {
+  const storedValues = new Map<string, unknown>(Object.entries(stored.record));
+  return Object.entries(change.record).every(
+    ([field, value]) =>
+      ignoredFields.includes(field) || isEqual(value, storedValues.get(field)),
+  );
+}
+
+function checkNewRecord(
+  change: ParsedChange,
+  context: PushContext,
+): Rejection | null {
+  const parentKey = getParentKey(change);
+  if (parentKey !== null && !context.findChange(parentKey)) {
+    return {
+      errorCode: 'parent_not_found',
+      message: `${formatRecordKey(parentKey)} does not exist`,
+    };
+  }
+  if (change.entityType === 'reading' && !change.record.isVoid) {
+    const missingField = getMissingCorrectiveField(change.record);
+    if (missingField !== null) {
+      return {
+        errorCode: 'corrective_action_required',
+        message: `${missingField} is required for valueC ${change.record.valueC}`,
+      };
+    }
+  }
+  return hasEntityType(change, CORRECTABLE_TYPES)
+    ? checkCorrection(change, context)
+    : null;
+}
+
+function decideInsert(
+  change: ParsedChange,
+  stored: Change | undefined,
+  context: PushContext,
+): Decision {
+  if (!stored) {
+    const rejection = checkNewRecord(change, context);
+    return rejection
+      ? { outcome: 'rejected', rejection }
+      : { outcome: 'write', change };
+  }
+  if (hasSameContent(change, stored)) {
+    return { outcome: 'replay' };
+  }
+  // The member routes rename and deactivate members, so a different stored version is the newer one.
+  if (change.entityType === 'member') {
+    return { outcome: 'superseded' };
+  }
+  return {
+    outcome: 'rejected',
+    rejection: {
+      errorCode: 'record_immutable',
+      message: `${change.entityType} ${change.record.id} exists with other values; push a correction with amendsId`,
+    },
+  };
+}
+
+function decideLastWriterWins(
+  change: ParsedChange<LastWriterWinsType>,
+  stored: Change | undefined,
+  { sentAt, receivedAt }: PushContext,
+): Decision {
+  const clockSkewMs = getLargeClockSkewMs(sentAt, receivedAt) ?? 0;
+  const convertToServerMs = (instant: string): number =>
+    Date.parse(instant) - clockSkewMs;
+  const convertToStoredInstant = (instant: string): string =>
+    new Date(
+      Math.max(0, Math.min(convertToServerMs(instant), Date.parse(receivedAt))),
+    ).toISOString();
+
+  const storedRecord =
+    stored && hasEntityType(stored, LAST_WRITER_WINS_TYPES)
+      ? stored.record
+      : undefined;
+  if (
+    storedRecord &&
+    convertToServerMs(change.record.updatedAt) <=
+      Date.parse(storedRecord.updatedAt)
+  ) {
+    return {
+      outcome:
+        stored && hasSameContent(change, stored, ['createdAt', 'updatedAt'])
+          ? 'replay'
+          : 'superseded',
+    };
+  }
+
+  const record = {
+    ...change.record,
+    updatedAt: convertToStoredInstant(change.record.updatedAt),
+  };
+  if ('createdAt' in record) {
+    record.createdAt =
+      storedRecord && 'createdAt' in storedRecord
+        ? storedRecord.createdAt
+        : convertToStoredInstant(record.createdAt);
+  }
+  return { outcome: 'write', change: { ...change, record } as ParsedChange };
+}
+
+/** Decides one validated change against `stored`, the server's record with the same key. */
+export function decideChange(
+  change: ParsedChange,
+  stored: Change | undefined,
+  context: PushContext,
+): Decision {
+  const rejection = checkPermission(change, context);
+  if (rejection) {
+    return { outcome: 'rejected', rejection };
+  }
+  return hasEntityType(change, LAST_WRITER_WINS_TYPES)
+    ? decideLastWriterWins(change, stored, context)
+    : decideInsert(change, stored, context);
+}

@@ -1,0 +1,20 @@
+export const MAX_CLOCK_SKEW_MS = 5 * 60 * 1000;
+
+/** Returns device time minus server time, or `null` when it is within `MAX_CLOCK_SKEW_MS`. */
+export function getLargeClockSkewMs(
+  deviceTime: string,
+  serverTime: string,
+): number | null {
+  const clockSkewMs = Date.parse(deviceTime) - Date.parse(serverTime);
+  return Math.abs(clockSkewMs) > MAX_CLOCK_SKEW_MS ? clockSkewMs : null;
+}
+
+/** Returns the earlier of a record's own time and `receivedAt`, so that a fast clock cannot postpone a due time. */
+export function getEffectiveInstant(
+  ownInstant: string,
+  receivedAt: string | null,
+): string {
+  return receivedAt !== null && receivedAt < ownInstant
+    ? receivedAt
+    : ownInstant;
+}
