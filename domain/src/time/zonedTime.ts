@@ -1,0 +1,50 @@
+/** Conversions between instants and a restaurant's wall clock. None depends on the device's time zone. */
+
+import moment from 'moment-timezone';
+import { addDays, MINUTE_MS, type DateRange } from './calendar';
+
+/** `startMs` is inclusive and `endMs` exclusive. */
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
+
+/** Returns `YYYY-MM-DDTHH:mm`. An export calls this for every row, so it builds no moment object. */
+function getLocalDateTime(timeMs: number, timezone: string): string {
+  const zone = moment.tz.zone(timezone);
+  if (!zone) {
+    throw new RangeError(`timezone must be an IANA name, received ${timezone}`);
+  }
+  return new Date(timeMs - zone.utcOffset(timeMs) * MINUTE_MS)
+    .toISOString()
+    .slice(0, 16);
+}
+
+/** Returns `YYYY-MM-DD`. */
+export function getLocalDate(timeMs: number, timezone: string): string {
+  return getLocalDateTime(timeMs, timezone).slice(0, 10);
+}
+
+/** Returns `HH:mm`. */
+export function getLocalTime(timeMs: number, timezone: string): string {
+  return getLocalDateTime(timeMs, timezone).slice(11);
+}
+
+/** A time that daylight saving skips moves forward; one that it repeats is its first occurrence. */
+export function getTimeMs(
+  date: string,
+  timeOfDay: string,
+  timezone: string,
+): number {
+  return moment.tz(`${date}T${timeOfDay}`, timezone).valueOf();
+}
+
+export function getTimeRange(
+  { startDate, endDate }: DateRange,
+  timezone: string,
+): TimeRange {
+  return {
+    startMs: getTimeMs(startDate, '00:00', timezone),
+    endMs: getTimeMs(addDays(endDate, 1), '00:00', timezone),
+  };
+}
