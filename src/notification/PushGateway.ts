@@ -24,6 +24,9 @@ export interface PushMessage {
 export interface PushGateway {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
+  /** False when Android withholds the "Alarms & reminders" access, and so may deliver a notification up to an hour late. */
+  hasExactAlarmAccess(): Promise<boolean>;
+  openExactAlarmSettings(): Promise<void>;
   /** Returns this device's token for `PUT /devices`. */
   register(): Promise<string>;
   /** The first listener also receives the tap that launched the app. */
