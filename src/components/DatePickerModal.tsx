@@ -1,0 +1,26 @@
+import { LANGUAGE_TAGS } from '@frimas/domain/locale';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../context/ServicesContext';
+import { useLocale } from '../i18n/useLocale';
+import type { DatePickerProps } from '../services/DeviceServices';
+
+type DatePickerModalProps = Omit<
+  DatePickerProps,
+  'languageTag' | 'confirmLabel' | 'cancelLabel'
+>;
+
+/** The device's date or time picker, in the current language. */
+export function DatePickerModal(props: DatePickerModalProps): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { DatePicker } = useServices();
+  return (
+    <DatePicker
+      languageTag={LANGUAGE_TAGS[locale]}
+      confirmLabel={t('common.confirm')}
+      cancelLabel={t('common.cancel')}
+      {...props}
+    />
+  );
+}

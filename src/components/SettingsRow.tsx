@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../theme/colors';
+import { spacing } from '../theme/layout';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SettingsRowProps {
+  icon: IconName;
+  tone?: Tone;
+  label: string;
+  detail?: string;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function SettingsRow({
+  icon,
+  tone,
+  label,
+  detail,
+  trailing,
+  onPress,
+}: SettingsRowProps): ReactElement {
+  const content = (
+    <>
+      <IconTile icon={icon} tone={tone} size={44} />
+      <View style={styles.labels}>
+        <Text variant="bodyStrong">{label}</Text>
+        {detail ? (
+          <Text variant="detail" color="textSecondary">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View style={styles.row}>
+        {content}
+        {trailing}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={detail ? `${label}, ${detail}` : label}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+      {trailing ?? (
+        <Icon name="chevron-forward" size={20} color="controlOutline" />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  labels: { flex: 1 },
+});

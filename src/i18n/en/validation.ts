@@ -1,0 +1,19 @@
+import type { validationFr } from '../fr/validation';
+
+export const validationEn: typeof validationFr = {
+  required: 'This field is required.',
+  choiceRequired: 'Choose one.',
+  invalid: 'This value isn’t valid.',
+  invalidEmail: 'Enter an e-mail like name@example.ca.',
+  exactLength: 'Enter {{limit}} characters.',
+  minLength: 'Enter at least {{limit}} characters.',
+  maxLength: 'Enter at most {{limit}} characters.',
+  minValue: 'The minimum is {{limit}}.',
+  maxValue: 'The maximum is {{limit}}.',
+  notInteger: 'Enter a whole number.',
+  temperature: {
+    empty: 'Enter a temperature.',
+    notNumeric: 'Enter a number, such as 3.5.',
+    implausible: 'Value out of plausible range',
+  },
+};

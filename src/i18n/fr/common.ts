@@ -1,0 +1,37 @@
+export const commonFr = {
+  add: 'Ajouter',
+  back: 'Retour',
+  cancel: 'Annuler',
+  clearField: 'Effacer : {{label}}',
+  close: 'Fermer',
+  confirm: 'Confirmer',
+  continue: 'Continuer',
+  delete: 'Supprimer',
+  done: 'Terminé',
+  edit: 'Modifier',
+  loading: 'Chargement…',
+  optionalField: '{{label}} (facultatif)',
+  retry: 'Réessayer',
+  save: 'Enregistrer',
+  saveFailed:
+    'L’enregistrement a échoué. Votre saisie est conservée : réessayez.',
+  search: 'Rechercher',
+  select: 'Choisir',
+  share: 'Partager',
+  toggleSign: 'Changer le signe : {{label}}',
+  loadFailed: {
+    title: 'Affichage impossible',
+    message: 'Les données n’ont pas pu être lues sur cet appareil.',
+  },
+  discardChanges: {
+    title: 'Quitter sans enregistrer?',
+    message: 'Ce que vous avez saisi sera perdu.',
+    confirm: 'Quitter sans enregistrer',
+    cancel: 'Continuer la saisie',
+  },
+  syncState: {
+    pending: 'En attente',
+    synced: 'Synchronisé',
+    failed: 'Refusé',
+  },
+};

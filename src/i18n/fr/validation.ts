@@ -1,0 +1,17 @@
+export const validationFr = {
+  required: 'Ce champ est obligatoire.',
+  choiceRequired: 'Faites un choix.',
+  invalid: 'Cette valeur n’est pas valide.',
+  invalidEmail: 'Entrez un courriel comme nom@exemple.ca.',
+  exactLength: 'Entrez {{limit}} caractères.',
+  minLength: 'Entrez au moins {{limit}} caractères.',
+  maxLength: 'Entrez au plus {{limit}} caractères.',
+  minValue: 'Le minimum est {{limit}}.',
+  maxValue: 'Le maximum est {{limit}}.',
+  notInteger: 'Entrez un nombre entier.',
+  temperature: {
+    empty: 'Entrez une température.',
+    notNumeric: 'Entrez un nombre, par exemple 3,5.',
+    implausible: 'Valeur hors de la plage plausible',
+  },
+};
