@@ -18,3 +18,6 @@ export const MAX_DELIVERY_LINE_COUNT = 100;
 export const MAX_PUSH_CHANGE_COUNT = 500;
 export const MAX_PUSH_BODY_BYTES = 8 * 1024 * 1024;
 export const PULL_PAGE_SIZE = 2000;
+
+/** Ten years, with their leap days. */
+export const MAX_EXPORT_DAY_COUNT = 3660;

@@ -19,6 +19,7 @@ export const ERROR_STATUSES = {
   unsupported_media_type: 415,
   image_invalid: 422,
   rate_limited: 429,
+  export_busy: 429,
   internal_error: 500,
   mail_unavailable: 503,
   service_unavailable: 503,
