@@ -3,7 +3,7 @@ function createIgnorePattern(packagePrefixes) {
   return `/node_modules/(?!${packagePrefixes.join('|')})`;
 }
 
-const ES_MODULE_PACKAGES = ['kysely', 'd3-', 'internmap'];
+const ES_MODULE_PACKAGES = ['cookie', 'kysely', 'd3-', 'internmap'];
 
 /** `*.test.ts`: rules, queries, sync and the server, in plain Node. */
 const nodeProject = {

@@ -3,11 +3,14 @@ import { MAX_PUSH_CHANGE_COUNT } from '../limits';
 import type { Change } from '../records/entities';
 import { instantSchema, nameSchema } from '../records/fields';
 
+export const cursorSchema = z.string().max(200);
+
 /** `POST /sync/push`. Each change is validated separately, so that one bad record never blocks its batch. */
 export const pushRequestSchema = z.object({
   deviceId: nameSchema,
   sentAt: instantSchema,
   changes: z.array(z.unknown()).max(MAX_PUSH_CHANGE_COUNT),
+  writeCursor: cursorSchema.optional(),
 });
 export type PushRequest = z.output<typeof pushRequestSchema>;
 
@@ -41,12 +44,18 @@ export interface PushResult extends Partial<Rejection> {
 export interface PushResponse {
   serverTime: string;
   results: PushResult[];
+  /**
+   * Names the server state that holds the accepted records. A client sends the latest one
+   * with each push and pull, and gets `cursor_unknown` if a restore lost that state.
+   */
+  writeCursor?: string;
 }
 
-export const cursorSchema = z.string().max(200);
-
 /** `GET /sync/pull` */
-export const pullQuerySchema = z.object({ since: cursorSchema.optional() });
+export const pullQuerySchema = z.object({
+  since: cursorSchema.optional(),
+  writeCursor: cursorSchema.optional(),
+});
 
 export interface PullResponse {
   changes: Change[];

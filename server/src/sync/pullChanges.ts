@@ -1,0 +1,57 @@
+import { PULL_PAGE_SIZE } from '@frimas/domain/limits';
+import { ENTITY_TYPES } from '@frimas/domain/records/entities';
+import { sql } from 'kysely';
+import type { Database } from '../database/createDatabase';
+import { selectLastChangeNumber } from './changeNumbers';
+import {
+  createUnknownCursorError,
+  parseChangeNumber,
+  selectCursor,
+  selectIsCursorKnown,
+} from './cursor';
+import { selectChangeJson, type ReadScope } from './readChanges';
+
+/**
+ * Returns the JSON text of a `PullResponse` that covers the `PULL_PAGE_SIZE` change numbers
+ * after `since`. One statement reads the records and the cursor, so they share a snapshot.
+ */
+export async function pullChanges(
+  database: Database,
+  scope: ReadScope,
+  { since, writeCursor }: { since?: string; writeCursor?: string },
+): Promise<string> {
+  const { restaurantId } = scope;
+  const startNumber = parseChangeNumber(since);
+  const endNumber = startNumber + PULL_PAGE_SIZE;
+  const lastNumber = selectLastChangeNumber(restaurantId);
+  const isInPage = sql`change_number > ${startNumber} and change_number <= ${endNumber}`;
+  const changes = sql.join(
+    ENTITY_TYPES.map(entityType =>
+      selectChangeJson(entityType, scope, isInPage),
+    ),
+    sql` union all `,
+  );
+
+  const page = await database
+    .selectNoFrom([
+      sql<
+        string | null
+      >`(select string_agg(change, ',') from (${changes}) as changes)`.as(
+        'changesJson',
+      ),
+      selectCursor(restaurantId, sql`least(${endNumber}, ${lastNumber})`).as(
+        'cursor',
+      ),
+      lastNumber.as('lastNumber'),
+      selectIsCursorKnown(restaurantId, since).as('isSinceKnown'),
+      selectIsCursorKnown(restaurantId, writeCursor).as('isWriteCursorKnown'),
+    ])
+    .executeTakeFirstOrThrow();
+  if (!page.isSinceKnown || !page.isWriteCursorKnown) {
+    throw createUnknownCursorError();
+  }
+
+  const remainingCount = Math.max(0, page.lastNumber - endNumber);
+  // Splicing PostgreSQL's JSON in avoids parsing and serializing a megabyte per page.
+  return `{"changes":[${page.changesJson ?? ''}],"cursor":"${page.cursor}","hasMore":${remainingCount > 0},"remainingCount":${remainingCount}}`;
+}

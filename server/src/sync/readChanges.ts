@@ -1,0 +1,84 @@
+import {
+  ENTITY_TYPES,
+  type Change,
+  type EntityType,
+  type RecordKey,
+} from '@frimas/domain/records/entities';
+import type { Role } from '@frimas/domain/records/member';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../database/createDatabase';
+import { RECORD_TABLES, type ColumnType } from './recordTables';
+
+const ISO_INSTANT_FORMAT = sql.lit('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
+/** Determines which records are read, and the restaurant's `inviteCode` and `menuUrl`. */
+export interface ReadScope {
+  restaurantId: string;
+  role: Role;
+  publicUrl: string;
+}
+
+function selectField(
+  field: string,
+  columnType: ColumnType,
+): RawBuilder<unknown> {
+  const column = sql.ref(field);
+  const value =
+    columnType === 'timestamptz'
+      ? sql`to_char(${column} at time zone 'UTC', ${ISO_INSTANT_FORMAT})`
+      : column;
+  // A raw alias stays in camelCase, and becomes the JSON key.
+  return sql`${value} as "${sql.raw(field)}"`;
+}
+
+function selectFields(
+  entityType: EntityType,
+  scope: ReadScope,
+): RawBuilder<unknown> {
+  const fields = Object.entries(RECORD_TABLES[entityType].columnTypes)
+    .filter(([field]) => field !== 'inviteCode' || scope.role === 'owner')
+    .map(([field, columnType]) => selectField(field, columnType));
+  if (entityType === 'restaurant') {
+    fields.push(sql`${`${scope.publicUrl}/m/`} || menu_slug as "menuUrl"`);
+  }
+  return sql.join(fields);
+}
+
+/** Builds a query whose `change` column is the JSON text of each record that meets `condition`. */
+export function selectChangeJson(
+  entityType: EntityType,
+  scope: ReadScope,
+  condition: RawBuilder<unknown>,
+): RawBuilder<{ change: string }> {
+  const prefix = sql.lit(`{"entityType":"${entityType}","record":`);
+  return sql`
+    select ${prefix} || row_to_json(record)::text || '}' as change
+    from (
+      select ${selectFields(entityType, scope)}
+      from ${sql.table(RECORD_TABLES[entityType].tableName)}
+      where restaurant_id = ${scope.restaurantId} and ${condition}
+    ) as record`;
+}
+
+/** Returns the records named by `keys` that exist, exactly as a pull would. */
+export async function readChanges<Type extends EntityType>(
+  database: Database,
+  scope: ReadScope,
+  keys: (RecordKey & { entityType: Type })[],
+): Promise<Change<Type>[]> {
+  if (keys.length === 0) {
+    return [];
+  }
+  const queries = ENTITY_TYPES.flatMap(entityType => {
+    const ids = keys
+      .filter(key => key.entityType === entityType)
+      .map(key => key.id);
+    return ids.length > 0
+      ? [selectChangeJson(entityType, scope, sql`id = any(${ids})`)]
+      : [];
+  });
+  const { rows } = await sql<{
+    change: string;
+  }>`${sql.join(queries, sql` union all `)}`.execute(database);
+  return rows.map(row => JSON.parse(row.change));
+}
