@@ -1,0 +1,34 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+import type { Keystore } from '../DeviceServices';
+
+const SERVICE_NAME = 'ca.frimas.app';
+const ACCOUNT_NAME = 'session';
+
+export const keystore: Keystore = {
+  async readSecret() {
+    const credentials = await getGenericPassword({ service: SERVICE_NAME });
+    return credentials ? credentials.password : null;
+  },
+
+  async writeSecret(secret) {
+    // Background sync reads the secret while the phone is locked, so neither platform may require authentication.
+    const result = await setGenericPassword(ACCOUNT_NAME, secret, {
+      service: SERVICE_NAME,
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+    if (!result) {
+      throw new Error(`setGenericPassword failed for service ${SERVICE_NAME}`);
+    }
+  },
+
+  async deleteSecret() {
+    await resetGenericPassword({ service: SERVICE_NAME });
+  },
+};
