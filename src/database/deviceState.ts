@@ -1,0 +1,70 @@
+import type { User } from '@frimas/domain/api/auth';
+import type { Locale } from '@frimas/domain/locale';
+import type { Database } from './schema';
+
+/** The account that the stored records belong to. */
+export interface Account {
+  user: User | null;
+  /** Why the server refuses this account. The records and the outbox stay meanwhile. */
+  accessError: 'sessionExpired' | 'membershipRevoked' | null;
+}
+
+export interface SyncProgress {
+  cursor: string | null;
+  isInitialPullComplete: boolean;
+  lastSyncedAt: string | null;
+  /** Device time minus server time at the last push, or `null` when within `MAX_CLOCK_SKEW_MS`. */
+  clockSkewMs: number | null;
+}
+
+/** Settings of this device. Signing out resets all but `locale`. */
+export interface Preferences {
+  /** `null` follows the phone's language. */
+  locale: Locale | null;
+}
+
+export interface DeviceState {
+  account: Account;
+  sync: SyncProgress;
+  preferences: Preferences;
+}
+
+export const DEFAULT_DEVICE_STATE: DeviceState = {
+  account: { user: null, accessError: null },
+  sync: {
+    cursor: null,
+    isInitialPullComplete: false,
+    lastSyncedAt: null,
+    clockSkewMs: null,
+  },
+  preferences: { locale: null },
+};
+
+export async function readDeviceState<Section extends keyof DeviceState>(
+  database: Database,
+  section: Section,
+): Promise<DeviceState[Section]> {
+  const rows = await database
+    .selectFrom('deviceState')
+    .select(['field', 'value'])
+    .where('section', '=', section)
+    .execute();
+  const storedFields = Object.fromEntries(
+    rows.map(({ field, value }) => [field, JSON.parse(value)]),
+  );
+  return { ...DEFAULT_DEVICE_STATE[section], ...storedFields };
+}
+
+/** Replaces the fields named in `update`, in one statement. */
+export async function updateDeviceState<Section extends keyof DeviceState>(
+  database: Database,
+  section: Section,
+  update: Partial<DeviceState[Section]>,
+): Promise<void> {
+  const rows = Object.entries(update).map(([field, value]) => ({
+    section,
+    field,
+    value: JSON.stringify(value),
+  }));
+  await database.replaceInto('deviceState').values(rows).execute();
+}

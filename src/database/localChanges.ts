@@ -1,0 +1,42 @@
+import type {
+  Change,
+  EntityType,
+  RecordKey,
+} from '@frimas/domain/records/entities';
+import { formatRecordKey } from '@frimas/domain/sync/references';
+import { listEntityTypes, listRecordsByIds } from './records';
+import type { Database } from './schema';
+
+export function formatChangeKey({
+  entityType,
+  record,
+}: {
+  entityType: EntityType;
+  record: { id: string };
+}): string {
+  return formatRecordKey({ entityType, id: record.id });
+}
+
+/** Returns the stored records among `keys`, indexed by `formatRecordKey`. */
+export async function loadChangesByKey(
+  database: Database,
+  keys: readonly RecordKey[],
+): Promise<Map<string, Change>> {
+  const changesByKey = new Map<string, Change>();
+  for (const entityType of listEntityTypes(keys)) {
+    const ids = keys
+      .filter(key => key.entityType === entityType)
+      .map(key => key.id);
+    for (const localRecord of await listRecordsByIds(
+      database,
+      entityType,
+      ids,
+    )) {
+      const record: Change['record'] & { syncState?: string } = localRecord;
+      delete record.syncState;
+      const change = { entityType, record } as Change;
+      changesByKey.set(formatChangeKey(change), change);
+    }
+  }
+  return changesByKey;
+}

@@ -1,0 +1,298 @@
+import type { RejectionCode } from '@frimas/domain/api/sync';
+import {
+  ENTITY_TYPES,
+  type Change,
+  type EntityType,
+  type RecordKey,
+} from '@frimas/domain/records/entities';
+import {
+  formatRecordKey,
+  getOriginalKey,
+} from '@frimas/domain/sync/references';
+import { sql, type Selectable } from 'kysely';
+import { loadChangesByKey } from './localChanges';
+import { bindList, upsertRecords } from './records';
+import type { Database, OutboxTable, SyncState } from './schema';
+
+/** A record is `failed` after this many `rejected` results. */
+export const MAX_REJECTION_COUNT = 3;
+
+type OutboxRow = Selectable<OutboxTable>;
+
+export interface OutboxEntry extends OutboxRow {
+  change: Change;
+  syncState: 'pending' | 'failed';
+}
+
+export interface OutboxCounts {
+  pendingCount: number;
+  failedCount: number;
+}
+
+function getPushOrder(change: Change): number {
+  const isCorrection = getOriginalKey(change) !== null;
+  return ENTITY_TYPES.indexOf(change.entityType) * 2 + (isCorrection ? 1 : 0);
+}
+
+function getSyncState(rejectionCount: number): OutboxEntry['syncState'] {
+  return rejectionCount < MAX_REJECTION_COUNT ? 'pending' : 'failed';
+}
+
+function getRecordKey({ entityType, recordId }: OutboxRow): RecordKey {
+  return { entityType, id: recordId };
+}
+
+async function setSyncState(
+  database: Database,
+  entityType: EntityType,
+  ids: string[],
+  syncState: SyncState,
+): Promise<void> {
+  await sql`UPDATE ${sql.table(entityType)} SET syncState = ${syncState} WHERE id IN ${bindList(ids)}`.execute(
+    database,
+  );
+}
+
+async function attachChanges(
+  database: Database,
+  rows: OutboxRow[],
+): Promise<OutboxEntry[]> {
+  const changesByKey = await loadChangesByKey(database, rows.map(getRecordKey));
+  return rows.flatMap(row => {
+    const change = changesByKey.get(formatRecordKey(getRecordKey(row)));
+    return change
+      ? [{ ...row, change, syncState: getSyncState(row.rejectionCount) }]
+      : [];
+  });
+}
+
+/** Queues a saved record. `replaced` is the server's version unless the record is already queued. */
+export async function enqueueChange(
+  transaction: Database,
+  change: Change,
+  replaced: Change | undefined,
+  queuedAt: string,
+): Promise<void> {
+  await transaction
+    .insertInto('outbox')
+    .values({
+      entityType: change.entityType,
+      recordId: change.record.id,
+      pushOrder: getPushOrder(change),
+      queuedAt,
+      serverRecord: replaced ? JSON.stringify(replaced.record) : null,
+    })
+    .onConflict(conflict =>
+      conflict.columns(['entityType', 'recordId']).doUpdateSet({
+        revision: sql`revision + 1`,
+        queuedAt,
+        rejectionCount: 0,
+        errorCode: null,
+        isRecovery: 0,
+      }),
+    )
+    .execute();
+}
+
+/** Queues synced records of one type again, for a server that may have lost them. */
+export async function enqueueForRecovery(
+  transaction: Database,
+  entityType: EntityType,
+  changes: Change[],
+  queuedAt: string,
+): Promise<void> {
+  const rows = changes.map(change => [change.record.id, getPushOrder(change)]);
+  await sql`
+    INSERT INTO outbox (entityType, recordId, pushOrder, queuedAt, isRecovery)
+    SELECT ${entityType}, value ->> 0, value ->> 1, ${queuedAt}, 1
+    FROM json_each(${JSON.stringify(rows)})`.execute(transaction);
+  await setSyncState(
+    transaction,
+    entityType,
+    changes.map(change => change.record.id),
+    'pending',
+  );
+}
+
+export function countOutboxEntries(database: Database): Promise<OutboxCounts> {
+  return database
+    .selectFrom('outbox')
+    .select(({ fn }) => [
+      fn
+        .countAll<number>()
+        .filterWhere('rejectionCount', '<', MAX_REJECTION_COUNT)
+        .as('pendingCount'),
+      fn
+        .countAll<number>()
+        .filterWhere('rejectionCount', '>=', MAX_REJECTION_COUNT)
+        .as('failedCount'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns the ids of the pending entries in push order. */
+export async function listPendingEntryIds(
+  database: Database,
+): Promise<number[]> {
+  const rows = await database
+    .selectFrom('outbox')
+    .select('id')
+    .where('rejectionCount', '<', MAX_REJECTION_COUNT)
+    .orderBy('pushOrder')
+    .orderBy('id')
+    .execute();
+  return rows.map(row => row.id);
+}
+
+/** Returns the entries in push order. */
+export async function listEntriesByIds(
+  transaction: Database,
+  ids: number[],
+): Promise<OutboxEntry[]> {
+  const rows = await transaction
+    .selectFrom('outbox')
+    .selectAll()
+    .where('id', 'in', bindList(ids))
+    .orderBy('pushOrder')
+    .orderBy('id')
+    .execute();
+  return attachChanges(transaction, rows);
+}
+
+/** Returns at most `limit` entries: the most rejected first, then the newest. */
+export async function listOutboxEntries(
+  database: Database,
+  limit: number,
+): Promise<OutboxEntry[]> {
+  const rows = await database
+    .selectFrom('outbox')
+    .selectAll()
+    .orderBy('rejectionCount', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+  return attachChanges(database, rows);
+}
+
+/** Returns the entries that the server rejected because it lacks a record that they name. */
+export async function listOrphanedEntries(
+  database: Database,
+): Promise<OutboxEntry[]> {
+  const rows = await database
+    .selectFrom('outbox')
+    .selectAll()
+    .where('errorCode', '=', 'parent_not_found')
+    .execute();
+  return attachChanges(database, rows);
+}
+
+export async function getRevisionsById(
+  database: Database,
+  ids: number[],
+): Promise<Map<number, number>> {
+  const rows = await database
+    .selectFrom('outbox')
+    .select(['id', 'revision'])
+    .where('id', 'in', bindList(ids))
+    .execute();
+  return new Map(rows.map(row => [row.id, row.revision]));
+}
+
+/** Returns the `formatRecordKey` of every queued record. */
+export async function getQueuedKeys(database: Database): Promise<Set<string>> {
+  const keys = await database
+    .selectFrom('outbox')
+    .select(['entityType', 'recordId as id'])
+    .execute();
+  return new Set(keys.map(formatRecordKey));
+}
+
+export async function setServerRecord(
+  transaction: Database,
+  { entityType, record }: Change,
+): Promise<void> {
+  await transaction
+    .updateTable('outbox')
+    .set({ serverRecord: JSON.stringify(record) })
+    .where('entityType', '=', entityType)
+    .where('recordId', '=', record.id)
+    .execute();
+}
+
+export async function deleteEntries(
+  transaction: Database,
+  ids: number[],
+): Promise<void> {
+  await transaction
+    .deleteFrom('outbox')
+    .where('id', 'in', bindList(ids))
+    .execute();
+}
+
+export async function recordRejection(
+  transaction: Database,
+  entry: OutboxEntry,
+  errorCode: RejectionCode,
+): Promise<void> {
+  const rejectionCount = entry.rejectionCount + 1;
+  await transaction
+    .updateTable('outbox')
+    .set({ rejectionCount, errorCode })
+    .where('id', '=', entry.id)
+    .execute();
+  await setSyncState(
+    transaction,
+    entry.entityType,
+    [entry.recordId],
+    getSyncState(rejectionCount),
+  );
+}
+
+/** Makes a queued record pending again, with no rejection counted. */
+export async function resetRejections(
+  transaction: Database,
+  { entityType, id }: RecordKey,
+): Promise<void> {
+  const rows = await transaction
+    .updateTable('outbox')
+    .set({ rejectionCount: 0, errorCode: null })
+    .where('entityType', '=', entityType)
+    .where('recordId', '=', id)
+    .returning('recordId')
+    .execute();
+  await setSyncState(
+    transaction,
+    entityType,
+    rows.map(row => row.recordId),
+    'pending',
+  );
+}
+
+/** Replaces a failed record with the server's version, or deletes it if the server has none. Does nothing to any other record. */
+export async function discardFailedRecord(
+  transaction: Database,
+  { entityType, id }: RecordKey,
+): Promise<void> {
+  const row = await transaction
+    .deleteFrom('outbox')
+    .where('entityType', '=', entityType)
+    .where('recordId', '=', id)
+    .where('rejectionCount', '>=', MAX_REJECTION_COUNT)
+    .returning('serverRecord')
+    .executeTakeFirst();
+  if (!row) {
+    return;
+  }
+  if (row.serverRecord === null) {
+    await sql`DELETE FROM ${sql.table(entityType)} WHERE id = ${id}`.execute(
+      transaction,
+    );
+  } else {
+    await upsertRecords(
+      transaction,
+      entityType,
+      [JSON.parse(row.serverRecord)],
+      'synced',
+    );
+  }
+}

@@ -1,0 +1,121 @@
+import type {
+  Change,
+  EntityType,
+  RecordByType,
+} from '@frimas/domain/records/entities';
+import { sql, type RawBuilder } from 'kysely';
+import { COLUMN_ENCODINGS, type ColumnEncoding } from './columns';
+import type { Database, LocalRecord, RecordRow, SyncState } from './schema';
+
+/** The right side of `IN`, bound as one parameter however many `values` there are. */
+export function bindList<Value extends string | number>(
+  values: readonly Value[],
+): RawBuilder<Value> {
+  return sql<Value>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/** Converts a complete row of the `entityType` table to its record. */
+export function decodeRow<Type extends EntityType>(
+  entityType: Type,
+  row: RecordRow<Type>,
+): LocalRecord<Type> {
+  const values: Record<string, unknown> = row;
+  const encodings: Record<string, ColumnEncoding> =
+    COLUMN_ENCODINGS[entityType];
+  const record: Record<string, unknown> = { syncState: row.syncState };
+  for (const column in encodings) {
+    const value = values[column];
+    if (encodings[column] === 'boolean') {
+      record[column] = value === 1;
+    } else if (encodings[column] === 'json' && typeof value === 'string') {
+      record[column] = JSON.parse(value);
+    } else {
+      record[column] = value;
+    }
+  }
+  // `inviteCode` is the only record field that is optional and not nullable.
+  if (record.inviteCode === null) {
+    delete record.inviteCode;
+  }
+  return record as unknown as LocalRecord<Type>;
+}
+
+/** Returns the records that the SQL `clauses` (`WHERE`, `ORDER BY`, `LIMIT`) select. */
+export async function selectRecords<Type extends EntityType>(
+  database: Database,
+  entityType: Type,
+  clauses: RawBuilder<unknown>,
+): Promise<LocalRecord<Type>[]> {
+  const { rows } = await sql<
+    RecordRow<Type>
+  >`SELECT * FROM ${sql.table(entityType)} ${clauses}`.execute(database);
+  return rows.map(row => decodeRow(entityType, row));
+}
+
+/** Returns a whole table. Not for the append-only types, which grow without limit. */
+export function listRecords<Type extends EntityType>(
+  database: Database,
+  entityType: Type,
+): Promise<LocalRecord<Type>[]> {
+  return selectRecords(database, entityType, sql``);
+}
+
+export function listRecordsByIds<Type extends EntityType>(
+  database: Database,
+  entityType: Type,
+  ids: readonly string[],
+): Promise<LocalRecord<Type>[]> {
+  return selectRecords(database, entityType, sql`WHERE id IN ${bindList(ids)}`);
+}
+
+export async function findRecord<Type extends EntityType>(
+  database: Database,
+  entityType: Type,
+  id: string,
+): Promise<LocalRecord<Type> | null> {
+  const [record] = await selectRecords(
+    database,
+    entityType,
+    sql`WHERE id = ${id}`,
+  );
+  return record ?? null;
+}
+
+/** Inserts or replaces `records` in one statement. */
+export async function upsertRecords<Type extends EntityType>(
+  database: Database,
+  entityType: Type,
+  records: readonly RecordByType[Type][],
+  syncState: SyncState,
+): Promise<void> {
+  const columns = Object.keys(
+    COLUMN_ENCODINGS[entityType],
+  ) as (keyof RecordByType[Type] & string)[];
+  const rows = records.map(record => columns.map(column => record[column]));
+  // `->>` yields 0 or 1 for a boolean and JSON text for an array or object.
+  await sql`
+    INSERT OR REPLACE INTO ${sql.table(entityType)} (syncState, ${sql.join(columns.map(column => sql.id(column)))})
+    SELECT ${syncState}, ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
+    FROM json_each(${JSON.stringify(rows)})`.execute(database);
+}
+
+/** Returns each `entityType` of `items` once. */
+export function listEntityTypes(
+  items: readonly { entityType: EntityType }[],
+): EntityType[] {
+  return [...new Set(items.map(item => item.entityType))];
+}
+
+/** Inserts or replaces records of mixed types, with one statement per type. */
+export async function upsertChanges(
+  database: Database,
+  changes: readonly Change[],
+  syncState: SyncState,
+): Promise<void> {
+  for (const entityType of listEntityTypes(changes)) {
+    const records = changes
+      .filter(change => change.entityType === entityType)
+      .map(change => change.record);
+    await upsertRecords(database, entityType, records, syncState);
+  }
+}

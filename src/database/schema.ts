@@ -1,0 +1,50 @@
+import type { RejectionCode } from '@frimas/domain/api/sync';
+import type { EntityType, RecordByType } from '@frimas/domain/records/entities';
+import type { Generated, Kysely } from 'kysely';
+
+export type SyncState = 'pending' | 'synced' | 'failed';
+
+export type LocalRecord<Type extends EntityType> = RecordByType[Type] & {
+  syncState: SyncState;
+};
+
+/** Booleans are stored as 0 or 1, arrays and objects as JSON text. */
+type ColumnValue<Value> = Value extends boolean
+  ? 0 | 1
+  : Value extends object
+    ? string
+    : Value extends undefined
+      ? null
+      : Value;
+
+export type RecordRow<Type extends EntityType> = {
+  [Field in keyof RecordByType[Type]]-?: ColumnValue<RecordByType[Type][Field]>;
+} & { syncState: SyncState };
+
+/** One row for each record whose `syncState` is `pending` or `failed`. */
+export interface OutboxTable {
+  id: Generated<number>;
+  entityType: EntityType;
+  recordId: string;
+  /** Ascending: parents before children, originals before corrections. */
+  pushOrder: number;
+  queuedAt: string;
+  /** Incremented by each save, so that a push result for an earlier version is recognized. */
+  revision: Generated<number>;
+  rejectionCount: Generated<number>;
+  errorCode: RejectionCode | null;
+  /** JSON of the latest known server version, which a discard restores. */
+  serverRecord: string | null;
+  /** 1 when queued by `cursor_unknown` recovery and not by the user. */
+  isRecovery: Generated<0 | 1>;
+}
+
+/** Each entity type has a table of the same name, with one column per record field. */
+export type Tables = { [Type in EntityType]: RecordRow<Type> } & {
+  outbox: OutboxTable;
+  supersededEdit: { id: Generated<number>; change: string };
+  deviceState: { section: string; field: string; value: string };
+};
+
+/** The database or one of its transactions. */
+export type Database = Kysely<Tables>;

@@ -1,0 +1,90 @@
+import { createApiClient } from './api/apiClient';
+import { createDatabase } from './database/createDatabase';
+import { readDeviceState } from './database/deviceState';
+import { migrateDatabase } from './database/migrations';
+import { listEntityTypes } from './database/records';
+import { saveRecords } from './database/saveRecords';
+import type { DeviceServices } from './services/DeviceServices';
+import { createAccountManager } from './session/createAccountManager';
+import { baseApi } from './store/baseApi';
+import { createStore, type AppStore } from './store/createStore';
+import { preferencesChanged, preferencesReset } from './store/preferencesSlice';
+import { accountChanged, loadFailed } from './store/sessionSlice';
+import type { StoreContext } from './store/StoreContext';
+import { syncStatusChanged, syncStatusReset } from './store/syncSlice';
+
+/** Everything below the screens. It needs no React tree, so that a background task can use it. */
+export interface Runtime extends StoreContext {
+  store: AppStore;
+  /** Migrates the database and fills the store, once. A failure sets the session status `loadFailed`, and the next call tries again. */
+  loadState(): Promise<void>;
+}
+
+export function createRuntime(services: DeviceServices): Runtime {
+  const database = createDatabase(services.sqlConnection);
+  const publicClient = createApiClient(services);
+  let loadPromise: Promise<void> | null = null;
+
+  const accountManager = createAccountManager({
+    services,
+    database,
+    publicClient,
+    onAccountChange(account) {
+      services.crashReporter.setUserId(account.user?.id ?? null);
+      store.dispatch(accountChanged(account));
+    },
+    onSessionOpen: () => {},
+    onDataClear() {
+      store.dispatch(syncStatusReset());
+      store.dispatch(preferencesReset());
+      store.dispatch(baseApi.util.resetApiState());
+    },
+  });
+
+  const context: StoreContext = {
+    services,
+    database,
+    publicClient,
+    accountManager,
+    async saveRecords(drafts) {
+      await saveRecords(database, drafts, services.clock.getNowMs());
+      store.dispatch(
+        baseApi.util.invalidateTags([...listEntityTypes(drafts), 'outbox']),
+      );
+    },
+  };
+  const store = createStore(context);
+
+  async function readStoredState(): Promise<void> {
+    await migrateDatabase(database);
+    store.dispatch(
+      preferencesChanged(await readDeviceState(database, 'preferences')),
+    );
+    const { isInitialPullComplete, lastSyncedAt, clockSkewMs } =
+      await readDeviceState(database, 'sync');
+    store.dispatch(
+      syncStatusChanged({ isInitialPullComplete, lastSyncedAt, clockSkewMs }),
+    );
+    await accountManager.loadAccount();
+  }
+
+  function loadState(): Promise<void> {
+    loadPromise ??= readStoredState().catch(error => {
+      loadPromise = null;
+      services.crashReporter.reportError(error);
+      store.dispatch(loadFailed());
+    });
+    return loadPromise;
+  }
+
+  return { ...context, store, loadState };
+}
+
+const runtimesByServices = new WeakMap<DeviceServices, Runtime>();
+
+/** Returns the one runtime of `services`, which the open app and background tasks must share. */
+export function getRuntime(services: DeviceServices): Runtime {
+  const runtime = runtimesByServices.get(services) ?? createRuntime(services);
+  runtimesByServices.set(services, runtime);
+  return runtime;
+}

@@ -1,0 +1,16 @@
+import type { ApiClient } from '../api/apiClient';
+import type { RecordDraft } from '../database/saveRecords';
+import type { Database } from '../database/schema';
+import type { DeviceServices } from '../services/DeviceServices';
+import type { AccountManager } from '../session/createAccountManager';
+
+/** What endpoints and thunks receive. */
+export interface StoreContext {
+  services: DeviceServices;
+  database: Database;
+  /** Sends no credentials. The authenticated clients are on `accountManager.getSession()`. */
+  publicClient: ApiClient;
+  accountManager: AccountManager;
+  /** Saves `drafts` in one transaction, invalidates the queries on their types and requests a sync. */
+  saveRecords(drafts: readonly RecordDraft[]): Promise<void>;
+}

@@ -1,0 +1,53 @@
+import { DEFAULT_LOCALE, type Locale } from '@frimas/domain/locale';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  DEFAULT_DEVICE_STATE,
+  updateDeviceState,
+  type Preferences,
+} from '../database/deviceState';
+import { createAppThunk } from './createAppThunk';
+
+export interface PreferencesState extends Preferences {
+  systemLocale: Locale;
+}
+
+export function createPreferencesState(languageTag: string): PreferencesState {
+  return {
+    ...DEFAULT_DEVICE_STATE.preferences,
+    systemLocale: languageTag.startsWith('en') ? 'en' : DEFAULT_LOCALE,
+  };
+}
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: createPreferencesState(DEFAULT_LOCALE),
+  reducers: {
+    preferencesChanged(
+      state,
+      { payload }: PayloadAction<Partial<Preferences>>,
+    ) {
+      Object.assign(state, payload);
+    },
+    preferencesReset: ({ locale, systemLocale }) => ({
+      ...DEFAULT_DEVICE_STATE.preferences,
+      locale,
+      systemLocale,
+    }),
+  },
+  selectors: {
+    selectPreferences: (state): Preferences => state,
+    selectLocale: state => state.locale ?? state.systemLocale,
+  },
+});
+
+export const { preferencesChanged, preferencesReset } =
+  preferencesSlice.actions;
+export const { selectPreferences, selectLocale } = preferencesSlice.selectors;
+
+export const updatePreferences = createAppThunk(
+  'preferences/update',
+  async ({ database }, update: Partial<Preferences>, { dispatch }) => {
+    await updateDeviceState(database, 'preferences', update);
+    dispatch(preferencesChanged(update));
+  },
+);

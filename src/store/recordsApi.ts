@@ -1,0 +1,30 @@
+import { listRecords } from '../database/records';
+import type { RecordDraft } from '../database/saveRecords';
+import type { LocalRecord } from '../database/schema';
+import { baseApi, createQueryFn } from './baseApi';
+
+export const recordsApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    saveRecords: build.mutation<void, RecordDraft[]>({
+      queryFn: createQueryFn(({ saveRecords }, drafts) => saveRecords(drafts)),
+    }),
+    getRestaurant: build.query<LocalRecord<'restaurant'> | null, void>({
+      queryFn: createQueryFn(async ({ database }) => {
+        const [restaurant] = await listRecords(database, 'restaurant');
+        return restaurant ?? null;
+      }),
+      providesTags: ['restaurant'],
+    }),
+    /** Includes removed members, whose names stay on their records. */
+    listMembers: build.query<LocalRecord<'member'>[], void>({
+      queryFn: createQueryFn(({ database }) => listRecords(database, 'member')),
+      providesTags: ['member'],
+    }),
+  }),
+});
+
+export const {
+  useSaveRecordsMutation,
+  useGetRestaurantQuery,
+  useListMembersQuery,
+} = recordsApi;
