@@ -4,20 +4,25 @@ import { readDeviceState } from './database/deviceState';
 import { migrateDatabase } from './database/migrations';
 import { listEntityTypes } from './database/records';
 import { saveRecords } from './database/saveRecords';
-import type { DeviceServices } from './services/DeviceServices';
+import type { DeviceServices, Unsubscribe } from './services/DeviceServices';
 import { createAccountManager } from './session/createAccountManager';
-import { baseApi } from './store/baseApi';
+import { baseApi, type TagType } from './store/baseApi';
 import { createStore, type AppStore } from './store/createStore';
 import { preferencesChanged, preferencesReset } from './store/preferencesSlice';
 import { accountChanged, loadFailed } from './store/sessionSlice';
 import type { StoreContext } from './store/StoreContext';
 import { syncStatusChanged, syncStatusReset } from './store/syncSlice';
+import { createSyncScheduler } from './sync/createSyncScheduler';
 
 /** Everything below the screens. It needs no React tree, so that a background task can use it. */
 export interface Runtime extends StoreContext {
   store: AppStore;
   /** Migrates the database and fills the store, once. A failure sets the session status `loadFailed`, and the next call tries again. */
   loadState(): Promise<void>;
+  /** Loads the state and syncs automatically, until the returned function is called. */
+  startApp(): Unsubscribe;
+  /** Loads the state and syncs once. It never throws. */
+  runBackgroundTask(): Promise<void>;
 }
 
 export function createRuntime(services: DeviceServices): Runtime {
@@ -33,7 +38,7 @@ export function createRuntime(services: DeviceServices): Runtime {
       services.crashReporter.setUserId(account.user?.id ?? null);
       store.dispatch(accountChanged(account));
     },
-    onSessionOpen: () => {},
+    onSessionOpen: () => syncScheduler.restartSync(),
     onDataClear() {
       store.dispatch(syncStatusReset());
       store.dispatch(preferencesReset());
@@ -41,16 +46,30 @@ export function createRuntime(services: DeviceServices): Runtime {
     },
   });
 
+  function invalidateQueries(tableNames: TagType[]): void {
+    store.dispatch(baseApi.util.invalidateTags(tableNames));
+  }
+
+  const syncScheduler = createSyncScheduler(
+    {
+      services,
+      database,
+      onTablesChange: invalidateQueries,
+      onStatusChange: update => store.dispatch(syncStatusChanged(update)),
+    },
+    accountManager,
+  );
+
   const context: StoreContext = {
     services,
     database,
     publicClient,
     accountManager,
+    syncScheduler,
     async saveRecords(drafts) {
       await saveRecords(database, drafts, services.clock.getNowMs());
-      store.dispatch(
-        baseApi.util.invalidateTags([...listEntityTypes(drafts), 'outbox']),
-      );
+      invalidateQueries([...listEntityTypes(drafts), 'outbox']);
+      syncScheduler.requestSync();
     },
   };
   const store = createStore(context);
@@ -77,7 +96,21 @@ export function createRuntime(services: DeviceServices): Runtime {
     return loadPromise;
   }
 
-  return { ...context, store, loadState };
+  async function runBackgroundTask(): Promise<void> {
+    await loadState();
+    // A failure is in the sync status, and the queue waits for the next trigger.
+    await syncScheduler.syncNow().catch(() => {});
+  }
+
+  function startApp(): Unsubscribe {
+    loadState();
+    services.lifecycle
+      .registerBackgroundTask(runBackgroundTask)
+      .catch(error => services.crashReporter.reportError(error));
+    return syncScheduler.startTriggers();
+  }
+
+  return { ...context, store, loadState, startApp, runBackgroundTask };
 }
 
 const runtimesByServices = new WeakMap<DeviceServices, Runtime>();

@@ -15,9 +15,7 @@ export function RuntimeProvider({
   children,
 }: RuntimeProviderProps): ReactElement {
   const runtime = getRuntime(services);
-  useEffect(() => {
-    runtime.loadState();
-  }, [runtime]);
+  useEffect(() => runtime.startApp(), [runtime]);
 
   return (
     <ServicesContext value={services}>

@@ -1,5 +1,6 @@
 import type { User } from '@frimas/domain/api/auth';
 import type { Locale } from '@frimas/domain/locale';
+import type { Actor } from '@frimas/domain/sync/pushContext';
 import type { Database } from './schema';
 
 /** The account that the stored records belong to. */
@@ -7,6 +8,13 @@ export interface Account {
   user: User | null;
   /** Why the server refuses this account. The records and the outbox stay meanwhile. */
   accessError: 'sessionExpired' | 'membershipRevoked' | null;
+}
+
+/** Returns `null` while the account has no restaurant. */
+export function getActor({ user }: Account): Actor | null {
+  return user?.restaurantId && user.role
+    ? { userId: user.id, restaurantId: user.restaurantId, role: user.role }
+    : null;
 }
 
 export interface SyncProgress {

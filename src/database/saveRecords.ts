@@ -14,7 +14,7 @@ import {
   formatRecordKey,
   listReferencedKeys,
 } from '@frimas/domain/sync/references';
-import { readDeviceState } from './deviceState';
+import { getActor, readDeviceState } from './deviceState';
 import { loadChangesByKey } from './localChanges';
 import { enqueueChange } from './outbox';
 import { upsertChanges } from './records';
@@ -39,14 +39,14 @@ export class RecordRejectedError extends Error {
 }
 
 async function readActor(database: Database): Promise<Actor> {
-  const { user } = await readDeviceState(database, 'account');
-  if (!user?.restaurantId || !user.role) {
+  const actor = getActor(await readDeviceState(database, 'account'));
+  if (!actor) {
     throw new RecordRejectedError({
       errorCode: 'forbidden',
       message: 'saving requires a signed-in member of a restaurant',
     });
   }
-  return { userId: user.id, restaurantId: user.restaurantId, role: user.role };
+  return actor;
 }
 
 /** Returns `nowMs`, or 1 ms after the replaced version if that is later, so that a slow clock cannot lose an edit. */

@@ -108,8 +108,8 @@ export function createSession({
       accessToken: string,
     ): Promise<Body> {
       return publicClient.sendRequest({
-        signal,
         ...request,
+        signal: request.signal ?? signal,
         headers: { ...request.headers, Authorization: `Bearer ${accessToken}` },
       });
     }

@@ -3,6 +3,7 @@ import type { RecordDraft } from '../database/saveRecords';
 import type { Database } from '../database/schema';
 import type { DeviceServices } from '../services/DeviceServices';
 import type { AccountManager } from '../session/createAccountManager';
+import type { SyncScheduler } from '../sync/createSyncScheduler';
 
 /** What endpoints and thunks receive. */
 export interface StoreContext {
@@ -11,6 +12,7 @@ export interface StoreContext {
   /** Sends no credentials. The authenticated clients are on `accountManager.getSession()`. */
   publicClient: ApiClient;
   accountManager: AccountManager;
+  syncScheduler: SyncScheduler;
   /** Saves `drafts` in one transaction, invalidates the queries on their types and requests a sync. */
   saveRecords(drafts: readonly RecordDraft[]): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import type { RecordKey } from '@frimas/domain/records/entities';
+import { updateDeviceState } from '../database/deviceState';
 import {
   countOutboxEntries,
   discardFailedRecord,
@@ -13,6 +14,8 @@ import {
   type SupersededEdit,
 } from '../database/supersededEdits';
 import { baseApi, createQueryFn } from './baseApi';
+import { createAppThunk } from './createAppThunk';
+import { syncStatusChanged } from './syncSlice';
 
 const MAX_LISTED_ENTRY_COUNT = 200;
 
@@ -28,11 +31,16 @@ export const syncApi = baseApi.injectEndpoints({
       ),
       providesTags: ['outbox'],
     }),
+    /** Resolves after a complete push and pull that started after the call. */
+    syncNow: build.mutation<void, void>({
+      queryFn: createQueryFn(({ syncScheduler }) => syncScheduler.syncNow()),
+    }),
     retryRecord: build.mutation<void, RecordKey>({
-      queryFn: createQueryFn(async ({ database }, key) => {
+      queryFn: createQueryFn(async ({ database, syncScheduler }, key) => {
         await database
           .transaction()
           .execute(transaction => resetRejections(transaction, key));
+        syncScheduler.requestSync();
       }),
       invalidatesTags: (_result, _error, key) => ['outbox', key.entityType],
     }),
@@ -60,8 +68,18 @@ export const syncApi = baseApi.injectEndpoints({
 export const {
   useGetOutboxCountsQuery,
   useListOutboxEntriesQuery,
+  useSyncNowMutation,
   useRetryRecordMutation,
   useDiscardRecordMutation,
   useListSupersededEditsQuery,
   useDismissSupersededEditMutation,
 } = syncApi;
+
+/** Hides the notice until the next push from a skewed clock. */
+export const dismissClockSkew = createAppThunk(
+  'sync/dismissClockSkew',
+  async ({ database }, _: void, { dispatch }) => {
+    await updateDeviceState(database, 'sync', { clockSkewMs: null });
+    dispatch(syncStatusChanged({ clockSkewMs: null }));
+  },
+);

@@ -1,0 +1,87 @@
+import {
+  EVENTS_POLL_TIMEOUT_MS,
+  type EventsResponse,
+} from '@frimas/domain/api/events';
+import {
+  pushRequestSchema,
+  type PullResponse,
+  type PushResponse,
+} from '@frimas/domain/api/sync';
+import type { Change } from '@frimas/domain/records/entities';
+import { decidePush } from '@frimas/domain/sync/decidePush';
+import { parseChange } from '@frimas/domain/sync/parseChange';
+import type { Actor } from '@frimas/domain/sync/pushContext';
+import { authenticateMember } from './authRoutes';
+import {
+  appendChanges,
+  getServerTime,
+  listLogEntries,
+  type Routes,
+  type ServerState,
+} from './serverState';
+
+function redactChange(change: Change, { role }: Actor): Change {
+  return change.entityType === 'restaurant' && role !== 'owner'
+    ? { ...change, record: { ...change.record, inviteCode: undefined } }
+    : change;
+}
+
+export function createSyncRoutes(state: ServerState, pageSize: number): Routes {
+  function waitForEvent(): Promise<void> {
+    return new Promise(resolve => {
+      const cancelTimer = state.clock.setTimer(endWait, EVENTS_POLL_TIMEOUT_MS);
+      const unsubscribe = state.eventEmitter.subscribe(endWait);
+      function endWait(): void {
+        cancelTimer();
+        unsubscribe();
+        resolve();
+      }
+    });
+  }
+
+  return {
+    'POST /sync/push': (request): PushResponse => {
+      const actor = authenticateMember(state, request);
+      const { sentAt, changes } = pushRequestSchema.parse(request.body);
+      const receivedAt = getServerTime(state);
+      const { results, writes } = decidePush({
+        parseResults: changes.map(parseChange),
+        storedChanges: listLogEntries(state, actor.restaurantId).map(
+          ({ change }) => redactChange(change, actor),
+        ),
+        actor,
+        sentAt,
+        receivedAt,
+      });
+      appendChanges(state, writes);
+      return { serverTime: receivedAt, results };
+    },
+    'GET /sync/pull': (request): PullResponse => {
+      const actor = authenticateMember(state, request);
+      const entries = listLogEntries(
+        state,
+        actor.restaurantId,
+        request.query.since,
+      );
+      const page = entries.slice(0, pageSize);
+      return {
+        changes: page.map(({ change }) => redactChange(change, actor)),
+        cursor: page.at(-1)?.cursor ?? request.query.since ?? '',
+        hasMore: entries.length > page.length,
+        remainingCount: entries.length - page.length,
+      };
+    },
+    'GET /events': async (request): Promise<EventsResponse> => {
+      const { restaurantId } = authenticateMember(state, request);
+      const hasChanges = (): boolean =>
+        listLogEntries(state, restaurantId, request.query.since).length > 0;
+      if (!hasChanges() && state.reminders.length === 0) {
+        await waitForEvent();
+      }
+      return {
+        hasChanges: hasChanges(),
+        reminders: request.signal?.aborted ? [] : state.reminders.splice(0),
+      };
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import {
+  REJECTION_CODES,
+  type PullResponse,
+  type PushResponse,
+} from '@frimas/domain/api/sync';
+import { RECORD_SCHEMAS, type Change } from '@frimas/domain/records/entities';
+import { instantSchema } from '@frimas/domain/records/fields';
+import { z } from 'zod';
+import { TRANSFER_TIMEOUT_MS, type ApiClient } from './apiClient';
+
+// The server validated each record when it was pushed, so only the envelopes are checked here.
+function isRecord(value: unknown): boolean {
+  return typeof (value as Change['record'] | undefined)?.id === 'string';
+}
+
+const pushResponseSchema = z.object({
+  serverTime: instantSchema,
+  results: z.array(
+    z.object({
+      id: z.string().nullable(),
+      status: z.enum(['accepted', 'superseded', 'rejected']),
+      // A newer server may have more codes.
+      errorCode: z.enum(REJECTION_CODES).catch('invalid_record').optional(),
+      record: z.custom<Change['record']>(isRecord).optional(),
+    }),
+  ),
+});
+
+const pullResponseSchema = z.object({
+  changes: z
+    .array(
+      z.custom<Change>(change => isRecord((change as Change | null)?.record)),
+    )
+    // A newer server may have more entity types. The migration that adds one resets the cursor.
+    .transform(changes =>
+      changes.filter(change => change.entityType in RECORD_SCHEMAS),
+    ),
+  cursor: z.string().min(1),
+  hasMore: z.boolean(),
+  remainingCount: z.number().default(0),
+});
+
+/** `getSentAt` is called for each attempt, because the server reads any age of `sentAt` as clock skew. */
+export function postChanges(
+  client: ApiClient,
+  {
+    deviceId,
+    changes,
+    getSentAt,
+  }: { deviceId: string; changes: Change[]; getSentAt: () => string },
+  signal?: AbortSignal,
+): Promise<PushResponse> {
+  return client.sendRequest({
+    method: 'POST',
+    url: '/sync/push',
+    createData: () => ({ deviceId, sentAt: getSentAt(), changes }),
+    responseSchema: pushResponseSchema.refine(
+      ({ results }) =>
+        results.length === changes.length &&
+        results.every(
+          (result, index) => result.id === changes[index]?.record.id,
+        ),
+    ),
+    timeout: TRANSFER_TIMEOUT_MS,
+    signal,
+  });
+}
+
+export function getChanges(
+  client: ApiClient,
+  cursor: string | null,
+  signal?: AbortSignal,
+): Promise<PullResponse> {
+  return client.sendRequest({
+    url: '/sync/pull',
+    params: { since: cursor },
+    responseSchema: pullResponseSchema,
+    timeout: TRANSFER_TIMEOUT_MS,
+    signal,
+  });
+}

@@ -1,0 +1,94 @@
+import { throwIfAborted } from '../api/RequestError';
+import { getActor } from '../database/deviceState';
+import { findRecord } from '../database/records';
+import type { AccountManager } from '../session/createAccountManager';
+import { convertToFailure } from '../store/failure';
+import { runSync } from './runSync';
+import type { SyncContext, SyncDependencies } from './SyncContext';
+
+/** Runs one sync at a time, and reports its status. */
+export interface SyncWorker {
+  /** Settles with a sync that starts after this call. Calls made during a sync share the next one. */
+  enqueueSync(): Promise<void>;
+  abortSync(): void;
+}
+
+export function createSyncWorker(
+  dependencies: SyncDependencies,
+  accountManager: AccountManager,
+): SyncWorker {
+  const { services, database, onStatusChange } = dependencies;
+  let abortController = new AbortController();
+  let lastSyncPromise = Promise.resolve();
+  let queuedSyncPromise: Promise<void> | null = null;
+
+  function abortSync(): void {
+    abortController.abort();
+  }
+
+  async function applyPulledProfile({
+    actor,
+    signal,
+  }: SyncContext): Promise<void> {
+    const member = await findRecord(database, 'member', actor.userId);
+    throwIfAborted(signal);
+    const { user } = accountManager.getAccount();
+    if (
+      member &&
+      (member.role !== user?.role || member.displayName !== user.displayName)
+    ) {
+      await accountManager.updateProfile({
+        role: member.role,
+        displayName: member.displayName,
+      });
+    }
+  }
+
+  async function syncCurrentAccount(): Promise<void> {
+    const session = accountManager.getSession();
+    const actor = getActor(accountManager.getAccount());
+    if (!actor) {
+      return;
+    }
+    throwIfAborted(session.signal);
+    abortController = new AbortController();
+    const { signal } = abortController;
+    const context = {
+      ...dependencies,
+      actor,
+      client: session.restaurantClient,
+      signal,
+    };
+
+    session.signal.addEventListener('abort', abortSync);
+    onStatusChange({ isSyncing: true });
+    try {
+      await runSync(context);
+      await applyPulledProfile(context);
+      onStatusChange({ failure: null, isOnline: true });
+    } catch (error) {
+      if (!signal.aborted) {
+        onStatusChange({
+          failure: convertToFailure(error, services.crashReporter),
+        });
+      }
+      throw error;
+    } finally {
+      session.signal.removeEventListener('abort', abortSync);
+      onStatusChange({ isSyncing: false, pullProgress: null });
+    }
+  }
+
+  function enqueueSync(): Promise<void> {
+    if (!queuedSyncPromise) {
+      queuedSyncPromise = lastSyncPromise.then(() => {
+        queuedSyncPromise = null;
+        return syncCurrentAccount();
+      });
+      lastSyncPromise = queuedSyncPromise.catch(() => {});
+    }
+    return queuedSyncPromise;
+  }
+
+  return { enqueueSync, abortSync };
+}

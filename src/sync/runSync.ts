@@ -1,0 +1,30 @@
+import { hasErrorCode } from '../api/RequestError';
+import { updateDeviceState } from '../database/deviceState';
+import { pullChanges } from './pullChanges';
+import { pushChanges } from './pushChanges';
+import { startRecovery } from './startRecovery';
+import { runSyncTransaction, type SyncContext } from './SyncContext';
+
+/** Pushes, then pulls. The two never overlap, so each response is at least as new as every one stored before it. */
+export async function runSync(context: SyncContext): Promise<void> {
+  await pushChanges(context);
+  try {
+    await pullChanges(context);
+  } catch (error) {
+    if (!hasErrorCode(error, 'cursor_unknown')) {
+      throw error;
+    }
+    await startRecovery(context);
+    await pushChanges(context);
+    await pullChanges(context);
+  }
+
+  const progress = {
+    isInitialPullComplete: true,
+    lastSyncedAt: new Date(context.services.clock.getNowMs()).toISOString(),
+  };
+  await runSyncTransaction(context, transaction =>
+    updateDeviceState(transaction, 'sync', progress),
+  );
+  context.onStatusChange(progress);
+}

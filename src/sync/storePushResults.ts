@@ -1,0 +1,72 @@
+import type { PushResult } from '@frimas/domain/api/sync';
+import { addServerFields } from '@frimas/domain/records/addServerFields';
+import {
+  hasEntityType,
+  LAST_WRITER_WINS_TYPES,
+  type Change,
+} from '@frimas/domain/records/entities';
+import type { AppendOnlyServerFields } from '@frimas/domain/records/fields';
+import {
+  deleteEntries,
+  getRevisionsById,
+  recordRejection,
+  setServerRecord,
+  type OutboxEntry,
+} from '../database/outbox';
+import { upsertChanges } from '../database/records';
+import type { Database } from '../database/schema';
+import { insertSupersededEdit } from '../database/supersededEdits';
+
+/** Applies each of `results` to the entry of `sentEntries` at the same index. `serverFields` completes a record that the response omits. */
+export async function storePushResults(
+  transaction: Database,
+  sentEntries: OutboxEntry[],
+  results: PushResult[],
+  serverFields: AppendOnlyServerFields,
+): Promise<void> {
+  const revisionsById = await getRevisionsById(
+    transaction,
+    sentEntries.map(entry => entry.id),
+  );
+  const syncedEntryIds: number[] = [];
+  const syncedChanges: Change[] = [];
+
+  for (const [index, entry] of sentEntries.entries()) {
+    const { status, errorCode, record } = results[index]!;
+    const serverChange =
+      record && ({ entityType: entry.entityType, record } as Change);
+    const isEditedSinceSent = revisionsById.get(entry.id) !== entry.revision;
+    // Recovery has nothing left to restore when the server holds the record.
+    const isRejected =
+      status === 'rejected' && !(entry.isRecovery && serverChange);
+
+    if (isEditedSinceSent || isRejected) {
+      if (serverChange) {
+        await setServerRecord(transaction, serverChange);
+      }
+      if (!isEditedSinceSent) {
+        await recordRejection(
+          transaction,
+          entry,
+          errorCode ?? 'invalid_record',
+        );
+      }
+      continue;
+    }
+
+    syncedEntryIds.push(entry.id);
+    syncedChanges.push(
+      serverChange ?? addServerFields(entry.change, serverFields),
+    );
+    if (
+      status === 'superseded' &&
+      !entry.isRecovery &&
+      hasEntityType(entry, LAST_WRITER_WINS_TYPES)
+    ) {
+      await insertSupersededEdit(transaction, entry.change);
+    }
+  }
+
+  await upsertChanges(transaction, syncedChanges, 'synced');
+  await deleteEntries(transaction, syncedEntryIds);
+}
