@@ -1,14 +1,30 @@
+import { authEn } from './en/auth';
 import { commonEn } from './en/common';
+import { errorsEn } from './en/errors';
+import { settingsEn } from './en/settings';
+import { syncEn } from './en/sync';
 import { validationEn } from './en/validation';
+import { authFr } from './fr/auth';
 import { commonFr } from './fr/common';
+import { errorsFr } from './fr/errors';
+import { settingsFr } from './fr/settings';
+import { syncFr } from './fr/sync';
 import { validationFr } from './fr/validation';
 
 export const frenchCatalog = {
+  auth: authFr,
   common: commonFr,
+  errors: errorsFr,
+  settings: settingsFr,
+  sync: syncFr,
   validation: validationFr,
 };
 
 export const englishCatalog: typeof frenchCatalog = {
+  auth: authEn,
   common: commonEn,
+  errors: errorsEn,
+  settings: settingsEn,
+  sync: syncEn,
   validation: validationEn,
 };

@@ -22,13 +22,20 @@ export const commonEn: typeof commonFr = {
   toggleSign: 'Change sign: {{label}}',
   loadFailed: {
     title: 'Can’t show this',
-    message: 'The data couldn’t be read on this device.',
+    message: 'The data couldn’t be read on this phone.',
   },
   discardChanges: {
     title: 'Leave without saving?',
     message: 'What you entered will be lost.',
     confirm: 'Leave without saving',
     cancel: 'Keep editing',
+  },
+  tabs: {
+    today: 'Today',
+    appliances: 'Appliances',
+    menu: 'Menu',
+    history: 'History',
+    settings: 'Settings',
   },
   syncState: {
     pending: 'Pending',

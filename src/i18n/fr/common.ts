@@ -21,13 +21,20 @@ export const commonFr = {
   toggleSign: 'Changer le signe : {{label}}',
   loadFailed: {
     title: 'Affichage impossible',
-    message: 'Les données n’ont pas pu être lues sur cet appareil.',
+    message: 'Les données n’ont pas pu être lues sur ce téléphone.',
   },
   discardChanges: {
     title: 'Quitter sans enregistrer?',
     message: 'Ce que vous avez saisi sera perdu.',
     confirm: 'Quitter sans enregistrer',
     cancel: 'Continuer la saisie',
+  },
+  tabs: {
+    today: 'Aujourd’hui',
+    appliances: 'Appareils',
+    menu: 'Menu',
+    history: 'Historique',
+    settings: 'Réglages',
   },
   syncState: {
     pending: 'En attente',

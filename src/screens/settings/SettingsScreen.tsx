@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { SectionTitle } from '../../components/SectionTitle';
+import { SettingsRow } from '../../components/SettingsRow';
+import { Text } from '../../components/Text';
+import { useServices } from '../../context/ServicesContext';
+import { useStackNavigation } from '../../navigation/stack';
+import { useAppSelector } from '../../store/hooks';
+import { useGetRestaurantQuery } from '../../store/recordsApi';
+import { selectIsOwner } from '../../store/sessionSlice';
+import { SignOutButton } from '../auth/SignOutButton';
+import { useSyncSummary } from '../sync/useSyncSummary';
+import { InviteCodeCard } from './InviteCodeCard';
+import { LanguageSelector } from './LanguageSelector';
+import { ProfileCard } from './ProfileCard';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { deviceInfo } = useServices();
+  const isOwner = useAppSelector(selectIsOwner);
+  const { data: restaurant } = useGetRestaurantQuery();
+  const syncSummary = useSyncSummary();
+
+  return (
+    <Screen title={t('common.tabs.settings')}>
+      <ProfileCard />
+      {isOwner && restaurant?.inviteCode ? (
+        <>
+          <SectionTitle title={t('settings.team')} />
+          <InviteCodeCard
+            restaurantName={restaurant.name}
+            inviteCode={restaurant.inviteCode}
+          />
+        </>
+      ) : null}
+      <SectionTitle title={t('settings.language')} />
+      <LanguageSelector />
+      <SectionTitle title={t('settings.application')} />
+      <RowGroup>
+        <SettingsRow
+          icon={syncSummary.icon}
+          tone={syncSummary.tone}
+          label={t('sync.title')}
+          detail={syncSummary.text}
+          onPress={() => navigation.navigate('Sync')}
+        />
+      </RowGroup>
+      <SignOutButton variant="dangerTint" />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('settings.version', { version: deviceInfo.appVersion })}
+      </Text>
+    </Screen>
+  );
+}

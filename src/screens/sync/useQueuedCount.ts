@@ -1,0 +1,7 @@
+import { useGetOutboxCountsQuery } from '../../store/syncApi';
+
+/** Returns the number of records that exist only on this device, or `undefined` until it is known. */
+export function useQueuedCount(): number | undefined {
+  const { data: counts } = useGetOutboxCountsQuery();
+  return counts && counts.pendingCount + counts.failedCount;
+}
