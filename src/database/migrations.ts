@@ -94,6 +94,9 @@ const INITIAL_SCHEMA = [
     takenAt TEXT NOT NULL,
     takenBy TEXT NOT NULL)`,
   'CREATE INDEX readingByAppliance ON reading (applianceId, takenAt)',
+  `CREATE INDEX readingByEffectiveTime
+    ON reading (applianceId, min(takenAt, coalesce(receivedAt, takenAt)), takenAt)
+    WHERE amendsId IS NULL`,
   'CREATE INDEX readingByTime ON reading (takenAt)',
   'CREATE INDEX readingByOriginal ON reading (amendsId) WHERE amendsId IS NOT NULL',
 
@@ -103,6 +106,9 @@ const INITIAL_SCHEMA = [
     doneAt TEXT NOT NULL,
     doneBy TEXT NOT NULL)`,
   'CREATE INDEX taskCompletionByTask ON taskCompletion (taskId, doneAt)',
+  `CREATE INDEX taskCompletionByEffectiveTime
+    ON taskCompletion (taskId, min(doneAt, coalesce(receivedAt, doneAt)), doneAt)
+    WHERE amendsId IS NULL`,
   'CREATE INDEX taskCompletionByTime ON taskCompletion (doneAt)',
   'CREATE INDEX taskCompletionByOriginal ON taskCompletion (amendsId) WHERE amendsId IS NOT NULL',
 

@@ -3,12 +3,18 @@ import { commonEn } from './en/common';
 import { errorsEn } from './en/errors';
 import { settingsEn } from './en/settings';
 import { syncEn } from './en/sync';
+import { appliancesEn } from './en/appliances';
+import { readingsEn } from './en/readings';
+import { todayEn } from './en/today';
 import { validationEn } from './en/validation';
 import { authFr } from './fr/auth';
 import { commonFr } from './fr/common';
 import { errorsFr } from './fr/errors';
 import { settingsFr } from './fr/settings';
 import { syncFr } from './fr/sync';
+import { appliancesFr } from './fr/appliances';
+import { readingsFr } from './fr/readings';
+import { todayFr } from './fr/today';
 import { validationFr } from './fr/validation';
 
 export const frenchCatalog = {
@@ -17,6 +23,9 @@ export const frenchCatalog = {
   errors: errorsFr,
   settings: settingsFr,
   sync: syncFr,
+  appliances: appliancesFr,
+  readings: readingsFr,
+  today: todayFr,
   validation: validationFr,
 };
 
@@ -26,5 +35,8 @@ export const englishCatalog: typeof frenchCatalog = {
   errors: errorsEn,
   settings: settingsEn,
   sync: syncEn,
+  appliances: appliancesEn,
+  readings: readingsEn,
+  today: todayEn,
   validation: validationEn,
 };

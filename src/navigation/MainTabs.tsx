@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppliancesScreen } from '../screens/appliances/AppliancesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabParamList } from './routes';
 import { createTabOptions, renderTabBar, useTabBarOptions } from './tabBar';
 
@@ -12,6 +14,16 @@ export function MainTabs(): ReactElement {
   const tabBarOptions = useTabBarOptions();
   return (
     <Tabs.Navigator screenOptions={tabBarOptions} tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="Today"
+        component={TodayScreen}
+        options={createTabOptions(t('common.tabs.today'), 'today')}
+      />
+      <Tabs.Screen
+        name="Appliances"
+        component={AppliancesScreen}
+        options={createTabOptions(t('common.tabs.appliances'), 'thermometer')}
+      />
       <Tabs.Screen
         name="Settings"
         component={SettingsScreen}

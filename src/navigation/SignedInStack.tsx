@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { ApplianceEditScreen } from '../screens/appliances/ApplianceEditScreen';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { LogReadingScreen } from '../screens/readings/LogReadingScreen';
 import { InitialPullScreen } from '../screens/sync/InitialPullScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { useAppSelector } from '../store/hooks';
-import { selectSessionStatus } from '../store/sessionSlice';
+import { selectIsOwner, selectSessionStatus } from '../store/sessionSlice';
 import { selectIsInitialPullComplete } from '../store/syncSlice';
 import { MainTabs } from './MainTabs';
 import { Stack, STACK_SCREEN_OPTIONS } from './stack';
@@ -16,11 +18,16 @@ function TabsScreen(): ReactElement {
 }
 
 export function SignedInStack(): ReactElement {
+  const isOwner = useAppSelector(selectIsOwner);
   const status = useAppSelector(selectSessionStatus);
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabsScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="LogReading" component={LogReadingScreen} />
+      {isOwner && (
+        <Stack.Screen name="ApplianceEdit" component={ApplianceEditScreen} />
+      )}
       {status === 'sessionExpired' && (
         <>
           <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
+  Today: undefined;
+  Appliances: undefined;
   Settings: undefined;
 };
 
@@ -12,6 +14,8 @@ export type StackParamList = {
   RestaurantSetup: { mode: 'create' | 'join' } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Sync: undefined;
+  LogReading: { applianceId: string };
+  ApplianceEdit: { applianceId: string } | undefined;
 };
 
 export type StackScreenProps<RouteName extends keyof StackParamList> =

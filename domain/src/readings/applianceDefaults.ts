@@ -1,4 +1,5 @@
 import type { Appliance, ApplianceType } from '../records/appliance';
+import { isInRange } from './safeRange';
 
 export type ApplianceDefaults = Pick<
   Appliance,
@@ -33,4 +34,20 @@ export function hasRegulatoryLimits({
 /** Whether the limit applies to the food's internal temperature. */
 export function isProbeRequired(type: ApplianceType): boolean {
   return type === 'hot-holding' || type === 'cooking';
+}
+
+/** Whether the limits accept a value that the regulation does not, such as 18 typed for −18. */
+export function exceedsRegulatoryLimits({
+  type,
+  minC,
+  maxC,
+}: Pick<Appliance, 'type' | 'minC' | 'maxC'>): boolean {
+  const defaults = APPLIANCE_DEFAULTS[type];
+  return (
+    REGULATED_TYPES.includes(type) &&
+    !(
+      isInRange(minC ?? -Infinity, defaults) &&
+      isInRange(maxC ?? Infinity, defaults)
+    )
+  );
 }

@@ -35,6 +35,7 @@ export interface MaintenanceItem extends ApplianceState {
 export type AgendaItem = ReadingItem | TaskItem | MaintenanceItem;
 
 export interface Agenda {
+  nowMs: number;
   date: string;
   isOpen: boolean;
   /** `null` while open, or when the restaurant never opens. */
@@ -126,6 +127,7 @@ export function computeAgenda(
   const isOpen = nextOpenTimeMs === nowMs;
 
   return {
+    nowMs,
     date,
     isOpen,
     nextOpeningMs: isOpen ? null : nextOpenTimeMs,

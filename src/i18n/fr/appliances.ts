@@ -1,0 +1,48 @@
+export const appliancesFr = {
+  title: 'Appareils',
+  add: 'Ajouter un appareil',
+  noReading: 'Aucun relevé',
+  lastReading: 'Dernier relevé {{time}}',
+  nextMaintenance: 'Prochain entretien le {{date}}',
+  maintenanceOverdue: 'Entretien en retard depuis le {{date}}',
+  outOfService: 'Hors service',
+  archivedSection: 'Archivés',
+  notFound: {
+    title: 'Appareil introuvable',
+    message: 'Choisissez-en un autre dans la liste des appareils.',
+  },
+  edit: {
+    newTitle: 'Nouvel appareil',
+    title: 'Modifier l’appareil',
+    name: 'Nom',
+    namePlaceholder: 'Ex. : Chambre froide',
+    type: 'Type',
+    minC: 'Minimum',
+    maxC: 'Maximum',
+    noLimit: 'Aucun',
+    readingInterval: 'Intervalle entre les relevés',
+    hours: 'heures',
+    maintenanceInterval: 'Intervalle d’entretien',
+    days: 'jours',
+    hasUsageHours: 'Heures d’utilisation',
+    usageHoursDetail:
+      'Pour un appareil qui ne sert qu’une partie de la journée.',
+    usageStart: 'De',
+    usageEnd: 'À',
+    saveAndAdd: 'Enregistrer et ajouter un autre',
+    saved: 'Appareil enregistré : {{name}}',
+    reversedRange: 'Le maximum ne peut pas être sous le minimum.',
+    lenientLimits:
+      'Ces limites sont moins strictes que celle du Règlement sur les aliments : {{range}}.',
+  },
+  archive: {
+    action: 'Archiver l’appareil',
+    title: 'Archiver « {{name}} »?',
+    message:
+      'Plus aucun relevé ne sera demandé. Son historique est conservé, et vous pourrez le restaurer.',
+    confirm: 'Archiver',
+    archived: 'Appareil archivé : {{name}}',
+    restore: 'Restaurer l’appareil',
+    restored: 'Appareil restauré : {{name}}',
+  },
+};

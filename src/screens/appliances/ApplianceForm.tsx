@@ -1,0 +1,133 @@
+import type { Appliance } from '@frimas/domain/records/appliance';
+import type { ParseKeys } from 'i18next';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/form/FormFields';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { useZodForm } from '../../components/form/useZodForm';
+import { Screen } from '../../components/Screen';
+import { useToast } from '../../components/Toast';
+import { useServices } from '../../context/ServicesContext';
+import type { RecordDraft } from '../../database/saveRecords';
+import { useLocale } from '../../i18n/useLocale';
+import { useStackNavigation } from '../../navigation/stack';
+import { useSaveRecordsMutation } from '../../store/recordsApi';
+import { applianceFormSchema, getInitialFields } from './applianceFormSchema';
+import { ArchiveButton } from './ArchiveButton';
+import { LimitFields } from './LimitFields';
+import { ScheduleFields } from './ScheduleFields';
+import { TypeField } from './TypeField';
+
+interface ApplianceFormProps {
+  /** Absent for a new appliance. */
+  appliance?: Appliance;
+  onAddAnother: () => void;
+}
+
+export function ApplianceForm({
+  appliance,
+  onAddAnother,
+}: ApplianceFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { clock } = useServices();
+  const showToast = useToast();
+  const [saveRecords] = useSaveRecordsMutation();
+  const form = useZodForm(
+    applianceFormSchema,
+    getInitialFields(appliance, useLocale()),
+  );
+  const { discardDialog, allowExit } = useDiscardGuard(form.formState.isDirty);
+  const isSaveStarted = useRef(false);
+
+  function closeScreen(): void {
+    allowExit();
+    navigation.goBack();
+  }
+
+  async function saveAppliance(
+    record: RecordDraft<'appliance'>['record'],
+    messageKey: ParseKeys,
+    onSaved: () => void,
+  ): Promise<void> {
+    if (isSaveStarted.current) {
+      return;
+    }
+    isSaveStarted.current = true;
+    const { error } = await saveRecords([{ entityType: 'appliance', record }]);
+    if (error) {
+      isSaveStarted.current = false;
+      showToast(t('common.saveFailed'), 'danger');
+    } else {
+      showToast(t(messageKey, { name: record.name }));
+      onSaved();
+    }
+  }
+
+  function createSubmitHandler(onSaved: () => void): () => void {
+    return form.handleSubmit(values => {
+      const identity = appliance ?? {
+        id: createUuid(),
+        createdAt: new Date(clock.getNowMs()).toISOString(),
+      };
+      return saveAppliance(
+        { ...identity, ...values },
+        'appliances.edit.saved',
+        onSaved,
+      );
+    });
+  }
+
+  return (
+    <Screen
+      title={t(
+        appliance ? 'appliances.edit.title' : 'appliances.edit.newTitle',
+      )}
+      backgroundColor="surface"
+      footer={
+        <>
+          <Button
+            label={t('common.save')}
+            onPress={createSubmitHandler(closeScreen)}
+          />
+          {!appliance && (
+            <Button
+              label={t('appliances.edit.saveAndAdd')}
+              variant="text"
+              onPress={createSubmitHandler(onAddAnother)}
+            />
+          )}
+        </>
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('appliances.edit.name')}
+        placeholder={t('appliances.edit.namePlaceholder')}
+        autoFocus={!appliance}
+        enterKeyHint="done"
+      />
+      <TypeField form={form} />
+      <LimitFields form={form} />
+      <ScheduleFields form={form} />
+      {appliance && (
+        <ArchiveButton
+          appliance={appliance}
+          onChange={archived =>
+            saveAppliance(
+              { ...appliance, archived },
+              archived
+                ? 'appliances.archive.archived'
+                : 'appliances.archive.restored',
+              closeScreen,
+            )
+          }
+        />
+      )}
+      {discardDialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { formatSafeRange } from '@frimas/domain/format/temperature';
+import {
+  APPLIANCE_DEFAULTS,
+  exceedsRegulatoryLimits,
+} from '@frimas/domain/readings/applianceDefaults';
+import { parseTemperature } from '@frimas/domain/readings/parseTemperature';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { FormTemperatureField } from '../../components/form/FormFields';
+import { useLocale } from '../../i18n/useLocale';
+import type { ApplianceFieldsProps } from './applianceFormSchema';
+import { fieldRowStyles } from './fieldRowStyles';
+
+const LIMIT_NAMES = ['minC', 'maxC'] as const;
+
+export function LimitFields({
+  form: { control },
+}: ApplianceFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const [type, minText, maxText] = useWatch({
+    control,
+    name: ['type', 'minC', 'maxC'],
+  });
+  const limits = {
+    type,
+    minC: parseTemperature(minText).valueC,
+    maxC: parseTemperature(maxText).valueC,
+  };
+
+  return (
+    <>
+      <View style={fieldRowStyles.row}>
+        {LIMIT_NAMES.map(name => (
+          <View key={name} style={fieldRowStyles.column}>
+            <FormTemperatureField
+              control={control}
+              name={name}
+              label={t(`appliances.edit.${name}`)}
+              placeholder={t('appliances.edit.noLimit')}
+            />
+          </View>
+        ))}
+      </View>
+      {exceedsRegulatoryLimits(limits) && (
+        <Banner
+          tone="warning"
+          message={t('appliances.edit.lenientLimits', {
+            range: formatSafeRange(APPLIANCE_DEFAULTS[type], locale),
+          })}
+        />
+      )}
+    </>
+  );
+}

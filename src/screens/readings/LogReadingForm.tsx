@@ -1,0 +1,101 @@
+import { formatTemperature } from '@frimas/domain/format/temperature';
+import type { Appliance } from '@frimas/domain/records/appliance';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { Screen } from '../../components/Screen';
+import { useToast } from '../../components/Toast';
+import { useServices } from '../../context/ServicesContext';
+import { useLocale } from '../../i18n/useLocale';
+import { useStackNavigation } from '../../navigation/stack';
+import { useSaveRecordsMutation } from '../../store/recordsApi';
+import { spacing } from '../../theme/layout';
+import { ReadingEntryView } from './ReadingEntryView';
+import { SaveButtons } from './SaveButtons';
+import { useReadingEntry, type ReadingValues } from './useReadingEntry';
+
+interface LogReadingFormProps {
+  appliance: Appliance;
+  authorId: string;
+  /** Opens the next due reading. Absent when there is none. */
+  onNext?: () => void;
+}
+
+export function LogReadingForm({
+  appliance,
+  authorId,
+  onNext,
+}: LogReadingFormProps): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const navigation = useStackNavigation();
+  const { clock } = useServices();
+  const showToast = useToast();
+  const [saveRecords] = useSaveRecordsMutation();
+  const entry = useReadingEntry(appliance, saveReading);
+  const { discardDialog, allowExit } = useDiscardGuard(
+    entry.form.formState.isDirty,
+  );
+  const afterSave = useRef(closeScreen);
+
+  function closeScreen(): void {
+    allowExit();
+    navigation.goBack();
+  }
+
+  function submitReading(onSaved: () => void): void {
+    afterSave.current = onSaved;
+    entry.submitValue();
+  }
+
+  async function saveReading(values: ReadingValues): Promise<void> {
+    const now = new Date(clock.getNowMs()).toISOString();
+    await saveRecords([
+      {
+        entityType: 'reading',
+        record: {
+          ...values,
+          id: createUuid(),
+          applianceId: appliance.id,
+          minC: appliance.minC,
+          maxC: appliance.maxC,
+          source: 'manual',
+          takenAt: now,
+          takenBy: authorId,
+          createdAt: now,
+        },
+      },
+    ]).unwrap();
+    showToast(
+      t('readings.saved', {
+        name: appliance.name,
+        value: formatTemperature(values.valueC, locale),
+      }),
+    );
+    afterSave.current();
+  }
+
+  return (
+    <Screen
+      title={t('readings.title')}
+      backgroundColor="surface"
+      contentStyle={styles.content}
+      footer={
+        <SaveButtons
+          entry={entry}
+          onSave={() => submitReading(closeScreen)}
+          onSaveAndNext={onNext && (() => submitReading(onNext))}
+        />
+      }
+    >
+      <ReadingEntryView entry={entry} />
+      {discardDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: spacing.sm },
+});

@@ -1,0 +1,78 @@
+import type { AgendaItem } from '@frimas/domain/schedule/agenda';
+import {
+  DUE_STATUSES,
+  type DueStatus,
+} from '@frimas/domain/schedule/dueStatus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../components/CardList';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Text } from '../../components/Text';
+import { NoAppliancesState } from '../appliances/NoAppliancesState';
+import { ReadingRow } from './ReadingRow';
+import { TodayHeader } from './TodayHeader';
+import type { TodayProps } from './TodayProps';
+
+type Row =
+  AgendaItem | { kind: 'section'; status: DueStatus; itemCount: number };
+
+function listRows(items: AgendaItem[]): Row[] {
+  return DUE_STATUSES.flatMap((status): Row[] => {
+    const sectionItems = items.filter(item => item.status === status);
+    return sectionItems.length === 0
+      ? []
+      : [
+          { kind: 'section', status, itemCount: sectionItems.length },
+          ...sectionItems,
+        ];
+  });
+}
+
+function getRowKey(row: Row): string {
+  switch (row.kind) {
+    case 'section':
+      return row.status;
+    case 'task':
+      return row.task.id;
+    default:
+      return `${row.kind} ${row.appliance.id}`;
+  }
+}
+
+export function AgendaList(props: TodayProps): ReactElement {
+  const { t } = useTranslation();
+  const { snapshot, agenda } = props;
+  const hasAppliances = snapshot.appliances.some(({ archived }) => !archived);
+
+  function renderRow(row: Row): ReactElement | null {
+    switch (row.kind) {
+      case 'section':
+        return (
+          <SectionTitle
+            title={t(`today.status.${row.status}`)}
+            trailing={
+              <Text variant="bodyStrong" color="textSecondary">
+                {row.itemCount}
+              </Text>
+            }
+          />
+        );
+      case 'reading':
+        return <ReadingRow item={row} {...props} />;
+      default:
+        return null;
+    }
+  }
+
+  if (!hasAppliances && agenda.items.length === 0) {
+    return <NoAppliancesState />;
+  }
+  return (
+    <CardList
+      rows={listRows(agenda.items)}
+      getRowKey={getRowKey}
+      renderRow={renderRow}
+      header={<TodayHeader {...props} />}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReadingItem } from '@frimas/domain/schedule/agenda';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRelativeTimeFormatter } from '../../i18n/useRelativeTimeFormatter';
+import { useStackNavigation } from '../../navigation/stack';
+import { APPLIANCE_ICONS } from '../appliances/applianceIcons';
+import { ReadingValue } from '../readings/ReadingValue';
+import { AgendaRow } from './AgendaRow';
+import type { TodayProps } from './TodayProps';
+
+export function ReadingRow({
+  item,
+  snapshot,
+  agenda,
+}: TodayProps & { item: ReadingItem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const formatRelativeTime = useRelativeTimeFormatter(
+    agenda.date,
+    snapshot.restaurant.timezone,
+  );
+  const { appliance, latestReading, status, dueAtMs } = item;
+  const doneReading = status === 'done' ? latestReading : null;
+
+  function getDetail(): string {
+    if (doneReading) {
+      return [
+        t('today.reading.takenAt', {
+          time: formatRelativeTime(doneReading.effectiveAtMs),
+        }),
+        snapshot.memberNameById[doneReading.original.takenBy],
+      ]
+        .filter(Boolean)
+        .join(' · ');
+    }
+    if (dueAtMs === null) {
+      return t('today.reading.neverDue');
+    }
+    return latestReading || status === 'upcoming'
+      ? t('today.reading.dueAt', { time: formatRelativeTime(dueAtMs) })
+      : t('today.reading.first');
+  }
+
+  return (
+    <AgendaRow
+      icon={APPLIANCE_ICONS[appliance.type]}
+      title={appliance.name}
+      detail={getDetail()}
+      status={status}
+      syncState={
+        latestReading
+          ? snapshot.syncStateById[latestReading.current.id]
+          : undefined
+      }
+      trailing={doneReading && <ReadingValue reading={doneReading.current} />}
+      onPress={() =>
+        navigation.navigate('LogReading', { applianceId: appliance.id })
+      }
+    />
+  );
+}
