@@ -9,6 +9,7 @@ import { constants as zlibConstants } from 'node:zlib';
 import { registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/authRoutes';
 import type { ServerDependencies } from './dependencies';
+import { registerExportRoutes } from './exports/exportRoutes';
 import type { ApiServer } from './http/ApiServer';
 import { ignoreEmptyBody } from './http/emptyBody';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
@@ -56,6 +57,7 @@ export async function createServer(
     registerMemberRoutes(api, dependencies);
     registerSyncRoutes(api, dependencies);
     registerEventsRoute(api, dependencies);
+    registerExportRoutes(api, dependencies);
   });
   return server;
 }

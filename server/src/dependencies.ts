@@ -12,6 +12,8 @@ export interface ServerConfiguration {
   trustedProxies?: string[];
   /** Defaults to `EVENTS_POLL_TIMEOUT_MS`. */
   eventsPollTimeoutMs?: number;
+  /** Defaults to `EXPORT_IDLE_TIMEOUT_MS`. */
+  exportIdleTimeoutMs?: number;
 }
 
 export interface LogStream {

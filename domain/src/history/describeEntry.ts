@@ -144,7 +144,7 @@ export function formatDeliveryLine(
   return [product, quantity, lotText].filter(Boolean).join(', ');
 }
 
-/** Returns the record's non-empty values other than its subject, result, limits and photo. */
+/** Returns the record's non-empty values other than its subject, result, limits and photo. A void row has only its reason. */
 export function listDetails(
   { entityType, record }: EntryVersion,
   locale: Locale,
@@ -160,6 +160,9 @@ export function listDetails(
   };
 
   addDetail('reason', record.amendmentReason);
+  if (record.isVoid) {
+    return details;
+  }
   if (entityType === 'maintenanceEvent') {
     addDetail('description', record.description);
     return details;

@@ -9,7 +9,7 @@ export const CELL_STATUS_LABELS: Labels<CellStatus> = {
   noRecord: { fr: 'Aucune inscription', en: 'No record' },
   closed: { fr: 'Fermé', en: 'Closed' },
   outOfService: { fr: 'Hors service', en: 'Out of service' },
-  notDue: { fr: 'Non requis ce jour-là', en: 'Not due that day' },
+  notDue: { fr: 'Non requis', en: 'Not due' },
   inactive: { fr: 'Pas au registre', en: 'Not in the logbook' },
   future: { fr: 'À venir', en: 'Upcoming' },
 };
@@ -28,8 +28,8 @@ export const INSPECTION_LABELS = {
   },
   references: { fr: 'Références réglementaires', en: 'Regulatory references' },
   hasAmendment: {
-    fr: 'Inscription rectifiée ou annulée',
-    en: 'Record amended or voided',
+    fr: 'Rectifié ou annulé',
+    en: 'Amended or voided',
   },
   cellValueExplanation: {
     fr: 'Chaque case donne le relevé le moins favorable de la journée, selon les limites en vigueur ce jour-là.',

@@ -240,3 +240,12 @@ test('the completion range extends the month to whole weeks', () => {
     getCompletionRange({ startDate: '2026-04-10', endDate: '2026-04-12' }),
   ).toEqual({ startDate: '2026-03-30', endDate: '2026-05-03' });
 });
+
+test("a row keeps its readings' limits after the appliance is edited", () => {
+  const grid = buildAprilGrid({
+    appliance: { maxC: 8 },
+    reading: createReadings([2, 3]),
+  });
+
+  expect(grid.applianceRows[0].safeRanges).toEqual([{ minC: null, maxC: 4 }]);
+});

@@ -1,4 +1,5 @@
 import { isOutOfRangeEntry, type HistoryEntry } from '../history/historyEntry';
+import type { SafeRange } from '../readings/safeRange';
 import type { Appliance } from '../records/appliance';
 import { TASK_FREQUENCIES, type CleaningTask } from '../records/cleaningTask';
 import type { MaintenanceEvent } from '../records/maintenanceEvent';
@@ -41,6 +42,8 @@ export interface MonthGridInput {
 
 export interface ApplianceRow {
   appliance: Appliance;
+  /** The distinct limits of the row's readings, oldest first; the appliance's own when it has no reading. */
+  safeRanges: SafeRange[];
   cells: GridCell[];
 }
 
@@ -81,6 +84,13 @@ function createCells(
   return [...entriesByDate].map(([date, dayEntries]) =>
     createGridCell(date, dayEntries, getEmptyStatus),
   );
+}
+
+function listDistinctRanges(ranges: SafeRange[]): SafeRange[] {
+  const rangesByKey = new Map(
+    ranges.map(({ minC, maxC }) => [`${minC} ${maxC}`, { minC, maxC }]),
+  );
+  return [...rangesByKey.values()];
 }
 
 function hasActiveCell({ cells }: ApplianceRow | TaskRow): boolean {
@@ -124,13 +134,18 @@ export function buildMonthGrid({
       maintenanceEvents.filter(event => event.applianceId === appliance.id),
       restaurant.timezone,
     );
-    const cells = createCells(
-      dates,
-      readings.filter(({ original }) => original.applianceId === appliance.id),
-      date =>
-        getEmptyApplianceStatus(calendar, appliance, outOfServicePeriods, date),
+    const applianceEntries = readings.filter(
+      ({ original }) => original.applianceId === appliance.id,
     );
-    return { appliance, cells };
+    const safeRanges = listDistinctRanges(
+      applianceEntries.length > 0
+        ? applianceEntries.map(({ original }) => original)
+        : [appliance],
+    );
+    const cells = createCells(dates, applianceEntries, date =>
+      getEmptyApplianceStatus(calendar, appliance, outOfServicePeriods, date),
+    );
+    return { appliance, safeRanges, cells };
   }
 
   function createTaskRow(task: CleaningTask): TaskRow {

@@ -10,7 +10,7 @@ export interface TimeRange {
 }
 
 /** Returns `YYYY-MM-DDTHH:mm`. An export calls this for every row, so it builds no moment object. */
-function getLocalDateTime(timeMs: number, timezone: string): string {
+export function getLocalDateTime(timeMs: number, timezone: string): string {
   const zone = moment.tz.zone(timezone);
   if (!zone) {
     throw new RangeError(`timezone must be an IANA name, received ${timezone}`);

@@ -1,0 +1,203 @@
+/** What identifies the document: the top of page one, and every page's header and footer. */
+
+import { formatDate, formatDateTime } from '@frimas/domain/format/dateTime';
+import { INSPECTION_LABELS } from '@frimas/domain/inspection/inspectionLabels';
+import {
+  LOGBOOK_LABEL,
+  REGULATORY_DISCLAIMER,
+  REGULATORY_REFERENCES,
+} from '@frimas/domain/labels/regulatoryReferences';
+import { EXPORT_LABELS, formatLabelledValue } from '../exportLabels';
+import type { ExportSource } from '../exportSource';
+import type { PdfCanvas, StyledText } from './PdfCanvas';
+import {
+  COLORS,
+  CONTENT_BOTTOM,
+  CONTENT_LEFT,
+  CONTENT_RIGHT,
+  CONTENT_WIDTH,
+  SECTION_GAP,
+  TEXT_STYLES,
+} from './theme';
+
+const COLUMN_GAP = 14;
+const FOOTER_TOP = CONTENT_BOTTOM + 10;
+const HEADER_PERIOD_WIDTH = 190;
+
+interface Column {
+  width: number;
+  paragraphs: StyledText[];
+}
+
+/** Bounds the height of a name that contains line breaks. */
+function joinLines(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
+
+function formatPeriod({ range, locale }: ExportSource): string {
+  const startText = formatDate(range.startDate, locale, 'long');
+  return range.startDate === range.endDate
+    ? startText
+    : `${startText} ${EXPORT_LABELS.to[locale]} ${formatDate(range.endDate, locale, 'long')}`;
+}
+
+function formatExportTime({
+  exportedAtMs,
+  restaurant,
+  locale,
+}: ExportSource): string {
+  return formatDateTime(exportedAtMs, restaurant.timezone, locale, 'long');
+}
+
+function drawColumns(
+  canvas: PdfCanvas,
+  columns: Column[],
+  bottomMargin: number,
+): void {
+  let x = CONTENT_LEFT;
+  let bottom = canvas.y;
+  for (const { width, paragraphs } of columns) {
+    const lines = paragraphs.flatMap(paragraph =>
+      canvas.wrapText(paragraph, width - COLUMN_GAP),
+    );
+    bottom = Math.max(bottom, canvas.drawLines(lines, x, canvas.y));
+    x += width;
+  }
+  canvas.y = bottom + bottomMargin;
+}
+
+function drawParagraph(
+  canvas: PdfCanvas,
+  paragraph: StyledText,
+  bottomMargin: number,
+): void {
+  drawColumns(
+    canvas,
+    [{ width: CONTENT_WIDTH, paragraphs: [paragraph] }],
+    bottomMargin,
+  );
+}
+
+function createFactColumn(label: string, value: string, width: number): Column {
+  return {
+    width,
+    paragraphs: [
+      { text: label, style: TEXT_STYLES.secondary },
+      { text: value, style: TEXT_STYLES.subheading },
+    ],
+  };
+}
+
+export function drawTitleBlock(canvas: PdfCanvas, source: ExportSource): void {
+  const { restaurant, locale } = source;
+  drawParagraph(
+    canvas,
+    { text: LOGBOOK_LABEL[locale], style: TEXT_STYLES.overline },
+    2,
+  );
+  drawParagraph(
+    canvas,
+    { text: joinLines(restaurant.name), style: TEXT_STYLES.title },
+    8,
+  );
+  drawColumns(
+    canvas,
+    [
+      createFactColumn(
+        INSPECTION_LABELS.permitNumber[locale],
+        joinLines(restaurant.permitNumber),
+        140,
+      ),
+      createFactColumn(EXPORT_LABELS.period[locale], formatPeriod(source), 250),
+      createFactColumn(
+        EXPORT_LABELS.timezone[locale],
+        restaurant.timezone,
+        150,
+      ),
+      createFactColumn(
+        EXPORT_LABELS.exportedAt[locale],
+        formatExportTime(source),
+        192,
+      ),
+    ],
+    10,
+  );
+  canvas.fillRectangle(
+    CONTENT_LEFT,
+    canvas.y,
+    CONTENT_WIDTH,
+    1.5,
+    COLORS.primary,
+  );
+  canvas.y += 12;
+
+  drawParagraph(
+    canvas,
+    { text: INSPECTION_LABELS.references[locale], style: TEXT_STYLES.strong },
+    3,
+  );
+  drawColumns(
+    canvas,
+    REGULATORY_REFERENCES.map(reference => ({
+      width: CONTENT_WIDTH / REGULATORY_REFERENCES.length,
+      paragraphs: [
+        { text: reference.fact[locale], style: TEXT_STYLES.cell },
+        { text: reference.source[locale], style: TEXT_STYLES.caption },
+      ],
+    })),
+    5,
+  );
+  drawParagraph(
+    canvas,
+    { text: REGULATORY_DISCLAIMER[locale], style: TEXT_STYLES.caption },
+    SECTION_GAP,
+  );
+}
+
+function drawPageHeader(canvas: PdfCanvas, source: ExportSource): void {
+  const { restaurant, locale } = source;
+  const permitText = formatLabelledValue(
+    INSPECTION_LABELS.permitNumber[locale],
+    restaurant.permitNumber,
+    locale,
+  );
+  const text = joinLines(`${restaurant.name} · ${permitText}`);
+  canvas.drawAlignedText(
+    { text: formatPeriod(source), style: TEXT_STYLES.cell },
+    CONTENT_RIGHT,
+    canvas.y,
+    'right',
+  );
+  drawColumns(
+    canvas,
+    [
+      {
+        width: CONTENT_WIDTH - HEADER_PERIOD_WIDTH,
+        paragraphs: [{ text, style: TEXT_STYLES.cell }],
+      },
+    ],
+    12,
+  );
+}
+
+export function drawPageFrame(canvas: PdfCanvas, source: ExportSource): void {
+  const { restaurant, locale } = source;
+  if (canvas.pageNumber > 1) {
+    drawPageHeader(canvas, source);
+  }
+  const footerText = `Frimas · ${LOGBOOK_LABEL[locale]} · ${EXPORT_LABELS.exportedAt[locale]} ${formatExportTime(source)} (${restaurant.timezone})`;
+  canvas.drawText(
+    { text: footerText, style: TEXT_STYLES.caption },
+    CONTENT_LEFT,
+    FOOTER_TOP,
+  );
+  canvas.drawAlignedText(
+    {
+      text: `${EXPORT_LABELS.page[locale]} ${canvas.pageNumber}`,
+      style: TEXT_STYLES.label,
+    },
+    CONTENT_RIGHT,
+    FOOTER_TOP,
+    'right',
+  );
+}
