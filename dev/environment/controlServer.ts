@@ -1,0 +1,50 @@
+import { emailSchema } from '@frimas/domain/api/auth';
+import fastify from 'fastify';
+import { z } from 'zod';
+import type { EnvironmentState } from '../preview/controlApi';
+import { LOOPBACK_ADDRESS } from './ports';
+import type { Backend } from './startBackend';
+
+const clockRequestSchema = z.object({ durationMs: z.int().positive() });
+const sessionRequestSchema = z.object({ email: emailSchema });
+
+export interface ControlServer {
+  url: string;
+  stop(): Promise<void>;
+}
+
+export interface ControlServerOptions {
+  databaseId: string;
+  saveClockOffset?: (offsetMs: number) => Promise<void>;
+}
+
+/** Serves the preview's controls. They need no authentication, so they have their own listener, always on loopback. */
+export async function startControlServer(
+  { api, clock, inbox }: Backend,
+  { databaseId, saveClockOffset }: ControlServerOptions,
+): Promise<ControlServer> {
+  function getState(): EnvironmentState {
+    return {
+      databaseId,
+      clockOffsetMs: clock.getOffsetMs(),
+      messages: inbox.listMessages(),
+    };
+  }
+
+  const server = fastify({ forceCloseConnections: true });
+  server.get('/state', getState);
+  server.post('/clock', async request => {
+    const { durationMs } = clockRequestSchema.parse(request.body);
+    clock.setOffsetMs(clock.getOffsetMs() + durationMs);
+    await saveClockOffset?.(clock.getOffsetMs());
+    return getState();
+  });
+  server.post('/sessions', request =>
+    api.signIn(sessionRequestSchema.parse(request.body).email),
+  );
+
+  return {
+    url: await server.listen({ host: LOOPBACK_ADDRESS, port: 0 }),
+    stop: () => server.close(),
+  };
+}
