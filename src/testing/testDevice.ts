@@ -42,6 +42,7 @@ export function createFakeBackend({ pageSize }: { pageSize?: number } = {}) {
 /** Returns a signed-out device on real SQLite. It syncs only on `sync()`, until its runtime is started or rendered. */
 export async function createTestDevice(
   backend: TestBackend = createFakeBackend(),
+  sqlConnection = createNodeSqlConnection(),
 ) {
   const { clock, serverUrl } = backend;
   const network = createFaultyNetwork(backend.adapter, clock.setTimer);
@@ -49,7 +50,7 @@ export async function createTestDevice(
     serverUrl,
     clock,
     httpAdapter: network.adapter,
-    sqlConnection: createNodeSqlConnection(),
+    sqlConnection,
   });
 
   const device = {
@@ -97,8 +98,9 @@ export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 export async function createOwnerDevice(
   backend?: TestBackend,
   email = OWNER_EMAIL,
+  sqlConnection = createNodeSqlConnection(),
 ) {
-  const device = await createTestDevice(backend);
+  const device = await createTestDevice(backend, sqlConnection);
   await device.signIn(email);
   await device.runtime.store
     .dispatch(

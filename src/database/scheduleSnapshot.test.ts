@@ -1,0 +1,104 @@
+import {
+  APPLIANCE_ID,
+  createAppliance,
+  createCleaningTask,
+  createReading,
+  createRestaurant,
+  createTaskCompletion,
+  TASK_ID,
+} from '@frimas/domain/testing/factories';
+import { listCountingRecords } from '@frimas/domain/schedule/countingRecords';
+import fc from 'fast-check';
+import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
+import { createDatabase } from './createDatabase';
+import { migrateDatabase } from './migrations';
+import { upsertRecords } from './records';
+import { loadScheduleSnapshot } from './scheduleSnapshot';
+
+async function loadSnapshot({ readings = [], completions = [] }) {
+  const database = createDatabase(createNodeSqlConnection());
+  await migrateDatabase(database);
+  await upsertRecords(database, 'restaurant', [createRestaurant()], 'synced');
+  await upsertRecords(
+    database,
+    'appliance',
+    [createAppliance({ id: APPLIANCE_ID })],
+    'synced',
+  );
+  await upsertRecords(
+    database,
+    'cleaningTask',
+    [createCleaningTask({ id: TASK_ID })],
+    'synced',
+  );
+  await upsertRecords(database, 'reading', readings, 'synced');
+  await upsertRecords(database, 'taskCompletion', completions, 'synced');
+  return loadScheduleSnapshot(database);
+}
+
+function getInstant(hour) {
+  return new Date(Date.UTC(2027, 2, 1, hour)).toISOString();
+}
+
+test('the snapshot holds only the latest completion of a task', async () => {
+  const completions = [1, 3, 2].map(hour =>
+    createTaskCompletion({ doneAt: getInstant(hour) }),
+  );
+
+  const { latestCompletions } = await loadSnapshot({ completions });
+
+  expect(latestCompletions).toMatchObject([
+    { doneAt: '2027-03-01T03:00:00.000Z' },
+  ]);
+});
+
+test('the snapshot falls back to the reading before a voided one', async () => {
+  const earlier = createReading({ takenAt: getInstant(1) });
+  const voided = createReading({ takenAt: getInstant(2) });
+  const correction = createReading({
+    takenAt: voided.takenAt,
+    amendsId: voided.id,
+    isVoid: true,
+  });
+
+  const { latestReadings } = await loadSnapshot({
+    readings: [earlier, voided, correction],
+  });
+
+  expect(latestReadings).toMatchObject([{ id: earlier.id }]);
+});
+
+test('the query selects the same current reading as the domain rule on the full history', async () => {
+  const instant = fc.integer({ min: 0, max: 3 }).map(getInstant);
+  const rowFields = {
+    id: fc.noBias(fc.uuid()),
+    createdAt: instant,
+    receivedAt: fc.option(instant),
+  };
+  const history = fc.array(
+    fc.tuple(
+      fc.record({ ...rowFields, takenAt: instant }),
+      fc.array(fc.record({ ...rowFields, isVoid: fc.boolean() }), {
+        maxLength: 3,
+      }),
+    ),
+  );
+  const getCurrentId = rows =>
+    listCountingRecords(rows, ({ takenAt }) => takenAt).pop()?.current.id;
+
+  await fc.assert(
+    fc.asyncProperty(history, async entries => {
+      const readings = entries.flatMap(([original, corrections]) => [
+        createReading(original),
+        ...corrections.map(correction =>
+          createReading({ ...original, ...correction, amendsId: original.id }),
+        ),
+      ]);
+
+      const { latestReadings } = await loadSnapshot({ readings });
+
+      expect(getCurrentId(latestReadings)).toBe(getCurrentId(readings));
+    }),
+    { seed: 1, numRuns: 40 },
+  );
+});
