@@ -61,18 +61,26 @@ export function appendChanges(state: ServerState, changes: Change[]): void {
   state.eventEmitter.emit();
 }
 
+/** Returns the position of `cursor` in the log, or -1 without one. Throws `cursor_unknown` if a restore removed it. */
+export function getCursorIndex(
+  state: ServerState,
+  cursor?: string | null,
+): number {
+  const index = state.changeLog.findIndex(entry => entry.cursor === cursor);
+  if (cursor && index === -1) {
+    throw new FakeHttpError('cursor_unknown');
+  }
+  return index;
+}
+
 /** Returns the last write of each record of a restaurant after the cursor `since`, oldest first. */
 export function listLogEntries(
   state: ServerState,
   restaurantId: string,
   since?: string | null,
 ): ServerState['changeLog'] {
-  const sinceIndex = state.changeLog.findIndex(entry => entry.cursor === since);
-  if (since && sinceIndex === -1) {
-    throw new FakeHttpError('cursor_unknown');
-  }
   const entriesByKey = new Map<string, ServerState['changeLog'][number]>();
-  for (const entry of state.changeLog.slice(sinceIndex + 1)) {
+  for (const entry of state.changeLog.slice(getCursorIndex(state, since) + 1)) {
     const { entityType, record } = entry.change;
     if (record.restaurantId === restaurantId) {
       entriesByKey.delete(entityType + record.id);

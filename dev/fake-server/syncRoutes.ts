@@ -14,6 +14,7 @@ import type { Actor } from '@frimas/domain/sync/pushContext';
 import { authenticateMember } from './authRoutes';
 import {
   appendChanges,
+  getCursorIndex,
   getServerTime,
   listLogEntries,
   type Routes,
@@ -42,7 +43,10 @@ export function createSyncRoutes(state: ServerState, pageSize: number): Routes {
   return {
     'POST /sync/push': (request): PushResponse => {
       const actor = authenticateMember(state, request);
-      const { sentAt, changes } = pushRequestSchema.parse(request.body);
+      const { sentAt, changes, writeCursor } = pushRequestSchema.parse(
+        request.body,
+      );
+      getCursorIndex(state, writeCursor);
       const receivedAt = getServerTime(state);
       const { results, writes } = decidePush({
         parseResults: changes.map(parseChange),
@@ -54,10 +58,15 @@ export function createSyncRoutes(state: ServerState, pageSize: number): Routes {
         receivedAt,
       });
       appendChanges(state, writes);
-      return { serverTime: receivedAt, results };
+      return {
+        serverTime: receivedAt,
+        results,
+        writeCursor: state.changeLog.at(-1)?.cursor,
+      };
     },
     'GET /sync/pull': (request): PullResponse => {
       const actor = authenticateMember(state, request);
+      getCursorIndex(state, request.query.writeCursor);
       const entries = listLogEntries(
         state,
         actor.restaurantId,

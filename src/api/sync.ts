@@ -15,6 +15,7 @@ function isRecord(value: unknown): boolean {
 
 const pushResponseSchema = z.object({
   serverTime: instantSchema,
+  writeCursor: z.string().optional(),
   results: z.array(
     z.object({
       id: z.string().nullable(),
@@ -40,20 +41,28 @@ const pullResponseSchema = z.object({
   remainingCount: z.number().default(0),
 });
 
-/** `getSentAt` is called for each attempt, because the server reads any age of `sentAt` as clock skew. */
+interface PushParameters {
+  deviceId: string;
+  changes: Change[];
+  writeCursor: string | null;
+  /** Called for each attempt, because the server reads any age of `sentAt` as clock skew. */
+  getSentAt: () => string;
+}
+
 export function postChanges(
   client: ApiClient,
-  {
-    deviceId,
-    changes,
-    getSentAt,
-  }: { deviceId: string; changes: Change[]; getSentAt: () => string },
+  { deviceId, changes, writeCursor, getSentAt }: PushParameters,
   signal?: AbortSignal,
 ): Promise<PushResponse> {
   return client.sendRequest({
     method: 'POST',
     url: '/sync/push',
-    createData: () => ({ deviceId, sentAt: getSentAt(), changes }),
+    createData: () => ({
+      deviceId,
+      sentAt: getSentAt(),
+      changes,
+      writeCursor: writeCursor ?? undefined,
+    }),
     responseSchema: pushResponseSchema.refine(
       ({ results }) =>
         results.length === changes.length &&
@@ -68,12 +77,12 @@ export function postChanges(
 
 export function getChanges(
   client: ApiClient,
-  cursor: string | null,
+  params: { since: string | null; writeCursor: string | null },
   signal?: AbortSignal,
 ): Promise<PullResponse> {
   return client.sendRequest({
     url: '/sync/pull',
-    params: { since: cursor },
+    params,
     responseSchema: pullResponseSchema,
     timeout: TRANSFER_TIMEOUT_MS,
     signal,

@@ -19,6 +19,8 @@ export function getActor({ user }: Account): Actor | null {
 
 export interface SyncProgress {
   cursor: string | null;
+  /** From the last push. It lets the server detect a restore that lost records which were pushed but not yet pulled. */
+  writeCursor: string | null;
   isInitialPullComplete: boolean;
   lastSyncedAt: string | null;
   /** Device time minus server time at the last push, or `null` when within `MAX_CLOCK_SKEW_MS`. */
@@ -41,6 +43,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   account: { user: null, accessError: null },
   sync: {
     cursor: null,
+    writeCursor: null,
     isInitialPullComplete: false,
     lastSyncedAt: null,
     clockSkewMs: null,

@@ -2,7 +2,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SyncProgress } from '../database/deviceState';
 import type { Failure } from './failure';
 
-export interface SyncStatus extends Omit<SyncProgress, 'cursor'> {
+export interface SyncStatus extends Omit<
+  SyncProgress,
+  'cursor' | 'writeCursor'
+> {
   /** The connectivity flag, corrected to `true` by a successful sync. */
   isOnline: boolean;
   isSyncing: boolean;

@@ -78,12 +78,16 @@ async function storePage(
 /** Pulls every page after the stored cursor, downloading each while the previous one is stored. */
 export async function pullChanges(context: SyncContext): Promise<void> {
   const { database, client, signal } = context;
-  const { cursor } = await readDeviceState(database, 'sync');
-  let page = await getChanges(client, cursor, signal);
+  const { cursor, writeCursor } = await readDeviceState(database, 'sync');
+  let page = await getChanges(client, { since: cursor, writeCursor }, signal);
   let pulledCount = 0;
 
   while (page.hasMore) {
-    const nextPagePromise = getChanges(client, page.cursor, signal);
+    const nextPagePromise = getChanges(
+      client,
+      { since: page.cursor, writeCursor },
+      signal,
+    );
     // The rejection is thrown by the `await` below, once this page is stored.
     nextPagePromise.catch(() => {});
     await storePage(context, page);

@@ -5,7 +5,7 @@ import {
 import type { Change } from '@frimas/domain/records/entities';
 import { getLargeClockSkewMs } from '@frimas/domain/time/clockSkew';
 import { postChanges } from '../api/sync';
-import { updateDeviceState } from '../database/deviceState';
+import { readDeviceState, updateDeviceState } from '../database/deviceState';
 import {
   listEntriesByIds,
   listPendingEntryIds,
@@ -42,7 +42,7 @@ async function pushBatch(
   context: SyncContext,
   entries: OutboxEntry[],
 ): Promise<void> {
-  const { services, actor, client, signal } = context;
+  const { services, database, actor, client, signal } = context;
   let sentAt = '';
   function getSentAt(): string {
     sentAt = new Date(services.clock.getNowMs()).toISOString();
@@ -50,12 +50,14 @@ async function pushBatch(
   }
 
   const deviceId = await services.deviceInfo.getDeviceId();
-  const { serverTime, results } = await postChanges(
+  const { writeCursor } = await readDeviceState(database, 'sync');
+  const response = await postChanges(
     client,
-    { deviceId, changes: entries.map(getPushedChange), getSentAt },
+    { deviceId, changes: entries.map(getPushedChange), writeCursor, getSentAt },
     signal,
   );
 
+  const { serverTime, results } = response;
   const clockSkewMs = getLargeClockSkewMs(sentAt, serverTime);
   await runSyncTransaction(context, async transaction => {
     await storePushResults(transaction, entries, results, {
@@ -64,7 +66,10 @@ async function pushBatch(
       receivedAt: serverTime,
       clockSkewMs,
     });
-    await updateDeviceState(transaction, 'sync', { clockSkewMs });
+    await updateDeviceState(transaction, 'sync', {
+      clockSkewMs,
+      writeCursor: response.writeCursor ?? null,
+    });
   });
   context.onTablesChange([
     ...listEntityTypes(entries),

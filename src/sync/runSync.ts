@@ -7,8 +7,8 @@ import { runSyncTransaction, type SyncContext } from './SyncContext';
 
 /** Pushes, then pulls. The two never overlap, so each response is at least as new as every one stored before it. */
 export async function runSync(context: SyncContext): Promise<void> {
-  await pushChanges(context);
   try {
+    await pushChanges(context);
     await pullChanges(context);
   } catch (error) {
     if (!hasErrorCode(error, 'cursor_unknown')) {

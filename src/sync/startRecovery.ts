@@ -81,7 +81,10 @@ export async function startRecovery(context: SyncContext): Promise<void> {
         queuedAt,
       );
     }
-    await updateDeviceState(transaction, 'sync', { cursor: null });
+    await updateDeviceState(transaction, 'sync', {
+      cursor: null,
+      writeCursor: null,
+    });
   });
   context.onTablesChange([...ENTITY_TYPES, 'outbox']);
 }
