@@ -30,6 +30,16 @@ const screenProject = {
   displayName: 'screen',
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/**/*.test.tsx'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  // With fake timers, `findBy` and `waitFor` do not time out on a slow machine.
+  fakeTimers: {
+    enableGlobally: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  },
   transformIgnorePatterns: [
     createIgnorePattern([
       ...ES_MODULE_PACKAGES,

@@ -14,7 +14,7 @@ export const syncFr = {
   statusBar: {
     offline: 'Hors ligne',
     syncFailed: 'Synchronisation interrompue',
-    withPending: '{{status}} · {{pendingCount}} en attente',
+    withPending: '{{status}} · {{pendingCount}} à envoyer',
     sessionExpired: 'Session expirée. Reconnectez-vous pour synchroniser.',
     superseded_one: '{{count}} modification a été remplacée',
     superseded_other: '{{count}} modifications ont été remplacées',

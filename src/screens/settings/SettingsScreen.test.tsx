@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../testing/renderApp';
+import {
+  createFakeBackend,
+  createOwnerDevice,
+  createStaffDevice,
+} from '../../testing/testDevice';
+import { saveAppliance, saveReading } from '../../testing/testRecords';
+
+async function openSettings(device) {
+  const user = await renderApp(device);
+  await user.press(await screen.findByLabelText('Réglages'));
+  await screen.findByLabelText('Se déconnecter');
+  return user;
+}
+
+test('the shared invitation contains the invite code', async () => {
+  const device = await createOwnerDevice();
+  const [{ inviteCode }] = await device.listRecords('restaurant');
+  const shareText = jest.spyOn(device.services.sharing, 'shareText');
+  const user = await openSettings(device);
+
+  await user.press(await screen.findByLabelText('Partager le code'));
+
+  expect(shareText).toHaveBeenCalledWith(expect.stringContaining(inviteCode));
+});
+
+test('staff see no invite code', async () => {
+  const backend = createFakeBackend();
+
+  await openSettings(
+    await createStaffDevice(backend, await createOwnerDevice(backend)),
+  );
+
+  expect(screen.queryByText('Code d’invitation')).toBeNull();
+});
+
+test('a language change applies immediately', async () => {
+  const user = await openSettings(await createOwnerDevice());
+
+  await user.press(screen.getByLabelText('English'));
+
+  expect(await screen.findByLabelText('Sign out')).toBeVisible();
+});
+
+test('sign-out warns with the count of unsynced records', async () => {
+  const device = await createOwnerDevice();
+  device.setOnline(false);
+  await saveAppliance(device);
+  await saveReading(device);
+  const user = await openSettings(device);
+
+  await user.press(screen.getByLabelText('Se déconnecter'));
+
+  expect(
+    await screen.findByText(/2 entrées ne sont pas synchronisées/),
+  ).toBeVisible();
+});
