@@ -2,6 +2,7 @@ import type { Labels, Locale } from '@frimas/domain/locale';
 
 export const EXPORT_LABELS = {
   period: { fr: 'Période', en: 'Period' },
+  from: { fr: 'Du', en: 'From' },
   to: { fr: 'au', en: 'to' },
   timezone: { fr: 'Fuseau horaire', en: 'Time zone' },
   exportedAt: { fr: 'Exporté le', en: 'Exported on' },

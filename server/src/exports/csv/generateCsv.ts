@@ -15,8 +15,8 @@ export async function* generateCsv(
   const options: Options = {
     delimiter: DELIMITERS[source.locale],
     record_delimiter: 'windows',
-    // Quotes a cell that holds a bare LF or CR too.
-    quote_record_delimiter: true,
+    // Spreadsheets also split on a bare line break, and some on either delimiter.
+    quoted_match: /[\n\r\t,;]/,
   };
 
   // Without the byte order mark, Excel reads UTF-8 as Windows-1252.

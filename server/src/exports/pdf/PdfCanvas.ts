@@ -56,9 +56,13 @@ export class PdfCanvas {
     this.drawPageFrame(this);
   }
 
+  hasSpace(height: number): boolean {
+    return this.y + height <= CONTENT_BOTTOM;
+  }
+
   /** Adds a page unless `height` fits on the current one. Returns whether it did. */
   ensureSpace(height: number): boolean {
-    const isPageFull = this.y + height > CONTENT_BOTTOM;
+    const isPageFull = !this.hasSpace(height);
     if (isPageFull) {
       this.addPage();
     }
@@ -66,11 +70,8 @@ export class PdfCanvas {
   }
 
   /** Adds a bookmark to the current page. */
-  addBookmark(
-    title: string,
-    parent: PDFKit.PDFOutline = this.document.outline,
-  ): PDFKit.PDFOutline {
-    return parent.addItem(title);
+  addBookmark(title: string): void {
+    this.document.outline.addItem(title);
   }
 
   measureWidth({ text, style }: StyledText): number {
@@ -95,7 +96,10 @@ export class PdfCanvas {
   drawText({ text, style }: StyledText, x: number, y: number): void {
     this.setFont(style);
     this.setFillColor(style.color);
-    this.document.text(text, x, y, { lineBreak: false });
+    this.document.text(text, x, y, {
+      lineBreak: false,
+      strike: style.hasStrikethrough,
+    });
   }
 
   drawAlignedText(

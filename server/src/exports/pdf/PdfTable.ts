@@ -1,3 +1,5 @@
+import type { Locale } from '@frimas/domain/locale';
+import { formatContinuedTitle } from './headingText';
 import { getLinesHeight, type PdfCanvas, type StyledText } from './PdfCanvas';
 import {
   CELL_PADDING_X,
@@ -39,18 +41,22 @@ export class PdfTable {
     private readonly canvas: PdfCanvas,
     private readonly title: StyledText,
     private readonly columns: TableColumn[],
+    private readonly locale: Locale,
   ) {}
 
   private drawHeader(): void {
     const { canvas } = this;
-    if (!this.hasStarted) {
-      canvas.drawText(this.title, CONTENT_LEFT, canvas.y);
-      canvas.y += this.title.style.lineHeight + CELL_PADDING_Y;
-      this.hasStarted = true;
-    }
+    const title = this.hasStarted
+      ? {
+          text: formatContinuedTitle(this.title.text, this.locale),
+          style: TEXT_STYLES.subheading,
+        }
+      : this.title;
+    canvas.y =
+      canvas.drawLines([title], CONTENT_LEFT, canvas.y) + CELL_PADDING_Y;
+    this.hasStarted = true;
     this.drawCells(
-      this.columns.map(({ title }) => [
-        { text: title, style: TEXT_STYLES.label },
+      this.columns.map(column => [{ text: column.title, style: TEXT_STYLES.label },
       ]),
     );
     canvas.y += MIN_ROW_HEIGHT;

@@ -11,6 +11,7 @@ import { TASK_FREQUENCY_LABELS } from '@frimas/domain/labels/recordLabels';
 import type { Locale } from '@frimas/domain/locale';
 import { EXPORT_LABELS, formatLabelledValue } from '../exportLabels';
 import { drawGridCell, drawLegend, LEGEND_HEIGHT } from './gridCells';
+import { formatContinuedTitle, joinLines } from './headingText';
 import { getLinesHeight, type PdfCanvas } from './PdfCanvas';
 import {
   CELL_PADDING_Y,
@@ -123,21 +124,22 @@ function drawSection(
   const { title, nameWidth, dayWidth, locale } = layout;
   rows.forEach(({ name, caption, cells }, rowIndex) => {
     const nameLines = [
-      { text: name, style: TEXT_STYLES.label },
-      { text: caption, style: TEXT_STYLES.caption },
+      { text: joinLines(name), style: TEXT_STYLES.label },
+      { text: joinLines(caption), style: TEXT_STYLES.caption },
     ].flatMap(paragraph =>
       canvas.wrapText(paragraph, nameWidth - 2 * NAME_PADDING_X),
     );
     const height = getLinesHeight(nameLines) + 2 * CELL_PADDING_Y;
 
-    // Room for the legend keeps it on the same page as the last row.
-    const isNewPage = canvas.ensureSpace(
+    const isPageFull = !canvas.hasSpace(
       height + LEGEND_HEIGHT + (rowIndex === 0 ? DAY_HEADER_HEIGHT : 0),
     );
-    if (isNewPage) {
-      drawHeading(canvas, `${title} (${EXPORT_LABELS.continued[locale]})`);
+    if (isPageFull) {
+      drawLegend(canvas, locale);
+      canvas.addPage();
+      drawHeading(canvas, formatContinuedTitle(title, locale));
     }
-    if (isNewPage || rowIndex === 0) {
+    if (isPageFull || rowIndex === 0) {
       drawDayHeader(canvas, layout, sectionTitle);
     }
 

@@ -28,7 +28,7 @@ import type { StyledText } from './PdfCanvas';
 import type { TableColumn, TableRow } from './PdfTable';
 import { TEXT_STYLES } from './theme';
 
-const { body, danger, secondary, strong } = TEXT_STYLES;
+const { body, danger, secondary, strong, superseded } = TEXT_STYLES;
 
 export function listEntryColumns(locale: Locale): TableColumn[] {
   return [
@@ -82,17 +82,24 @@ function createSubjectCell(
 }
 
 function createResultCell(
-  { version, isCorrection, correctionLabel }: ExportRow,
+  { entry, version, isCorrection, correctionLabel }: ExportRow,
   locale: Locale,
 ): StyledText[] {
-  const paragraphs: StyledText[] = [];
+  if (version.record.isVoid) {
+    return [];
+  }
+  const currentStyle = isOutOfRange(version) ? danger : body;
+  const paragraphs = [
+    {
+      text: formatResult(version, locale),
+      style: version.record === entry.current ? currentStyle : superseded,
+    },
+  ];
   if (isOutOfRange(version)) {
-    paragraphs.push(
-      { text: formatResult(version, locale), style: danger },
-      { text: `▲ ${HISTORY_FLAG_LABELS.outOfRange[locale]}`, style: danger },
-    );
-  } else if (!version.record.isVoid) {
-    paragraphs.push({ text: formatResult(version, locale), style: body });
+    paragraphs.push({
+      text: `▲ ${HISTORY_FLAG_LABELS.outOfRange[locale]}`,
+      style: danger,
+    });
   }
   if (correctionLabel && !isCorrection) {
     paragraphs.push({ text: `✎ ${correctionLabel}`, style: strong });

@@ -9,6 +9,7 @@ import {
 } from '@frimas/domain/labels/regulatoryReferences';
 import { EXPORT_LABELS, formatLabelledValue } from '../exportLabels';
 import type { ExportSource } from '../exportSource';
+import { joinLines } from './headingText';
 import type { PdfCanvas, StyledText } from './PdfCanvas';
 import {
   COLORS,
@@ -29,16 +30,11 @@ interface Column {
   paragraphs: StyledText[];
 }
 
-/** Bounds the height of a name that contains line breaks. */
-function joinLines(text: string): string {
-  return text.replace(/\s+/g, ' ');
-}
-
 function formatPeriod({ range, locale }: ExportSource): string {
   const startText = formatDate(range.startDate, locale, 'long');
   return range.startDate === range.endDate
     ? startText
-    : `${startText} ${EXPORT_LABELS.to[locale]} ${formatDate(range.endDate, locale, 'long')}`;
+    : `${EXPORT_LABELS.from[locale]} ${startText} ${EXPORT_LABELS.to[locale]} ${formatDate(range.endDate, locale, 'long')}`;
 }
 
 function formatExportTime({
@@ -106,18 +102,18 @@ export function drawTitleBlock(canvas: PdfCanvas, source: ExportSource): void {
       createFactColumn(
         INSPECTION_LABELS.permitNumber[locale],
         joinLines(restaurant.permitNumber),
-        140,
+        130,
       ),
-      createFactColumn(EXPORT_LABELS.period[locale], formatPeriod(source), 250),
+      createFactColumn(EXPORT_LABELS.period[locale], formatPeriod(source), 280),
       createFactColumn(
         EXPORT_LABELS.timezone[locale],
         restaurant.timezone,
-        150,
+        135,
       ),
       createFactColumn(
         EXPORT_LABELS.exportedAt[locale],
         formatExportTime(source),
-        192,
+        187,
       ),
     ],
     10,

@@ -4,12 +4,12 @@ import { LANGUAGE_TAGS, type Locale } from '@frimas/domain/locale';
 import { EXPORT_LABELS, formatLabelledValue } from '../exportLabels';
 import type { ExportSource } from '../exportSource';
 import { listEntryColumns, listEntryRows } from './entryRows';
-import { formatTitleDate } from './formatTitleDate';
+import { formatTitleDate } from './headingText';
 import { drawPageFrame, drawTitleBlock } from './frontMatter';
 import { drawGridPages } from './gridPages';
 import { PdfCanvas } from './PdfCanvas';
 import { PdfTable } from './PdfTable';
-import { PAGE_WIDTH, SECTION_GAP, TEXT_STYLES } from './theme';
+import { PAGE_HEIGHT, PAGE_WIDTH, SECTION_GAP, TEXT_STYLES } from './theme';
 
 /** The totals let a reader check that a printed copy is complete. */
 function drawEndMark(
@@ -56,12 +56,16 @@ async function* drawEntryPages(
     canvas,
     { text: title, style: TEXT_STYLES.heading },
     listEntryColumns(locale),
+    locale,
   );
   let entryCount = 0;
   let day = { date: '', title: '' };
 
   for (const month of source.months) {
     const entries = await source.listEntries(month);
+    if (entryCount === 0 && entries.length > 0) {
+      canvas.ensureSpace(PAGE_HEIGHT / 3);
+    }
     for (const entry of entries) {
       if (entry.date !== day.date) {
         day = {

@@ -27,6 +27,7 @@ type CellContent = Pick<GridCell, 'status' | 'valueC' | 'hasAmendment'>;
 
 export const LEGEND_HEIGHT = 30;
 const AMENDMENT_MARK_SIZE = 5;
+const AMENDMENT_MARK_INSET = 1.5;
 /** A value of five characters, such as −18.5, needs a smaller size to fit a day's column. */
 const LONG_VALUE = { length: 5, size: 6.1 };
 
@@ -83,12 +84,13 @@ export function drawGridCell(
     );
   }
   if (hasAmendment) {
-    const right = x + width;
+    const right = x + width - AMENDMENT_MARK_INSET;
+    const top = y + AMENDMENT_MARK_INSET;
     canvas.fillPolygon(
       [
-        [right - AMENDMENT_MARK_SIZE, y],
-        [right, y],
-        [right, y + AMENDMENT_MARK_SIZE],
+        [right - AMENDMENT_MARK_SIZE, top],
+        [right, top],
+        [right, top + AMENDMENT_MARK_SIZE],
       ],
       style.color,
     );

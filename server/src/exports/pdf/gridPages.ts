@@ -24,7 +24,7 @@ import {
 import { EXPORT_LABELS } from '../exportLabels';
 import type { ExportSource } from '../exportSource';
 import { drawMonthGrid } from './drawMonthGrid';
-import { formatTitleDate } from './formatTitleDate';
+import { formatTitleDate } from './headingText';
 import type { PdfCanvas } from './PdfCanvas';
 import { PdfTable, type TableRow } from './PdfTable';
 import { SECTION_GAP, TEXT_STYLES } from './theme';
@@ -62,14 +62,15 @@ function* drawOutOfRangeTable(
     text: INSPECTION_LABELS.outOfRangeReadings[locale],
     style: TEXT_STYLES.subheading,
   };
-  const table = new PdfTable(canvas, title, [
+  const columns = [
     { title: HISTORY_LABELS.date[locale], width: 112 },
     { title: EXPORT_LABELS.appliance[locale], width: 150 },
     { title: HISTORY_LABELS.temperature[locale], width: 66 },
     { title: HISTORY_LABELS.limits[locale], width: 84 },
     { title: HISTORY_LABELS.author[locale], width: 90 },
     { title: HISTORY_LABELS.correctiveAction[locale], width: 230 },
-  ]);
+  ];
+  const table = new PdfTable(canvas, title, columns, locale);
   canvas.y += SECTION_GAP / 2;
   for (const entry of entries) {
     table.drawRowGroup([createOutOfRangeRow(entry, source)]);
