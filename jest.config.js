@@ -3,7 +3,20 @@ function createIgnorePattern(packagePrefixes) {
   return `/node_modules/(?!${packagePrefixes.join('|')})`;
 }
 
-const ES_MODULE_PACKAGES = ['cookie', 'kysely', 'd3-', 'internmap'];
+const ES_MODULE_PACKAGES = [
+  'cookie',
+  'kysely',
+  'd3-',
+  'internmap',
+  // pdfkit's dependencies
+  '@noble',
+  'brotli',
+  'dfa',
+  'fontkit',
+  'linebreak',
+  'unicode-properties',
+  'unicode-trie',
+];
 
 /** `*.test.ts`: rules, queries, sync and the server, in plain Node. */
 const nodeProject = {
@@ -19,6 +32,7 @@ const nodeProject = {
           ['@babel/preset-env', { targets: { node: 'current' } }],
           '@babel/preset-typescript',
         ],
+        plugins: ['babel-plugin-transform-import-meta'],
       },
     ],
   },

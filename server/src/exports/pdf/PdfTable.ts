@@ -56,7 +56,8 @@ export class PdfTable {
       canvas.drawLines([title], CONTENT_LEFT, canvas.y) + CELL_PADDING_Y;
     this.hasStarted = true;
     this.drawCells(
-      this.columns.map(column => [{ text: column.title, style: TEXT_STYLES.label },
+      this.columns.map(column => [
+        { text: column.title, style: TEXT_STYLES.label },
       ]),
     );
     canvas.y += MIN_ROW_HEIGHT;
