@@ -88,6 +88,7 @@ function checkBundle(platform: Platform): void {
     // Gradle and Xcode also leave minification to hermesc.
     '--minify=false',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
   checkBundledSources(sourceMapPath);
@@ -112,7 +113,9 @@ function checkAutolinking(): void {
   const { dependencies } = readJson<{ dependencies: object }>(
     path.join(ROOT_DIRECTORY, 'package.json'),
   );
-  const nativePackageNames = Object.keys(dependencies).filter(hasPodspec);
+  const nativePackageNames = Object.keys(dependencies).filter(
+    packageName => packageName !== 'react-native' && hasPodspec(packageName),
+  );
   for (const packageName of nativePackageNames) {
     for (const platform of PLATFORMS) {
       if (!config.dependencies[packageName]?.platforms[platform]) {

@@ -1,19 +1,30 @@
 import {
   ACCESSIBLE,
+  ERROR_CODE,
   getGenericPassword,
   resetGenericPassword,
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
 import type { Keystore } from '../DeviceServices';
+import { crashReporter } from './crashReporter';
 
 const SERVICE_NAME = 'ca.frimas.app';
 const ACCOUNT_NAME = 'session';
 
 export const keystore: Keystore = {
   async readSecret() {
-    const credentials = await getGenericPassword({ service: SERVICE_NAME });
-    return credentials ? credentials.password : null;
+    try {
+      const credentials = await getGenericPassword({ service: SERVICE_NAME });
+      return credentials ? credentials.password : null;
+    } catch (error) {
+      if ((error as { code?: string }).code !== ERROR_CODE.INTERNAL_ERROR) {
+        throw error;
+      }
+      // The secret cannot be decrypted, and no retry helps. Treating it as absent lets the user sign in again.
+      crashReporter.reportError(error);
+      return null;
+    }
   },
 
   async writeSecret(secret) {
