@@ -9,13 +9,18 @@ export interface TimeRange {
   endMs: number;
 }
 
-/** Returns `YYYY-MM-DDTHH:mm`. An export calls this for every row, so it builds no moment object. */
-export function getLocalDateTime(timeMs: number, timezone: string): string {
+// Exports and Today convert times in loops, where the zone's offsets cost far less than moment objects.
+function getZone(timezone: string): moment.MomentZone {
   const zone = moment.tz.zone(timezone);
   if (!zone) {
     throw new RangeError(`timezone must be an IANA name, received ${timezone}`);
   }
-  return new Date(timeMs - zone.utcOffset(timeMs) * MINUTE_MS)
+  return zone;
+}
+
+/** Returns `YYYY-MM-DDTHH:mm`. */
+function getLocalDateTime(timeMs: number, timezone: string): string {
+  return new Date(timeMs - getZone(timezone).utcOffset(timeMs) * MINUTE_MS)
     .toISOString()
     .slice(0, 16);
 }
@@ -36,7 +41,8 @@ export function getTimeMs(
   timeOfDay: string,
   timezone: string,
 ): number {
-  return moment.tz(`${date}T${timeOfDay}`, timezone).valueOf();
+  const wallClockMs = Date.parse(`${date}T${timeOfDay}:00Z`);
+  return wallClockMs + getZone(timezone).parse(wallClockMs) * MINUTE_MS;
 }
 
 export function getTimeRange(
