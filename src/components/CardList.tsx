@@ -2,6 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
+import { describeFailure } from '../i18n/describeFailure';
+import { getFailure } from '../store/failure';
 import { useSyncNowMutation } from '../store/syncApi';
 import { colors } from '../theme/colors';
 import { sizes, spacing } from '../theme/layout';
@@ -28,7 +30,7 @@ export function CardList<Row extends { kind: string }>({
   async function handleRefresh(): Promise<void> {
     const { error } = await syncNow();
     if (error) {
-      showToast(t('today.syncFailed'), 'danger');
+      showToast(describeFailure(getFailure(error), t), 'danger');
     }
   }
 

@@ -14,7 +14,6 @@ export const todayEn: typeof todayFr = {
   nothingExpected: 'Nothing scheduled',
   closed: 'Restaurant closed',
   closedUntil: 'Restaurant closed. Reopens {{time}}',
-  syncFailed: 'Can’t reach the server. Your entries will be sent later.',
   status: {
     overdue: 'Overdue',
     due: 'Due',
@@ -25,6 +24,7 @@ export const todayEn: typeof todayFr = {
     first: 'First reading',
     dueAt: 'Due {{time}}',
     takenAt: 'Taken {{time}}',
+    nextAt: 'Next {{time}}',
     neverDue: 'No hours of use scheduled',
   },
   alert: {

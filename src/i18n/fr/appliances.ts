@@ -29,7 +29,7 @@ export const appliancesFr = {
       'Pour un appareil qui ne sert qu’une partie de la journée.',
     usageStart: 'De',
     usageEnd: 'À',
-    saveAndAdd: 'Enregistrer et ajouter un autre',
+    saveAndAdd: 'Enregistrer et ajouter',
     saved: 'Appareil enregistré : {{name}}',
     reversedRange: 'Le maximum ne peut pas être sous le minimum.',
     lenientLimits:

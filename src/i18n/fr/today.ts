@@ -13,7 +13,6 @@ export const todayFr = {
   nothingExpected: 'Rien de prévu',
   closed: 'Restaurant fermé',
   closedUntil: 'Restaurant fermé. Réouverture {{time}}.',
-  syncFailed: 'Serveur injoignable. Vos saisies seront envoyées plus tard.',
   status: {
     overdue: 'En retard',
     due: 'À faire',
@@ -24,6 +23,7 @@ export const todayFr = {
     first: 'Premier relevé',
     dueAt: 'Prévu {{time}}',
     takenAt: 'Relevé {{time}}',
+    nextAt: 'Prochain {{time}}',
     neverDue: 'Aucune heure d’utilisation prévue',
   },
   alert: {

@@ -4,6 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { FormTextField } from '../../components/form/FormFields';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useZodForm } from '../../components/form/useZodForm';
@@ -87,19 +88,19 @@ export function ApplianceForm({
       )}
       backgroundColor="surface"
       footer={
-        <>
+        <ButtonRow>
+          {!appliance && (
+            <Button
+              label={t('appliances.edit.saveAndAdd')}
+              variant="secondary"
+              onPress={createSubmitHandler(onAddAnother)}
+            />
+          )}
           <Button
             label={t('common.save')}
             onPress={createSubmitHandler(closeScreen)}
           />
-          {!appliance && (
-            <Button
-              label={t('appliances.edit.saveAndAdd')}
-              variant="text"
-              onPress={createSubmitHandler(onAddAnother)}
-            />
-          )}
-        </>
+        </ButtonRow>
       }
     >
       <FormTextField

@@ -23,10 +23,9 @@ export function AppliancesScreen(): ReactElement {
       headerAction={
         isOwner && (
           <IconButton
-            icon="add"
+            icon="add-circle"
             label={t('appliances.add')}
-            color="primaryDark"
-            backgroundColor="primaryTint"
+            color="primary"
             onPress={() => navigation.navigate('ApplianceEdit')}
           />
         )

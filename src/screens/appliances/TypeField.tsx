@@ -15,7 +15,6 @@ import {
   formatTypeFields,
   type ApplianceFieldsProps,
 } from './applianceFormSchema';
-import { APPLIANCE_ICONS } from './applianceIcons';
 
 /** Selecting another type fills in its default limits and reading interval. */
 export function TypeField({ form }: ApplianceFieldsProps): ReactElement {
@@ -42,7 +41,7 @@ export function TypeField({ form }: ApplianceFieldsProps): ReactElement {
         {APPLIANCE_TYPES.map(type => (
           <Chip
             key={type}
-            icon={APPLIANCE_ICONS[type]}
+
             label={APPLIANCE_TYPE_LABELS[type][locale]}
             isSelected={type === selectedType}
             onPress={() => selectType(type)}

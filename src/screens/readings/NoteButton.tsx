@@ -29,7 +29,7 @@ export function NoteButton({
       />
       <BottomSheet
         isVisible={isSheetVisible}
-        title={t('readings.note')}
+        title={t('readings.addNote')}
         onClose={closeSheet}
         footer={<Button label={t('common.done')} onPress={closeSheet} />}
       >

@@ -2,9 +2,8 @@ import { parseTemperature } from '@frimas/domain/readings/parseTemperature';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { spacing } from '../../theme/layout';
+import { ButtonRow } from '../../components/ButtonRow';
 import type { ReadingEntry } from './useReadingEntry';
 
 interface SaveButtonsProps {
@@ -27,27 +26,20 @@ export function SaveButtons({
   const isDisabled = !isValueValid || entry.step.name === 'question';
 
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       <Button
         label={t('common.save')}
         variant={onSaveAndNext ? 'secondary' : 'primary'}
         isDisabled={isDisabled}
         onPress={onSave}
-        style={styles.button}
       />
       {onSaveAndNext && (
         <Button
           label={t('readings.saveAndNext')}
           isDisabled={isDisabled}
           onPress={onSaveAndNext}
-          style={styles.button}
         />
       )}
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.xs },
-});

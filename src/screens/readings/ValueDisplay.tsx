@@ -2,6 +2,7 @@ import { localizeNumber } from '@frimas/domain/format/temperature';
 import { isProbeRequired } from '@frimas/domain/readings/applianceDefaults';
 import { parseTemperature } from '@frimas/domain/readings/parseTemperature';
 import { isInRange } from '@frimas/domain/readings/safeRange';
+import { getSuspectedInputError } from '@frimas/domain/readings/suspectedInput';
 import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
@@ -42,13 +43,16 @@ function getValueStatus(
         : 'readings.prompt',
     };
   }
-  return isInRange(valueC, appliance)
-    ? {
+  if (!isInRange(valueC, appliance)) {
+    return { tone: 'danger', icon: 'warning', labelKey: 'readings.outOfRange' };
+  }
+  return getSuspectedInputError(valueC, appliance)
+    ? { tone: 'warning', icon: 'help-circle', labelKey: 'readings.toConfirm' }
+    : {
         tone: 'success',
         icon: 'checkmark-circle',
         labelKey: 'readings.inRange',
-      }
-    : { tone: 'danger', icon: 'warning', labelKey: 'readings.outOfRange' };
+      };
 }
 
 interface ValueDisplayProps {

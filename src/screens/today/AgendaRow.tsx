@@ -21,6 +21,8 @@ const STATUS_BADGES: Record<DueStatus, { icon: IconName; tone: Tone }> = {
 
 interface AgendaRowProps {
   icon: IconName;
+  /** Defaults to the tone of `status`. */
+  iconTone?: Tone;
   title: string;
   detail: string;
   status: DueStatus;
@@ -33,6 +35,7 @@ interface AgendaRowProps {
 /** The layout of every item on Today. */
 export function AgendaRow({
   icon,
+  iconTone,
   title,
   detail,
   status,
@@ -48,7 +51,7 @@ export function AgendaRow({
   return (
     <Card onPress={onPress}>
       <View style={styles.row}>
-        <IconTile icon={icon} tone={badge.tone} />
+        <IconTile icon={icon} tone={iconTone ?? badge.tone} />
         <View style={styles.content}>
           <View style={styles.row}>
             <Text variant="bodyStrong" style={styles.title}>

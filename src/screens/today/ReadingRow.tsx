@@ -1,4 +1,5 @@
 import type { ReadingItem } from '@frimas/domain/schedule/agenda';
+import { getLocalDate } from '@frimas/domain/time/zonedTime';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRelativeTimeFormatter } from '../../i18n/useRelativeTimeFormatter';
@@ -15,12 +16,12 @@ export function ReadingRow({
 }: TodayProps & { item: ReadingItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const formatRelativeTime = useRelativeTimeFormatter(
-    agenda.date,
-    snapshot.restaurant.timezone,
-  );
+  const { timezone } = snapshot.restaurant;
+  const formatRelativeTime = useRelativeTimeFormatter(agenda.date, timezone);
   const { appliance, latestReading, status, dueAtMs } = item;
   const doneReading = status === 'done' ? latestReading : null;
+  const isDueToday =
+    dueAtMs !== null && getLocalDate(dueAtMs, timezone) === agenda.date;
 
   function getDetail(): string {
     if (doneReading) {
@@ -29,6 +30,8 @@ export function ReadingRow({
           time: formatRelativeTime(doneReading.effectiveAtMs),
         }),
         snapshot.memberNameById[doneReading.original.takenBy],
+        isDueToday &&
+          t('today.reading.nextAt', { time: formatRelativeTime(dueAtMs) }),
       ]
         .filter(Boolean)
         .join(' · ');
@@ -44,6 +47,7 @@ export function ReadingRow({
   return (
     <AgendaRow
       icon={APPLIANCE_ICONS[appliance.type]}
+      iconTone={doneReading?.current.inRange === false ? 'danger' : undefined}
       title={appliance.name}
       detail={getDetail()}
       status={status}
