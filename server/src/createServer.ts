@@ -15,6 +15,7 @@ import { ignoreEmptyBody } from './http/emptyBody';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { registerHealthRoute } from './http/healthRoute';
 import { createLoggerOptions } from './http/logging';
+import { registerOpenApi } from './http/openApi';
 import { registerAccountRoutes } from './members/accountRoutes';
 import { registerMemberRoutes } from './members/memberRoutes';
 import { registerRestaurantRoutes } from './members/restaurantRoutes';
@@ -41,6 +42,7 @@ export async function createServer(
   server.setNotFoundHandler(handleUnknownRoute);
   server.addHook('onRequest', ignoreEmptyBody);
 
+  await registerOpenApi(server);
   await server.register(helmet);
   await server.register(compress, {
     encodings: ['gzip'],
@@ -48,7 +50,7 @@ export async function createServer(
     globalDecompression: false,
   });
 
-  server.register(async (api: ApiServer) => {
+  await server.register(async (api: ApiServer) => {
     await registerAuthentication(api, dependencies);
     registerHealthRoute(api, dependencies);
     registerAuthRoutes(api, dependencies);

@@ -9,6 +9,7 @@ import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import { NO_CONTENT_RESPONSE, type ApiServer } from '../http/ApiServer';
 import { signAccessToken } from './accessTokens';
+import { getClientKey } from './clientKey';
 import { enforceRateLimit, type RateLimit } from './rateLimits';
 import { createSession, deleteSession, refreshSession } from './sessions';
 import {
@@ -53,7 +54,11 @@ export function registerAuthRoutes(
     },
     async (request, reply) => {
       const { email } = request.body;
-      await enforceRateLimit(dependencies, CLIENT_CODE_LIMIT, request.ip);
+      await enforceRateLimit(
+        dependencies,
+        CLIENT_CODE_LIMIT,
+        getClientKey(request.ip),
+      );
       await enforceRateLimit(dependencies, HOURLY_EMAIL_CODE_LIMIT, email);
       await enforceRateLimit(dependencies, DAILY_EMAIL_CODE_LIMIT, email);
 

@@ -6,6 +6,7 @@ import {
 } from '@frimas/domain/api/restaurants';
 import { HOUR_MS } from '@frimas/domain/time/calendar';
 import { signAccessToken } from '../auth/accessTokens';
+import { getClientKey } from '../auth/clientKey';
 import { enforceRateLimit, type RateLimit } from '../auth/rateLimits';
 import type { Session } from '../auth/sessions';
 import { getUser } from '../auth/users';
@@ -90,7 +91,7 @@ export function registerRestaurantRoutes(
     },
     async ({ session, body, ip }) => {
       await enforceRateLimit(dependencies, ACCOUNT_JOIN_LIMIT, session.userId);
-      await enforceRateLimit(dependencies, CLIENT_JOIN_LIMIT, ip);
+      await enforceRateLimit(dependencies, CLIENT_JOIN_LIMIT, getClientKey(ip));
       return createMembershipResponse(
         await joinRestaurant(dependencies, session, body),
       );

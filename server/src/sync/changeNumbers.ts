@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { DatabaseTransaction } from '../database/createDatabase';
 import { notifyRestaurant } from './notifications';
 
+/** PostgreSQL ends a lock holder that is idle for this long, such as one whose host lost power. */
+const LOCK_IDLE_TIMEOUT = '30s';
+
 /** Serializes a restaurant's writers, so that change numbers commit in ascending order. */
 export async function lockRestaurant(
   transaction: DatabaseTransaction,
@@ -10,7 +13,11 @@ export async function lockRestaurant(
 ): Promise<void> {
   await transaction
     .selectFrom('restaurants')
-    .select('id')
+    .select(
+      sql`set_config('idle_in_transaction_session_timeout', ${LOCK_IDLE_TIMEOUT}, true)`.as(
+        'idleTimeout',
+      ),
+    )
     .where('id', '=', restaurantId)
     .forNoKeyUpdate()
     .execute();

@@ -1,0 +1,155 @@
+import { ENTITY_TYPES } from '@frimas/domain/records/entities';
+import { getInstant } from '../clock';
+import { RECORD_TABLES } from '../sync/recordTables';
+import {
+  signIn,
+  signUpOwner,
+  signUpStaff,
+  type TestMember,
+} from '../testing/accounts';
+import { createSampleChanges } from '../testing/sampleChanges';
+import { pullPage, pushChanges } from '../testing/sync';
+import {
+  createTestServer,
+  sendRequest,
+  type TestServer,
+} from '../testing/testServer';
+
+let owner: TestMember;
+let staff: TestMember;
+let testServer: TestServer;
+
+beforeAll(async () => {
+  testServer = await createTestServer();
+});
+afterAll(() => testServer.close());
+
+beforeEach(async () => {
+  owner = await signUpOwner(testServer);
+  staff = await signUpStaff(testServer, owner);
+});
+
+async function joinRestaurant(
+  caller: { accessToken: string },
+  inviteCode?: string,
+) {
+  const response = await sendRequest(
+    testServer,
+    caller,
+    'POST /restaurants/join',
+    { inviteCode, displayName: 'Cook' },
+  );
+  return response.json();
+}
+
+test('a new restaurant has a menu address under publicUrl', () => {
+  expect(owner.restaurant.menuUrl).toMatch(
+    /^https:\/\/frimas\.example\/m\/[a-z\d]{12}$/,
+  );
+});
+
+test('the join response omits the invite code', () => {
+  expect(staff.restaurant).not.toHaveProperty('inviteCode');
+});
+
+test('input normalization: an invite code works in lower case with a space', async () => {
+  const code = owner.restaurant.inviteCode!.toLowerCase();
+
+  const { restaurant } = await joinRestaurant(
+    await signIn(testServer),
+    `${code.slice(0, 4)} ${code.slice(4)}`,
+  );
+
+  expect(restaurant.id).toBe(owner.restaurant.id);
+});
+
+test('a replaced invite code is refused', async () => {
+  await sendRequest(testServer, owner, 'POST /restaurants/invite-code');
+
+  const { errorCode } = await joinRestaurant(
+    await signIn(testServer),
+    owner.restaurant.inviteCode,
+  );
+
+  expect(errorCode).toBe('invite_code_invalid');
+});
+
+test('the right invite code is refused after ten wrong ones', async () => {
+  const account = await signIn(testServer);
+  await Promise.all(
+    Array.from({ length: 10 }, () => joinRestaurant(account, '00000000')),
+  );
+
+  const { errorCode } = await joinRestaurant(
+    account,
+    owner.restaurant.inviteCode,
+  );
+
+  expect(errorCode).toBe('rate_limited');
+});
+
+test('two parallel requests create one restaurant', async () => {
+  const account = await signIn(testServer);
+  const body = { name: 'Bistro', permitNumber: '1', displayName: 'Owner' };
+
+  const responses = await Promise.all(
+    [1, 2].map(() =>
+      sendRequest(testServer, account, 'POST /restaurants', body),
+    ),
+  );
+
+  expect(responses.map(({ statusCode }) => statusCode).sort()).toEqual([
+    200, 409,
+  ]);
+});
+
+describe('deleting the restaurant', () => {
+  function deleteRestaurant() {
+    return sendRequest(testServer, owner, 'DELETE /restaurant');
+  }
+
+  test('deletes its records of every type', async () => {
+    await pushChanges(
+      testServer,
+      owner,
+      createSampleChanges(owner, getInstant(testServer.clock)),
+    );
+
+    await deleteRestaurant();
+
+    const rows = await Promise.all(
+      ENTITY_TYPES.map(entityType =>
+        testServer.database
+          .selectFrom(RECORD_TABLES[entityType].tableName)
+          .selectAll()
+          .where('restaurantId', '=', owner.restaurant.id)
+          .execute(),
+      ),
+    );
+    expect(rows.flat()).toEqual([]);
+  });
+
+  test("ends its staff's access", async () => {
+    await deleteRestaurant();
+
+    await expect(pullPage(testServer, staff)).rejects.toThrow(
+      'membership_revoked',
+    );
+  });
+
+  test('lets the owner delete the account', async () => {
+    await deleteRestaurant();
+
+    expect(
+      (await sendRequest(testServer, owner, 'DELETE /account')).statusCode,
+    ).toBe(204);
+  });
+
+  test('is refused while there is another owner', async () => {
+    await sendRequest(testServer, owner, `PATCH /members/${staff.user.id}`, {
+      role: 'owner',
+    });
+
+    expect((await deleteRestaurant()).json().errorCode).toBe('forbidden');
+  });
+});
