@@ -9,7 +9,7 @@ import {
   prepareDevelopmentDatabase,
   saveDevelopmentState,
 } from './environment/developmentDatabase';
-import { LOOPBACK_ADDRESS } from './environment/ports';
+import { forwardPort, LOOPBACK_ADDRESS } from './environment/ports';
 import {
   checkPortsAreFree,
   parseSettings,
@@ -75,6 +75,7 @@ async function startDevelopment(): Promise<void> {
 
   const controlServer = await startControlServer(backend, {
     databaseId: state.databaseId,
+ secondDevicePort: settings.SECOND_DEVICE_PORT,
     saveClockOffset: clockOffsetMs =>
       saveDevelopmentState(databaseUrl, { clockOffsetMs }),
   });
@@ -85,14 +86,11 @@ async function startDevelopment(): Promise<void> {
       host: LOOPBACK_ADDRESS,
       port: settings.PREVIEW_PORT,
       strictPort: true,
-      // The phone page obeys the page that embeds it.
-      headers: {
-        'Content-Security-Policy': 'frame-ancestors localhost:* 127.0.0.1:*',
-      },
       proxy: createProxyTable(backend.serverUrl, controlServer.url),
     },
   });
   await previewServer.listen();
+  await forwardPort(settings.SECOND_DEVICE_PORT, settings.PREVIEW_PORT);
   startMetro(settings.HOST, settings.METRO_PORT);
   printSummary(settings, publicUrl);
 }

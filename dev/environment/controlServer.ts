@@ -15,17 +15,19 @@ export interface ControlServer {
 
 export interface ControlServerOptions {
   databaseId: string;
+  secondDevicePort: number;
   saveClockOffset?: (offsetMs: number) => Promise<void>;
 }
 
 /** Serves the preview's controls. They need no authentication, so they have their own listener, always on loopback. */
 export async function startControlServer(
   { api, clock, inbox }: Backend,
-  { databaseId, saveClockOffset }: ControlServerOptions,
+  { databaseId, secondDevicePort, saveClockOffset }: ControlServerOptions,
 ): Promise<ControlServer> {
   function getState(): EnvironmentState {
     return {
       databaseId,
+ secondDevicePort,
       clockOffsetMs: clock.getOffsetMs(),
       messages: inbox.listMessages(),
     };

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { connect, createServer, type AddressInfo, type Server } from 'node:net';
+import { pipeline } from 'node:stream';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 
@@ -10,4 +11,13 @@ export async function probePort(host: string, port: number): Promise<number> {
   const address = server.address() as AddressInfo;
   await once(server.close(), 'close');
   return address.port;
+}
+
+/** Forwards loopback `port` to `targetPort`, which gives the pages served there a second origin. */
+export async function forwardPort(port: number, targetPort: number): Promise<Server> {
+  const server = createServer(socket => {
+    pipeline(socket, connect(targetPort, LOOPBACK_ADDRESS), socket, () => socket.destroy());
+  });
+  await once(server.listen(port, LOOPBACK_ADDRESS), 'listening');
+  return server;
 }

@@ -15,6 +15,7 @@ const settingsSchema = z.object({
     .optional(),
   PORT: portSchema.default(3000),
   PREVIEW_PORT: portSchema.default(5173),
+  SECOND_DEVICE_PORT: portSchema.default(5174),
   METRO_PORT: portSchema.default(8081),
 });
 
@@ -29,13 +30,13 @@ export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
 }
 
 export async function checkPortsAreFree(settings: Settings): Promise<void> {
-  for (const name of ['PORT', 'PREVIEW_PORT', 'METRO_PORT'] as const) {
-    const host = name === 'PREVIEW_PORT' ? LOOPBACK_ADDRESS : settings.HOST;
+  const listeners = [['PORT', settings.HOST], ['METRO_PORT', settings.HOST], ['PREVIEW_PORT', LOOPBACK_ADDRESS], ['SECOND_DEVICE_PORT', LOOPBACK_ADDRESS]] as const;
+  for (const [name, host] of listeners) {
     const port = settings[name];
     await probePort(host, port).catch((error: NodeJS.ErrnoException) => {
       throw new SetupError(
         error.code === 'EADDRINUSE'
-          ? `Port ${port} is in use. Stop the program that listens on it, or select another port:\n  ${name}=${port + 1} npm run dev`
+          ? `Port ${port} is in use. Stop the program that listens on it, or select another port:\n  ${name}=${port + 10} npm run dev`
           : `Cannot listen on ${host}:${port} (${error.code}). Check HOST and ${name}.`,
       );
     });

@@ -10,6 +10,8 @@ export const CONTROL_PATH = '/control';
 export interface EnvironmentState {
   /** Changes when the database is recreated, which makes every device's data obsolete. */
   databaseId: string;
+  /** Another origin has its own storage. Unlike a subdomain, another port is not blocked as a third party. */
+  secondDevicePort: number;
   /** Simulated time minus real time. */
   clockOffsetMs: number;
   /** Newest first. */

@@ -1,6 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { startControlServer } from '../../dev/environment/controlServer';
-import { LOOPBACK_ADDRESS, probePort } from '../../dev/environment/ports';
+import { forwardPort, LOOPBACK_ADDRESS, probePort } from '../../dev/environment/ports';
 import { startBackend, type Backend } from '../../dev/environment/startBackend';
 import {
   createProxyTable,
@@ -25,8 +25,9 @@ export async function startTestEnvironment(
     publicUrl: `http://${LOOPBACK_ADDRESS}:${port}`,
     clockOffsetMs: Date.parse(startInstant) - Date.now(),
   });
+  const secondDevicePort = await probePort(LOOPBACK_ADDRESS, 0);
   const controlServer = await startControlServer(backend, {
-    databaseId: 'test',
+    databaseId: 'test', secondDevicePort,
   });
   const vite = await import('vite');
   const previewServer = await vite.preview({
@@ -38,11 +39,13 @@ export async function startTestEnvironment(
     },
   });
   const previewAddress = previewServer.httpServer.address() as AddressInfo;
+ const portForwarder = await forwardPort(secondDevicePort, previewAddress.port);
 
   return {
     ...backend,
     previewUrl: `http://localhost:${previewAddress.port}`,
     async stop() {
+portForwarder.close();
       await previewServer.close();
       await controlServer.stop();
       await backend.stop();

@@ -21,7 +21,7 @@ export function ClockPanel({
   const nowMs = Date.now() + offsetMs;
   return (
     <section>
-      <h2>Clock of the server and devices</h2>
+      <h2>Server and device clock</h2>
       <output>{getLocalTime(nowMs, DEFAULT_TIMEZONE)}</output>
       <p className="hint">
         {getLocalDate(nowMs, DEFAULT_TIMEZONE)}, {DEFAULT_TIMEZONE}

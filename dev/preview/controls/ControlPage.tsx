@@ -10,12 +10,9 @@ import { InboxPanel } from './InboxPanel';
 
 const POLL_INTERVAL_MS = 1000;
 
-/** Browsers resolve `*.localhost` to loopback. Its own origin gives the second device its own storage. */
-const SECOND_DEVICE_ORIGIN = `http://device2.localhost:${window.location.port}`;
-
 export function ControlPage(): ReactElement {
   const [environment, setEnvironment] = useState<EnvironmentState | null>(null);
-  const [hasSecondDevice, setHasSecondDevice] = useState(false);
+  const [secondOrigin, setSecondOrigin] = useState<string | null>(null);
 
   useEffect(() => {
     function refreshEnvironment(): void {
@@ -32,12 +29,11 @@ export function ControlPage(): ReactElement {
         <h1>
           Frimas <small>preview</small>
         </h1>
-        <button onClick={() => setHasSecondDevice(!hasSecondDevice)}>
-          {hasSecondDevice ? 'Close the second device' : 'Open a second device'}
-        </button>
         {environment ? (
           <>
-            <ClockPanel
+<button onClick={() => setSecondOrigin(secondOrigin ? null : `http://${window.location.hostname}:${environment.secondDevicePort}`)}>
+{secondOrigin ? 'Close the second device' : 'Open a second device'}</button>
+<ClockPanel
               offsetMs={environment.clockOffsetMs}
               onAdvance={durationMs =>
                 advanceServerClock(durationMs).then(setEnvironment)
@@ -57,10 +53,10 @@ export function ControlPage(): ReactElement {
           origin={window.location.origin}
           clockOffsetMs={environment?.clockOffsetMs}
         />
-        {hasSecondDevice && (
+        {secondOrigin && (
           <DeviceFrame
             name="Device 2"
-            origin={SECOND_DEVICE_ORIGIN}
+            origin={secondOrigin}
             clockOffsetMs={environment?.clockOffsetMs}
           />
         )}

@@ -13,7 +13,7 @@ import { LoginPanel } from './LoginPanel';
 import { NetworkPanel } from './NetworkPanel';
 
 const SCREEN_SIZES = {
-  Phone: { width: 390, height: 780 },
+  Phone: { width: 360, height: 780 },
   'Small phone': { width: 360, height: 640 },
   Tablet: { width: 768, height: 1024 },
 };
@@ -55,11 +55,12 @@ export function DeviceFrame({
     return () => window.removeEventListener('message', receiveState);
   }, []);
 
+  const isStarted = state !== null;
   useEffect(() => {
-    if (clockOffsetMs !== undefined) {
+    if (isStarted && clockOffsetMs !== undefined) {
       sendCommand({ type: 'setClockOffset', offsetMs: clockOffsetMs });
     }
-  }, [clockOffsetMs, sendCommand]);
+  }, [isStarted, clockOffsetMs, sendCommand]);
 
   return (
     <article aria-label={name}>

@@ -6,7 +6,7 @@
   background: #eceef1;
   color: #1a1a1a;
   font:
-    13px/1.4 system-ui,
+    13px/1.4 -apple-system, 'Segoe UI', Roboto, Helvetica,
     sans-serif;
 }
 body,
@@ -22,10 +22,10 @@ p {
 
 aside {
   display: flex;
-  flex: 0 0 220px;
+  flex: 0 0 180px;
   flex-direction: column;
   gap: 20px;
-  padding: 20px;
+  padding: 16px;
   overflow-y: auto;
   border-right: 1px solid var(--border);
   background: white;
@@ -34,21 +34,21 @@ aside {
 main {
   display: flex;
   flex: 1;
-  gap: 24px;
+  gap: 16px;
   justify-content: safe center;
   align-items: safe center;
-  padding: 16px;
+  padding: 12px;
   overflow: auto;
 }
 article {
   display: flex;
-  gap: 16px;
+  gap: 8px;
   align-items: center;
 }
 iframe {
   flex: none;
   max-height: calc(100vh - 52px);
-  border: 10px solid #17181a;
+  border: 8px solid #17181a;
   border-radius: 32px;
   background: white;
   box-shadow: 0 12px 32px #0003;
@@ -56,9 +56,9 @@ iframe {
 .device-controls {
   display: grid;
   gap: 16px;
-  width: 208px;
+  width: 184px;
   max-height: calc(100vh - 64px);
-  padding: 16px;
+  padding: 12px;
   overflow-y: auto;
   border-radius: 16px;
   background: white;
@@ -138,7 +138,7 @@ select,
   cursor: pointer;
 }
 select {
-  width: 112px;
+  width: 100px;
   padding: 4px;
 }
 button:hover {
