@@ -75,7 +75,7 @@ async function startDevelopment(): Promise<void> {
 
   const controlServer = await startControlServer(backend, {
     databaseId: state.databaseId,
- secondDevicePort: settings.SECOND_DEVICE_PORT,
+    secondDevicePort: settings.SECOND_DEVICE_PORT,
     saveClockOffset: clockOffsetMs =>
       saveDevelopmentState(databaseUrl, { clockOffsetMs }),
   });

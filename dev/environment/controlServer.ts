@@ -27,7 +27,7 @@ export async function startControlServer(
   function getState(): EnvironmentState {
     return {
       databaseId,
- secondDevicePort,
+      secondDevicePort,
       clockOffsetMs: clock.getOffsetMs(),
       messages: inbox.listMessages(),
     };

@@ -14,9 +14,14 @@ export async function probePort(host: string, port: number): Promise<number> {
 }
 
 /** Forwards loopback `port` to `targetPort`, which gives the pages served there a second origin. */
-export async function forwardPort(port: number, targetPort: number): Promise<Server> {
+export async function forwardPort(
+  port: number,
+  targetPort: number,
+): Promise<Server> {
   const server = createServer(socket => {
-    pipeline(socket, connect(targetPort, LOOPBACK_ADDRESS), socket, () => socket.destroy());
+    pipeline(socket, connect(targetPort, LOOPBACK_ADDRESS), socket, () =>
+      socket.destroy(),
+    );
   });
   await once(server.listen(port, LOOPBACK_ADDRESS), 'listening');
   return server;

@@ -30,7 +30,12 @@ export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
 }
 
 export async function checkPortsAreFree(settings: Settings): Promise<void> {
-  const listeners = [['PORT', settings.HOST], ['METRO_PORT', settings.HOST], ['PREVIEW_PORT', LOOPBACK_ADDRESS], ['SECOND_DEVICE_PORT', LOOPBACK_ADDRESS]] as const;
+  const listeners = [
+    ['PORT', settings.HOST],
+    ['METRO_PORT', settings.HOST],
+    ['PREVIEW_PORT', LOOPBACK_ADDRESS],
+    ['SECOND_DEVICE_PORT', LOOPBACK_ADDRESS],
+  ] as const;
   for (const [name, host] of listeners) {
     const port = settings[name];
     await probePort(host, port).catch((error: NodeJS.ErrnoException) => {

@@ -1,6 +1,10 @@
 import type { AddressInfo } from 'node:net';
 import { startControlServer } from '../../dev/environment/controlServer';
-import { forwardPort, LOOPBACK_ADDRESS, probePort } from '../../dev/environment/ports';
+import {
+  forwardPort,
+  LOOPBACK_ADDRESS,
+  probePort,
+} from '../../dev/environment/ports';
 import { startBackend, type Backend } from '../../dev/environment/startBackend';
 import {
   createProxyTable,
@@ -27,7 +31,8 @@ export async function startTestEnvironment(
   });
   const secondDevicePort = await probePort(LOOPBACK_ADDRESS, 0);
   const controlServer = await startControlServer(backend, {
-    databaseId: 'test', secondDevicePort,
+    databaseId: 'test',
+    secondDevicePort,
   });
   const vite = await import('vite');
   const previewServer = await vite.preview({
@@ -39,13 +44,16 @@ export async function startTestEnvironment(
     },
   });
   const previewAddress = previewServer.httpServer.address() as AddressInfo;
- const portForwarder = await forwardPort(secondDevicePort, previewAddress.port);
+  const portForwarder = await forwardPort(
+    secondDevicePort,
+    previewAddress.port,
+  );
 
   return {
     ...backend,
     previewUrl: `http://localhost:${previewAddress.port}`,
     async stop() {
-portForwarder.close();
+      portForwarder.close();
       await previewServer.close();
       await controlServer.stop();
       await backend.stop();

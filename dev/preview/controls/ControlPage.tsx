@@ -31,9 +31,20 @@ export function ControlPage(): ReactElement {
         </h1>
         {environment ? (
           <>
-<button onClick={() => setSecondOrigin(secondOrigin ? null : `http://${window.location.hostname}:${environment.secondDevicePort}`)}>
-{secondOrigin ? 'Close the second device' : 'Open a second device'}</button>
-<ClockPanel
+            <button
+              onClick={() =>
+                setSecondOrigin(
+                  secondOrigin
+                    ? null
+                    : `http://${window.location.hostname}:${environment.secondDevicePort}`,
+                )
+              }
+            >
+              {secondOrigin
+                ? 'Close the second device'
+                : 'Open a second device'}
+            </button>
+            <ClockPanel
               offsetMs={environment.clockOffsetMs}
               onAdvance={durationMs =>
                 advanceServerClock(durationMs).then(setEnvironment)

@@ -6,7 +6,10 @@
   background: #eceef1;
   color: #1a1a1a;
   font:
-    13px/1.4 -apple-system, 'Segoe UI', Roboto, Helvetica,
+    13px/1.4 -apple-system,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
     sans-serif;
 }
 body,

@@ -27,7 +27,10 @@ import { SystemOverlay } from './SystemOverlay';
 
 function connectToControlPage(device: PreviewDevice): void {
   window.addEventListener('message', event => {
-    if (event.source === window.parent && new URL(event.origin).hostname === window.location.hostname) {
+    if (
+      event.source === window.parent &&
+      new URL(event.origin).hostname === window.location.hostname
+    ) {
       device.runCommand(event.data);
     }
   });
