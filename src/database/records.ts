@@ -93,10 +93,12 @@ export async function upsertRecords<Type extends EntityType>(
   ) as (keyof RecordByType[Type] & string)[];
   const rows = records.map(record => columns.map(column => record[column]));
   // `->>` yields 0 or 1 for a boolean and JSON text for an array or object.
+  // Materializing the JSONB parses each row once, and not once per column.
   await sql`
+    WITH input AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(${JSON.stringify(rows)}))
     INSERT OR REPLACE INTO ${sql.table(entityType)} (syncState, ${sql.join(columns.map(column => sql.id(column)))})
-    SELECT ${syncState}, ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
-    FROM json_each(${JSON.stringify(rows)})`.execute(database);
+    SELECT ${syncState}, ${sql.join(columns.map((_, index) => sql`fields ->> ${sql.lit(index)}`))}
+    FROM input`.execute(database);
 }
 
 /** Returns each `entityType` of `items` once. */
