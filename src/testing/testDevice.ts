@@ -10,6 +10,7 @@ import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
 import { getActor } from '../database/deviceState';
 import { listRecords } from '../database/records';
 import { getRuntime } from '../runtime';
+import type { SqlConnection } from '../services/SqlConnection';
 import {
   createRestaurant,
   joinRestaurant,
@@ -39,13 +40,31 @@ export function createFakeBackend({ pageSize }: { pageSize?: number } = {}) {
   };
 }
 
+/** Returns one app process's connection to `database`. Closing it rolls back an open transaction, as killing the process would. */
+function openConnection(database: SqlConnection) {
+  let isOpen = true;
+  return {
+    executeSql: (...parameters: Parameters<SqlConnection['executeSql']>) =>
+      isOpen
+        ? database.executeSql(...parameters)
+        : Promise.reject(new Error('the connection was closed by restartApp')),
+    async close() {
+      isOpen = false;
+      // ROLLBACK fails when no transaction is open.
+      await database.executeSql('ROLLBACK', []).catch(() => {});
+    },
+  };
+}
+
 /** Returns a signed-out device on real SQLite. It syncs only on `sync()`, until its runtime is started or rendered. */
 export async function createTestDevice(
   backend: TestBackend = createFakeBackend(),
-  sqlConnection = createNodeSqlConnection(),
+  database: SqlConnection = createNodeSqlConnection(),
 ) {
   const { clock, serverUrl } = backend;
   const network = createFaultyNetwork(backend.adapter, clock.setTimer);
+
+  let sqlConnection = openConnection(database);
   const services = createFakeServices({
     serverUrl,
     clock,
@@ -81,9 +100,9 @@ export async function createTestDevice(
     /** Replaces the runtime, keeping only what is in SQLite, the keystore and the files. */
     async restartApp() {
       device.runtime.accountManager.getSession().close();
-      // Waits for a transaction in progress, because both runtimes use the same connection.
-      await device.listRecords('restaurant');
-      device.services = { ...device.services };
+      await sqlConnection.close();
+      sqlConnection = openConnection(database);
+      device.services = { ...device.services, sqlConnection };
       device.runtime = getRuntime(device.services);
       await device.runtime.loadState();
     },
@@ -98,9 +117,9 @@ export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 export async function createOwnerDevice(
   backend?: TestBackend,
   email = OWNER_EMAIL,
-  sqlConnection = createNodeSqlConnection(),
+  database: SqlConnection = createNodeSqlConnection(),
 ) {
-  const device = await createTestDevice(backend, sqlConnection);
+  const device = await createTestDevice(backend, database);
   await device.signIn(email);
   await device.runtime.store
     .dispatch(
