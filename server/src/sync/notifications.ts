@@ -31,7 +31,7 @@ export function createNotificationListener(
 ): NotificationListener {
   const subscribers = new EventEmitter().setMaxListeners(0);
   let client: Client | undefined;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
 
   function logFailure(error: unknown): void {
