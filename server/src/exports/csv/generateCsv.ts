@@ -15,8 +15,8 @@ export async function* generateCsv(
   const options: Options = {
     delimiter: DELIMITERS[source.locale],
     record_delimiter: 'windows',
-    // Spreadsheets also split on a bare line break, and some on either delimiter.
-    quoted_match: /[\n\r\t,;]/,
+    // Spreadsheets also split on a bare line break, and some on any delimiter. A decimal comma stays unquoted.
+    quoted_match: /[\n\r\t;]|,(?!\d)/,
   };
 
   // Without the byte order mark, Excel reads UTF-8 as Windows-1252.

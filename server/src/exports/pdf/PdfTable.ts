@@ -27,6 +27,7 @@ const LINE_HEIGHT = TEXT_STYLES.body.lineHeight;
 const MIN_ROW_HEIGHT = LINE_HEIGHT + 2 * CELL_PADDING_Y;
 /** A taller group of rows is split between pages rather than moved to the next. */
 const MAX_UNSPLIT_HEIGHT = 160;
+const MAX_CACHED_TEXT_COUNT = 4000;
 
 function getRowHeight({ cells }: TableRow): number {
   return Math.max(...cells.map(getLinesHeight)) + 2 * CELL_PADDING_Y;
@@ -36,6 +37,11 @@ function getRowHeight({ cells }: TableRow): number {
 export class PdfTable {
   private sectionTitle: string | null = null;
   private hasStarted = false;
+  /** The wrapped lines of recent texts. Names, limits and values repeat on most rows. */
+  private readonly lineCache = new Map<
+    string,
+    { width: number; lines: StyledText[] }
+  >();
 
   constructor(
     private readonly canvas: PdfCanvas,
@@ -100,12 +106,25 @@ export class PdfTable {
     );
   }
 
+  private wrapCellText(paragraph: StyledText, width: number): StyledText[] {
+    const cached = this.lineCache.get(paragraph.text);
+    if (cached?.width === width && cached.lines[0]?.style === paragraph.style) {
+      return cached.lines;
+    }
+    if (this.lineCache.size >= MAX_CACHED_TEXT_COUNT) {
+      this.lineCache.clear();
+    }
+    const lines = this.canvas.wrapText(paragraph, width - 2 * CELL_PADDING_X);
+    this.lineCache.set(paragraph.text, { width, lines });
+    return lines;
+  }
+
   private wrapRow({ cells, isHighlighted }: TableRow): TableRow {
     return {
       isHighlighted,
       cells: this.columns.map(({ width }, columnIndex) =>
         (cells[columnIndex] ?? []).flatMap(paragraph =>
-          this.canvas.wrapText(paragraph, width - 2 * CELL_PADDING_X),
+          this.wrapCellText(paragraph, width),
         ),
       ),
     };

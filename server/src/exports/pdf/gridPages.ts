@@ -21,6 +21,7 @@ import {
   getCompletionRange,
   type MonthGrid,
 } from '@frimas/domain/inspection/monthGrid';
+import { getLocalDate } from '@frimas/domain/time/zonedTime';
 import { EXPORT_LABELS } from '../exportLabels';
 import type { ExportSource } from '../exportSource';
 import { drawMonthGrid } from './drawMonthGrid';
@@ -79,9 +80,14 @@ function* drawOutOfRangeTable(
 }
 
 /** A month before the first appliance or task, or one that has not begun, has nothing to show. */
-function hasContent({ applianceRows, taskRows }: MonthGrid): boolean {
+function hasContent(
+  { applianceRows, taskRows }: MonthGrid,
+  currentDate: string,
+): boolean {
   return [...applianceRows, ...taskRows].some(({ cells }) =>
-    cells.some(({ status }) => status !== 'future' && status !== 'inactive'),
+    cells.some(
+      ({ date, entries }) => date <= currentDate || entries.length > 0,
+    ),
   );
 }
 
@@ -89,6 +95,10 @@ export async function* drawGridPages(
   canvas: PdfCanvas,
   source: ExportSource,
 ): AsyncGenerator<Buffer> {
+  const currentDate = getLocalDate(
+    source.exportedAtMs,
+    source.restaurant.timezone,
+  );
   for (const range of source.months) {
     const grid = buildMonthGrid({
       ...source,
@@ -97,7 +107,7 @@ export async function* drawGridPages(
       maintenanceEvents: source.serviceEvents,
       nowMs: source.exportedAtMs,
     });
-    if (hasContent(grid)) {
+    if (hasContent(grid, currentDate)) {
       drawMonthGrid(
         canvas,
         grid,

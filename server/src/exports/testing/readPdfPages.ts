@@ -1,5 +1,7 @@
 import PDFParser from 'pdf2json';
 
+const ERRORS_ONLY_VERBOSITY = 0;
+
 /** Returns the lines of text of each page, in drawing order, with no-break spaces as spaces. */
 export function readPdfPages(file: Buffer): Promise<string[][]> {
   return new Promise((resolve, reject) => {
@@ -14,6 +16,6 @@ export function readPdfPages(file: Buffer): Promise<string[][]> {
         ),
       ),
     );
-    parser.parseBuffer(file);
+    parser.parseBuffer(file, ERRORS_ONLY_VERBOSITY);
   });
 }
