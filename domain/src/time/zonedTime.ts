@@ -19,7 +19,7 @@ function getZone(timezone: string): moment.MomentZone {
 }
 
 /** Returns `YYYY-MM-DDTHH:mm`. */
-function getLocalDateTime(timeMs: number, timezone: string): string {
+export function getLocalDateTime(timeMs: number, timezone: string): string {
   return new Date(timeMs - getZone(timezone).utcOffset(timeMs) * MINUTE_MS)
     .toISOString()
     .slice(0, 16);
