@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -17,6 +17,7 @@ import {
   sizes,
   spacing,
 } from '../theme/layout';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { ModalOverlay } from './ModalOverlay';
 import { Text } from './Text';
@@ -112,12 +113,9 @@ function SheetContent({
           </View>
         </View>
       </GestureDetector>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
+      <FormScrollView contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
 import { radii, spacing } from '../theme/layout';
 import { Button } from './Button';
+import { FormScrollView } from './FormScrollView';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ModalOverlay } from './ModalOverlay';
@@ -48,8 +49,7 @@ export function Dialog({
       <View
         style={[styles.dialog, { marginBottom: insets.bottom + spacing.lg }]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
@@ -74,7 +74,7 @@ export function Dialog({
               onPress={onCancel}
             />
           </View>
-        </ScrollView>
+        </FormScrollView>
       </View>
     </ModalOverlay>
   );

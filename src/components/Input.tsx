@@ -1,8 +1,23 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  useContext,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type BlurEvent,
+  type FocusEvent,
+  type TextInputProps,
+} from 'react-native';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/layout';
 import { typography } from '../theme/typography';
+import { FocusedInputContext } from './FormScrollView';
 import { Icon, type IconName } from './Icon';
 import { inputStyles } from './inputStyles';
 import { Text } from './Text';
@@ -29,8 +44,28 @@ export function Input({
   ...textInputProps
 }: InputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useRef<View>(null);
+  const focusedInputRef = useContext(FocusedInputContext);
+
+  function handleFocus(event: FocusEvent): void {
+    setIsFocused(true);
+    if (focusedInputRef) {
+      focusedInputRef.current = frameRef.current;
+    }
+    onFocus?.(event);
+  }
+
+  function handleBlur(event: BlurEvent): void {
+    setIsFocused(false);
+    if (focusedInputRef?.current === frameRef.current) {
+      focusedInputRef.current = null;
+    }
+    onBlur?.(event);
+  }
+
   return (
     <View
+      ref={frameRef}
       style={[
         inputStyles.frame,
         isFocused && inputStyles.focused,
@@ -51,14 +86,8 @@ export function Input({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         maxFontSizeMultiplier={2}
-        onFocus={event => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={event => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
         style={[styles.input, textInputProps.multiline && styles.multiline]}
         {...textInputProps}
       />

@@ -1,10 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { NavigationContext } from '@react-navigation/native';
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
-  ScrollView,
+  type ScrollView,
   StyleSheet,
   View,
   type StyleProp,
@@ -13,6 +16,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
 import { contentColumn, sizes, spacing } from '../theme/layout';
+import { FormScrollView } from './FormScrollView';
 import { Header } from './Header';
 
 interface ScreenProps {
@@ -46,10 +50,11 @@ export function Screen({
   const insets = useSafeAreaInsets();
   // Undefined on the start-up screens, which render outside the navigator.
   const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTabScreen ? 0 : insets.bottom;
-  const onBack =
-    !isTabScreen && navigation?.canGoBack() ? navigation.goBack : undefined;
+  const isFirstRoute = navigation?.getState().routes[0]?.key === route?.key;
+  const onBack = isTabScreen || isFirstRoute ? undefined : navigation?.goBack;
 
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms use padding.
@@ -76,9 +81,8 @@ export function Screen({
         ]}
       >
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollViewRef}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrollContent, contentStyle]}
             refreshControl={
               onRefresh && (
@@ -92,7 +96,7 @@ export function Screen({
             }
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fixedContent, contentStyle]}>{children}</View>
         )}

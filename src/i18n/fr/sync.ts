@@ -2,7 +2,7 @@ export const syncFr = {
   title: 'Synchronisation',
   syncNow: 'Synchroniser maintenant',
   signInAgain: 'Se reconnecter',
-  lastSynced: 'Dernière synchronisation : {{dateTime}}',
+  lastSynced: 'Dernière : {{dateTime}}',
   summary: {
     synced: 'Tout est synchronisé',
     nothingPending: 'Aucune entrée en attente',

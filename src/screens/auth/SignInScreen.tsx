@@ -1,5 +1,5 @@
 import { emailSchema } from '@frimas/domain/api/auth';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -9,6 +9,7 @@ import { FormTextField } from '../../components/form/FormFields';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useLocale } from '../../i18n/useLocale';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { requestCode } from '../../store/sessionActions';
@@ -25,12 +26,16 @@ export function SignInScreen({
   navigation,
 }: StackScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
+  const locale = useLocale();
   const dispatch = useAppDispatch();
   const user = useAppSelector(selectUser);
   const status = useAppSelector(selectSessionStatus);
-  const { control, handleSubmit } = useZodForm(signInFormSchema, {
+  const { control, handleSubmit, clearErrors } = useZodForm(signInFormSchema, {
     email: user?.email ?? '',
   });
+
+  // A field error holds text in the locale of its validation.
+  useEffect(() => clearErrors(), [clearErrors, locale]);
 
   const codeRequest = useAsyncAction(async (email: string) => {
     await dispatch(requestCode(email)).unwrap();

@@ -20,17 +20,19 @@ export function SyncOverview(): ReactElement {
     useAppSelector(selectSyncStatus);
 
   return (
-    <Card>
-      <CardHeader
-        icon={summary.icon}
-        tone={summary.tone}
-        title={summary.text}
-        detail={
-          lastSyncedAt
-            ? t('sync.lastSynced', { dateTime: formatInstant(lastSyncedAt) })
-            : undefined
-        }
-      />
+    <>
+      <Card>
+        <CardHeader
+          icon={summary.icon}
+          tone={summary.tone}
+          title={summary.text}
+          detail={
+            lastSyncedAt
+              ? t('sync.lastSynced', { dateTime: formatInstant(lastSyncedAt) })
+              : undefined
+          }
+        />
+      </Card>
       {failure && (
         <Banner
           icon="cloud-offline-outline"
@@ -48,6 +50,6 @@ export function SyncOverview(): ReactElement {
           onDismiss={() => dispatch(dismissClockSkew())}
         />
       )}
-    </Card>
+    </>
   );
 }
