@@ -5,6 +5,7 @@ import {
   updateDeviceState,
   type Preferences,
 } from '../database/deviceState';
+import { resolveLocale } from '../i18n/resolveLocale';
 import { createAppThunk } from './createAppThunk';
 
 export interface PreferencesState extends Preferences {
@@ -14,7 +15,7 @@ export interface PreferencesState extends Preferences {
 export function createPreferencesState(languageTag: string): PreferencesState {
   return {
     ...DEFAULT_DEVICE_STATE.preferences,
-    systemLocale: languageTag.startsWith('en') ? 'en' : DEFAULT_LOCALE,
+    systemLocale: resolveLocale(languageTag),
   };
 }
 

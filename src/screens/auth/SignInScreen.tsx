@@ -117,7 +117,7 @@ export function SignInScreen({
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.sm },
-  languageSelector: { alignSelf: 'center', width: '70%', maxWidth: 300 },
+  languageSelector: { alignSelf: 'center', width: 280 },
   headingRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   heading: { flexShrink: 1 },
   rule: { flex: 1, height: 1, backgroundColor: colors.border },
