@@ -44,6 +44,8 @@ Frimas is running. Ctrl-C stops it.
 Test logins (the sign-in code appears in the mail inbox):
 
 ${logins.join('\n')}
+
+npm run dev -- --reset erases the data and seeds the demo again.
 `);
 }
 

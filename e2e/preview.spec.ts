@@ -49,3 +49,13 @@ test("advancing the clock changes the device's date", async ({
 
   await expect(app.getByText('jeudi 18 février')).toBeVisible();
 });
+
+test('the Offline switch disconnects the app', async ({ page, demo }) => {
+  const app = page.getByTitle('Device 1').contentFrame();
+  await page.getByRole('button', { name: demo.owner.user.email }).click();
+  await app.getByText('Frigo du bar').first().waitFor();
+
+  await page.getByRole('switch', { name: 'Offline', exact: true }).check();
+
+  await expect(app.getByText('Hors ligne')).toBeVisible();
+});

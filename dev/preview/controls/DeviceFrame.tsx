@@ -35,8 +35,19 @@ export function DeviceFrame({
   const [screenSize, setScreenSize] = useState(SCREEN_SIZES.Phone);
 
   const sendCommand = useCallback(
-    (command: DeviceCommand) =>
-      iframeRef.current?.contentWindow?.postMessage(command, origin),
+    (command: DeviceCommand) => {
+      iframeRef.current?.contentWindow?.postMessage(command, origin);
+      // Without this, a switch reverts until the phone page reports its new state.
+      if (command.type === 'updateSettings') {
+        setState(
+          previous =>
+            previous && {
+              ...previous,
+              settings: { ...previous.settings, ...command.settings },
+            },
+        );
+      }
+    },
     [origin],
   );
 
