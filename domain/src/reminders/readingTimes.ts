@@ -1,0 +1,58 @@
+import { getOpenAlert } from '../schedule/alert';
+import type { RestaurantHours } from '../schedule/openingHours';
+import { getReadingSchedule } from '../schedule/readingSchedule';
+import type { ApplianceState } from '../schedule/snapshot';
+import { findNextUsageTimeMs } from '../schedule/usageTime';
+import { HOUR_MS } from '../time/calendar';
+import { getEffectiveInstant } from '../time/clockSkew';
+import { listFollowUpTimes } from './followUpTimes';
+import type { ReminderTime } from './plannedReminder';
+
+/** A first reading is due while the appliance is being set up, so its reminder repeats one interval later. */
+function listFirstReadingTimes(
+  restaurant: RestaurantHours,
+  { appliance }: ApplianceState,
+  dueAtMs: number,
+): ReminderTime[] {
+  const createdAtMs = Date.parse(
+    getEffectiveInstant(appliance.createdAt, appliance.receivedAt),
+  );
+  const repeatAtMs = findNextUsageTimeMs(
+    restaurant,
+    appliance.usageHours,
+    createdAtMs + appliance.readingEveryHours * HOUR_MS,
+  );
+  const times: ReminderTime[] = [{ reason: 'firstReading', dueAtMs }];
+  if (repeatAtMs !== null && repeatAtMs > dueAtMs) {
+    times.push({ reason: 'due', dueAtMs: repeatAtMs });
+  }
+  return times;
+}
+
+export function listReadingTimes(
+  restaurant: RestaurantHours,
+  state: ApplianceState,
+  nowMs: number,
+): ReminderTime[] {
+  const alert = getOpenAlert(state);
+  const recheckTimes: ReminderTime[] = alert
+    ? [{ reason: 'recheck', dueAtMs: alert.recheckAtMs }]
+    : [];
+  const { dueAtMs } = getReadingSchedule(restaurant, state, nowMs);
+  if (dueAtMs === null) {
+    return recheckTimes;
+  }
+  const dueTimes: ReminderTime[] = state.latestReading
+    ? [{ reason: 'due', dueAtMs }]
+    : listFirstReadingTimes(restaurant, state, dueAtMs);
+  return [
+    ...recheckTimes,
+    ...dueTimes,
+    ...listFollowUpTimes(
+      restaurant,
+      state.appliance.usageHours,
+      dueAtMs,
+      nowMs,
+    ),
+  ];
+}
