@@ -5,13 +5,12 @@ import {
   createAppliance,
   createReading,
 } from '@frimas/domain/testing/factories';
-import axios from 'axios';
 import { randomUUID } from 'node:crypto';
 import { createSampleChanges } from '../../server/src/testing/sampleChanges';
-import { createTestServer } from '../../server/src/testing/testServer';
 import { postRefresh, postSignOut } from '../../src/api/auth';
 import { getEvents } from '../../src/api/events';
 import { getChanges, postChanges } from '../../src/api/sync';
+import { startRealBackend } from '../../src/testing/realBackend';
 import {
   createFakeBackend,
   createOwnerDevice,
@@ -19,21 +18,9 @@ import {
   type TestBackend,
   type TestDevice,
 } from '../../src/testing/testDevice';
-import { createFakeClock } from '../fakes/fakeClock';
 
 async function startFakeServer() {
   return { ...createFakeBackend(), close: async () => {} };
-}
-
-async function startRealServer() {
-  const { server, mailer, close } = await createTestServer();
-  return {
-    adapter: axios.getAdapter('fetch'),
-    serverUrl: await server.listen({ host: '127.0.0.1', port: 0 }),
-    clock: createFakeClock(Date.parse(CREATED_AT)),
-    getSignInCode: mailer.getSignInCode,
-    close,
-  };
 }
 
 function getClient(device: TestDevice) {
@@ -60,7 +47,7 @@ function pullPage(device: TestDevice, cursors = {}) {
 
 describe.each([
   ['fake server', startFakeServer],
-  ['real server', startRealServer],
+  ['real server', startRealBackend],
 ])('%s', (_, startServer) => {
   let backend: TestBackend & { close(): Promise<void> };
   let ownerDevice: TestDevice;

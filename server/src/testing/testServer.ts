@@ -7,6 +7,7 @@ import { createServer } from '../createServer';
 import { createDatabase } from '../database/createDatabase';
 import { migrateDatabase } from '../database/migrateDatabase';
 import type { ServerConfiguration, ServerDependencies } from '../dependencies';
+import { closeGracefully } from '../http/closeGracefully';
 import { createRecordingMailer, type RecordingMailer } from './recordingMailer';
 import { createTestClock, type TestClock } from './testClock';
 import { createTestDatabase } from './testDatabase';
@@ -53,7 +54,8 @@ export async function createTestServer(
     server,
     databaseName: testDatabase.name,
     async close() {
-      await server.close();
+      server.server.closeAllConnections();
+      await closeGracefully(server);
       await dependencies.database.destroy();
       await testDatabase.drop();
     },
