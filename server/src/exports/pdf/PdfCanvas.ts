@@ -81,13 +81,13 @@ export class PdfCanvas {
 
   /** Returns drawable lines of at most `width`. All user-entered text must pass through here. */
   wrapText({ text, style }: StyledText, width: number): StyledText[] {
-    const fitsWidth = (line: string): boolean =>
-      this.measureWidth({ text: line, style }) <= width;
     return text
       .replaceAll('\t', ' ')
       .split(LINE_BREAK_PATTERN)
       .flatMap(paragraph =>
-        wrapParagraph(replaceMissingGlyphs(paragraph), fitsWidth),
+        wrapParagraph(replaceMissingGlyphs(paragraph), width, part =>
+          this.measureWidth({ text: part, style }),
+        ),
       )
       .map(line => ({ text: line, style }));
   }
@@ -96,10 +96,7 @@ export class PdfCanvas {
   drawText({ text, style }: StyledText, x: number, y: number): void {
     this.setFont(style);
     this.setFillColor(style.color);
-    this.document.text(text, x, y, {
-      lineBreak: false,
-      strike: style.hasStrikethrough,
-    });
+    this.document.text(text, x, y, { lineBreak: false });
   }
 
   drawAlignedText(

@@ -12,7 +12,7 @@ import type { Locale } from '@frimas/domain/locale';
 import { EXPORT_LABELS, formatLabelledValue } from '../exportLabels';
 import { drawGridCell, drawLegend, LEGEND_HEIGHT } from './gridCells';
 import { formatContinuedTitle, joinLines } from './headingText';
-import { getLinesHeight, type PdfCanvas } from './PdfCanvas';
+import { getLinesHeight, type PdfCanvas, type StyledText } from './PdfCanvas';
 import {
   CELL_PADDING_Y,
   COLORS,
@@ -30,6 +30,8 @@ const MIN_ROW_HEIGHT = 23;
 const HEADING_HEIGHT = 20;
 /** A grid with more rows starts wherever this many fit. */
 const MAX_UNSPLIT_ROW_COUNT = 8;
+/** Keeps a row within one page. Only a long name made of missing glyphs exceeds it. */
+const MAX_NAME_LINE_COUNT = 30;
 
 interface GridRow {
   name: string;
@@ -115,6 +117,23 @@ function drawDayHeader(
   );
 }
 
+function wrapRowName(
+  canvas: PdfCanvas,
+  { name, caption }: GridRow,
+  width: number,
+): StyledText[] {
+  const lines = [
+    { text: joinLines(name), style: TEXT_STYLES.label },
+    { text: joinLines(caption), style: TEXT_STYLES.caption },
+  ].flatMap(paragraph => canvas.wrapText(paragraph, width));
+  return lines.length > MAX_NAME_LINE_COUNT
+    ? [
+        ...lines.slice(0, MAX_NAME_LINE_COUNT),
+        { text: '…', style: TEXT_STYLES.label },
+      ]
+    : lines;
+}
+
 function drawSection(
   canvas: PdfCanvas,
   layout: GridLayout,
@@ -122,13 +141,8 @@ function drawSection(
   rows: GridRow[],
 ): void {
   const { title, nameWidth, dayWidth, locale } = layout;
-  rows.forEach(({ name, caption, cells }, rowIndex) => {
-    const nameLines = [
-      { text: joinLines(name), style: TEXT_STYLES.label },
-      { text: joinLines(caption), style: TEXT_STYLES.caption },
-    ].flatMap(paragraph =>
-      canvas.wrapText(paragraph, nameWidth - 2 * NAME_PADDING_X),
-    );
+  rows.forEach((row, rowIndex) => {
+    const nameLines = wrapRowName(canvas, row, nameWidth - 2 * NAME_PADDING_X);
     const height = getLinesHeight(nameLines) + 2 * CELL_PADDING_Y;
 
     const isPageFull = !canvas.hasSpace(
@@ -150,7 +164,7 @@ function drawSection(
       y + CELL_PADDING_Y,
     );
     canvas.strokeRectangle(CONTENT_LEFT, y, nameWidth, height);
-    cells.forEach((cell, dateIndex) => {
+    row.cells.forEach((cell, dateIndex) => {
       const x = CONTENT_LEFT + nameWidth + dateIndex * dayWidth;
       drawGridCell(canvas, cell, { x, y, width: dayWidth, height }, locale);
       canvas.strokeRectangle(x, y, dayWidth, height);

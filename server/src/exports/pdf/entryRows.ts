@@ -28,7 +28,7 @@ import type { StyledText } from './PdfCanvas';
 import type { TableColumn, TableRow } from './PdfTable';
 import { TEXT_STYLES } from './theme';
 
-const { body, danger, secondary, strong, superseded } = TEXT_STYLES;
+const { body, danger, secondary, strong } = TEXT_STYLES;
 
 export function listEntryColumns(locale: Locale): TableColumn[] {
   return [
@@ -88,11 +88,12 @@ function createResultCell(
   if (version.record.isVoid) {
     return [];
   }
+  // A replaced value is grey, not struck through: the line would hide a minus sign.
   const currentStyle = isOutOfRange(version) ? danger : body;
   const paragraphs = [
     {
       text: formatResult(version, locale),
-      style: version.record === entry.current ? currentStyle : superseded,
+      style: version.record === entry.current ? currentStyle : secondary,
     },
   ];
   if (isOutOfRange(version)) {

@@ -24,6 +24,7 @@ import {
 const COLUMN_GAP = 14;
 const FOOTER_TOP = CONTENT_BOTTOM + 10;
 const HEADER_PERIOD_WIDTH = 190;
+const MAX_TITLE_LINE_COUNT = 3;
 
 interface Column {
   width: number;
@@ -84,6 +85,14 @@ function createFactColumn(label: string, value: string, width: number): Column {
   };
 }
 
+/** A very long name gets a smaller size, which leaves room for the references. */
+function createTitle(canvas: PdfCanvas, name: string): StyledText {
+  const title = { text: joinLines(name), style: TEXT_STYLES.title };
+  return canvas.wrapText(title, CONTENT_WIDTH).length > MAX_TITLE_LINE_COUNT
+    ? { ...title, style: TEXT_STYLES.heading }
+    : title;
+}
+
 export function drawTitleBlock(canvas: PdfCanvas, source: ExportSource): void {
   const { restaurant, locale } = source;
   drawParagraph(
@@ -91,11 +100,7 @@ export function drawTitleBlock(canvas: PdfCanvas, source: ExportSource): void {
     { text: LOGBOOK_LABEL[locale], style: TEXT_STYLES.overline },
     2,
   );
-  drawParagraph(
-    canvas,
-    { text: joinLines(restaurant.name), style: TEXT_STYLES.title },
-    8,
-  );
+  drawParagraph(canvas, createTitle(canvas, restaurant.name), 8);
   drawColumns(
     canvas,
     [

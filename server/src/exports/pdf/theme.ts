@@ -32,7 +32,6 @@ export interface TextStyle {
   size: number;
   lineHeight: number;
   color: string;
-  hasStrikethrough?: boolean;
 }
 
 function createStyle(
@@ -52,7 +51,6 @@ export const TEXT_STYLES = {
   strong: createStyle('bold', 8.5),
   secondary: createStyle('regular', 8.5, COLORS.secondaryText),
   danger: createStyle('bold', 8.5, COLORS.danger),
-  superseded: { ...createStyle('regular', 8.5), hasStrikethrough: true },
   label: createStyle('bold', 7.5),
   caption: createStyle('regular', 7, COLORS.secondaryText),
   cell: createStyle('regular', 7.5),

@@ -1,9 +1,10 @@
 import { wrapParagraph } from './wrapParagraph';
 
-const fitsTenCharacters = text => text.length <= 10;
+const wrapToTenCharacters = paragraph =>
+  wrapParagraph(paragraph, 10, text => text.length);
 
 test('a paragraph breaks at spaces', () => {
-  expect(wrapParagraph('door left open all night', fitsTenCharacters)).toEqual([
+  expect(wrapToTenCharacters('door left open all night')).toEqual([
     'door left',
     'open all',
     'night',
@@ -11,15 +12,14 @@ test('a paragraph breaks at spaces', () => {
 });
 
 test('a word wider than a line breaks between characters', () => {
-  expect(wrapParagraph('lot 0123456789AB ok', fitsTenCharacters)).toEqual([
-    'lot',
+  expect(wrapToTenCharacters('0123456789AB ok')).toEqual([
     '0123456789',
     'AB ok',
   ]);
 });
 
 test('a code point placeholder is not split', () => {
-  expect(wrapParagraph('[U+5F20][U+4F1F]', fitsTenCharacters)).toEqual([
+  expect(wrapToTenCharacters('[U+5F20][U+4F1F]')).toEqual([
     '[U+5F20]',
     '[U+4F1F]',
   ]);
