@@ -44,6 +44,12 @@ test('progress counts the items of the day', () => {
   });
 });
 
+test('a missed reading still counts after closing', () => {
+  expect(
+    computeAgenda(snapshot, Date.parse('2027-03-01T23:00-05:00')).totalCount,
+  ).toBe(3);
+});
+
 test('a closed day expects nothing', () => {
   expect(
     computeAgenda(snapshot, Date.parse('2027-03-02T12:00-05:00')).totalCount,

@@ -97,6 +97,9 @@ function isExpectedOn(
   }
   switch (item.kind) {
     case 'reading':
+      if (item.isMissed) {
+        return isOpenDate(restaurant, date);
+      }
       return (
         item.dueAtMs !== null &&
         getLocalDate(item.dueAtMs, restaurant.timezone) === date

@@ -13,6 +13,8 @@ export interface ReadingSchedule {
   status: DueStatus;
   /** `null` when no reading will fall due: the appliance is out of service, or its hours never begin. */
   dueAtMs: number | null;
+  /** Set on a reading that is `upcoming` only because its hours ended before it was taken. */
+  isMissed?: true;
 }
 
 /** Returns the due time without regard to opening hours. */
@@ -59,7 +61,7 @@ export function getReadingSchedule(
   // A reading missed before closing falls due again when hours next begin.
   const nextUsageTimeMs = findNextUsageTimeMs(restaurant, usageHours, nowMs);
   if (nextUsageTimeMs !== nowMs) {
-    return { status: 'upcoming', dueAtMs: nextUsageTimeMs };
+    return { status: 'upcoming', dueAtMs: nextUsageTimeMs, isMissed: true };
   }
   const dueAtMs = findLastResumeTimeMs(restaurant, usageHours, {
     startMs: firstDueAtMs,
