@@ -151,6 +151,7 @@ export const COLUMN_ENCODINGS: {
     lotOrOrigin: 'scalar',
     receivedOn: 'scalar',
     deliveryId: 'scalar',
+    isRemoval: 'boolean',
     assignedBy: 'scalar',
   },
 };

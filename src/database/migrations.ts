@@ -142,6 +142,7 @@ const INITIAL_SCHEMA = [
     lotOrOrigin TEXT NOT NULL,
     receivedOn TEXT,
     deliveryId TEXT,
+    isRemoval INTEGER NOT NULL,
     assignedBy TEXT NOT NULL)`,
   'CREATE INDEX lotAssignmentByIngredient ON lotAssignment (dishId, ingredientId, createdAt)',
 

@@ -19,6 +19,8 @@ export const lotAssignmentSchema = z.object({
   lotOrOrigin: shortTextSchema,
   receivedOn: dateSchema.nullable().default(null),
   deliveryId: optionalIdSchema,
+  /** The dish stops using the ingredient at `createdAt`. The other fields repeat its last lot. */
+  isRemoval: z.boolean().default(false),
   assignedBy: idSchema,
   createdAt: instantSchema,
 });

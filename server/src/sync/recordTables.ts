@@ -185,6 +185,7 @@ export const RECORD_TABLES: { [Type in EntityType]: RecordTable<Type> } = {
       lotOrOrigin: 'text',
       receivedOn: 'date',
       deliveryId: 'uuid',
+      isRemoval: 'boolean',
       assignedBy: 'uuid',
     },
   },

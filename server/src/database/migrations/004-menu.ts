@@ -72,6 +72,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       lot_or_origin text not null,
       received_on date,
       delivery_id uuid,
+      is_removal boolean not null,
       assigned_by uuid not null,
       created_at timestamptz not null,
       clock_skew_ms bigint,
