@@ -1,6 +1,7 @@
 import { authEn } from './en/auth';
 import { commonEn } from './en/common';
 import { errorsEn } from './en/errors';
+import { exportEn } from './en/export';
 import { settingsEn } from './en/settings';
 import { syncEn } from './en/sync';
 import { appliancesEn } from './en/appliances';
@@ -10,6 +11,7 @@ import { validationEn } from './en/validation';
 import { authFr } from './fr/auth';
 import { commonFr } from './fr/common';
 import { errorsFr } from './fr/errors';
+import { exportFr } from './fr/export';
 import { settingsFr } from './fr/settings';
 import { syncFr } from './fr/sync';
 import { appliancesFr } from './fr/appliances';
@@ -21,6 +23,7 @@ export const frenchCatalog = {
   auth: authFr,
   common: commonFr,
   errors: errorsFr,
+  export: exportFr,
   settings: settingsFr,
   sync: syncFr,
   appliances: appliancesFr,
@@ -33,6 +36,7 @@ export const englishCatalog: typeof frenchCatalog = {
   auth: authEn,
   common: commonEn,
   errors: errorsEn,
+  export: exportEn,
   settings: settingsEn,
   sync: syncEn,
   appliances: appliancesEn,

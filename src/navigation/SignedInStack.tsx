@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ApplianceEditScreen } from '../screens/appliances/ApplianceEditScreen';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { PdfPreviewScreen } from '../screens/export/PdfPreviewScreen';
 import { LogReadingScreen } from '../screens/readings/LogReadingScreen';
 import { InitialPullScreen } from '../screens/sync/InitialPullScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
@@ -24,6 +25,7 @@ export function SignedInStack(): ReactElement {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabsScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
       <Stack.Screen name="LogReading" component={LogReadingScreen} />
       {isOwner && (
         <Stack.Screen name="ApplianceEdit" component={ApplianceEditScreen} />

@@ -14,6 +14,7 @@ export type StackParamList = {
   RestaurantSetup: { mode: 'create' | 'join' } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Sync: undefined;
+  PdfPreview: { path: string; title: string };
   LogReading: { applianceId: string };
   ApplianceEdit: { applianceId: string } | undefined;
 };
