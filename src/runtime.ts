@@ -2,7 +2,6 @@ import { createApiClient } from './api/apiClient';
 import { createDatabase } from './database/createDatabase';
 import { readDeviceState } from './database/deviceState';
 import { migrateDatabase } from './database/migrations';
-import { listEntityTypes } from './database/records';
 import { saveRecords } from './database/saveRecords';
 import type { DeviceServices, Unsubscribe } from './services/DeviceServices';
 import { createAccountManager } from './session/createAccountManager';
@@ -67,8 +66,12 @@ export function createRuntime(services: DeviceServices): Runtime {
     accountManager,
     syncScheduler,
     async saveRecords(drafts) {
-      await saveRecords(database, drafts, services.clock.getNowMs());
-      invalidateQueries([...listEntityTypes(drafts), 'outbox']);
+      const entityTypes = await saveRecords(
+        database,
+        drafts,
+        services.clock.getNowMs(),
+      );
+      invalidateQueries([...entityTypes, 'outbox']);
       syncScheduler.requestSync();
     },
   };

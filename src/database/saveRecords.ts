@@ -17,7 +17,7 @@ import {
 import { getActor, readDeviceState } from './deviceState';
 import { loadChangesByKey } from './localChanges';
 import { enqueueChange } from './outbox';
-import { upsertChanges } from './records';
+import { listEntityTypes, upsertChanges } from './records';
 import type { Database } from './schema';
 
 /** A record to save. Fields with a default are optional, and `saveRecords` sets `updatedAt`. */
@@ -27,6 +27,11 @@ export type RecordDraft<Type extends EntityType = EntityType> = {
     record: Omit<RecordInput<Key>, 'updatedAt'>;
   };
 }[Type];
+
+/** Drafts, or a function that derives them from stored records inside the save's transaction. */
+export type DraftSource =
+  | readonly RecordDraft[]
+  | ((transaction: Database) => Promise<readonly RecordDraft[]>);
 
 /** A record that the server would reject, and that was therefore not saved. */
 export class RecordRejectedError extends Error {
@@ -59,20 +64,22 @@ function getSaveInstant(replaced: Change | undefined, nowMs: number): string {
 }
 
 /**
- * Applies the server's rules to `drafts`, in order, then stores and queues them in one transaction.
+ * Applies the server's rules to the drafts, in order, then stores and queues them in one transaction. Returns their entity types.
  * Throws `RecordRejectedError` and saves nothing if one is rejected. Saving an identical append-only record again does nothing.
  */
-export async function saveRecords(
+export function saveRecords(
   database: Database,
-  drafts: readonly RecordDraft[],
+  source: DraftSource,
   nowMs: number,
-): Promise<void> {
+): Promise<EntityType[]> {
   const now = new Date(nowMs).toISOString();
-  const parseResults = drafts.map(({ entityType, record }) =>
-    parseChange({ entityType, record: { ...record, updatedAt: now } }),
-  );
 
-  await database.transaction().execute(async transaction => {
+  return database.transaction().execute(async transaction => {
+    const drafts =
+      typeof source === 'function' ? await source(transaction) : source;
+    const parseResults = drafts.map(({ entityType, record }) =>
+      parseChange({ entityType, record: { ...record, updatedAt: now } }),
+    );
     const actor = await readActor(transaction);
     const storedByKey = await loadChangesByKey(
       transaction,
@@ -122,5 +129,6 @@ export async function saveRecords(
       }
     }
     await upsertChanges(transaction, writes, 'pending');
+    return listEntityTypes(drafts);
   });
 }

@@ -1,5 +1,5 @@
 import type { ApiClient } from '../api/apiClient';
-import type { RecordDraft } from '../database/saveRecords';
+import type { DraftSource } from '../database/saveRecords';
 import type { Database } from '../database/schema';
 import type { DeviceServices } from '../services/DeviceServices';
 import type { AccountManager } from '../session/createAccountManager';
@@ -14,5 +14,5 @@ export interface StoreContext {
   accountManager: AccountManager;
   syncScheduler: SyncScheduler;
   /** Saves `drafts` in one transaction, invalidates the queries on their types and requests a sync. */
-  saveRecords(drafts: readonly RecordDraft[]): Promise<void>;
+  saveRecords(drafts: DraftSource): Promise<void>;
 }
