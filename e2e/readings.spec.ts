@@ -102,7 +102,7 @@ test.describe('with a fridge', () => {
     await sheet.getByRole('radio', { name: 'Aliments déplacés' }).click();
     await sheet.getByRole('button', { name: 'Enregistrer' }).click();
 
-    await expect(getTodayRow(page, 'Walk-in')).toContainText('Hors norme');
+    await expect(getTodayRow(page, 'Walk-in')).toContainText('Hors limites');
   });
 
   test('acceptance check 11: staff have no Add button in Appliances', async ({

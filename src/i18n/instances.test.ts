@@ -7,8 +7,8 @@ test('French text has a no-break space before a colon', () => {
 });
 
 test.each([
-  ['fr', 0, '0 entrée en attente'],
-  ['fr', 2, '2 entrées en attente'],
+  ['fr', 0, '0 inscription en attente'],
+  ['fr', 2, '2 inscriptions en attente'],
   ['en', 0, '0 records pending'],
   ['en', 1, '1 record pending'],
 ])('%s plural of count %d is "%s"', (locale, count, expected) => {

@@ -35,11 +35,11 @@ export const authFr = {
     account: 'Compte : {{email}}',
   },
   switchAccount: {
-    title: 'Effacer les entrées non synchronisées?',
+    title: 'Effacer les inscriptions non synchronisées?',
     message_one:
-      'Ce téléphone contient {{count}} entrée non synchronisée d’un autre compte ou restaurant. Si vous continuez, elle sera perdue pour de bon.',
+      'Ce téléphone contient {{count}} inscription non synchronisée d’un autre compte ou restaurant. Si vous continuez, elle sera perdue pour de bon.',
     message_other:
-      'Ce téléphone contient {{count}} entrées non synchronisées d’un autre compte ou restaurant. Si vous continuez, elles seront perdues pour de bon.',
+      'Ce téléphone contient {{count}} inscriptions non synchronisées d’un autre compte ou restaurant. Si vous continuez, elles seront perdues pour de bon.',
     confirm: 'Effacer et continuer',
   },
   revoked: {
@@ -47,9 +47,9 @@ export const authFr = {
     message:
       'Votre accès a été retiré. Si c’est une erreur, demandez un nouveau code d’invitation à l’exploitant.',
     queued_one:
-      '{{count}} entrée non synchronisée reste sur ce téléphone. Elle sera envoyée si vous réintégrez l’équipe.',
+      '{{count}} inscription non synchronisée reste sur ce téléphone. Elle sera envoyée si vous réintégrez l’équipe.',
     queued_other:
-      '{{count}} entrées non synchronisées restent sur ce téléphone. Elles seront envoyées si vous réintégrez l’équipe.',
+      '{{count}} inscriptions non synchronisées restent sur ce téléphone. Elles seront envoyées si vous réintégrez l’équipe.',
     enterCode: 'Entrer un code d’invitation',
   },
   signOut: {
@@ -58,9 +58,9 @@ export const authFr = {
     message:
       'Le registre sera retiré de ce téléphone. Il faudra Internet pour vous reconnecter.',
     unsynced_one:
-      '{{count}} entrée n’est pas synchronisée. Si vous vous déconnectez, elle sera perdue pour de bon.',
+      '{{count}} inscription n’est pas synchronisée. Si vous vous déconnectez, elle sera perdue pour de bon.',
     unsynced_other:
-      '{{count}} entrées ne sont pas synchronisées. Si vous vous déconnectez, elles seront perdues pour de bon.',
+      '{{count}} inscriptions ne sont pas synchronisées. Si vous vous déconnectez, elles seront perdues pour de bon.',
     confirmDiscard: 'Effacer et se déconnecter',
   },
 };

@@ -39,17 +39,17 @@ export const errorsFr = {
     parent_not_found:
       'L’appareil, la tâche, le plat ou la personne en cause est introuvable.',
     record_immutable:
-      'Cette entrée est déjà au registre et ne peut plus être modifiée.',
+      'Cette inscription est déjà au registre et ne peut plus être modifiée.',
     corrective_action_required:
       'Un relevé hors limites exige une mesure corrective.',
     invalid_correction:
-      'Cette correction ne correspond pas à l’entrée d’origine.',
+      'Cette correction ne correspond pas à l’inscription d’origine.',
     amendment_reason_required: 'Cette correction exige un motif.',
   },
   startupFailed: {
     title: 'Frimas n’a pas pu démarrer',
     message:
-      'Vérifiez l’espace de stockage, puis réessayez. Ne désinstallez pas l’application : les entrées non synchronisées seraient perdues.',
+      'Vérifiez l’espace de stockage, puis réessayez. Ne désinstallez pas l’application : les inscriptions non synchronisées seraient perdues.',
   },
   renderFailed: {
     title: 'Un problème est survenu',

@@ -5,8 +5,8 @@ export const readingsFr = {
   probePrompt: 'Sondez l’aliment : température interne',
   valueLabel: 'Température : {{value}} °C',
   emptyValueLabel: 'Aucune température saisie',
-  inRange: 'Dans la norme',
-  outOfRange: 'Hors norme',
+  inRange: 'Dans les limites',
+  outOfRange: 'Hors limites',
   toConfirm: 'À confirmer',
   keys: { minus: 'Signe moins', decimal: 'Virgule', backspace: 'Effacer' },
   note: 'Note',
@@ -16,7 +16,7 @@ export const readingsFr = {
   saved: '{{name}} : {{value}} enregistré',
   correctiveAction: {
     title: 'Mesure corrective',
-    message: '{{value}} est hors norme ({{range}}). Qu’avez-vous fait?',
+    message: '{{value}} est hors limites ({{range}}). Qu’avez-vous fait?',
     details: 'Précisions',
   },
   missing: {

@@ -5,11 +5,11 @@ export const syncFr = {
   lastSynced: 'Dernière : {{dateTime}}',
   summary: {
     synced: 'Tout est synchronisé',
-    nothingPending: 'Aucune entrée en attente',
-    pending_one: '{{count}} entrée en attente',
-    pending_other: '{{count}} entrées en attente',
-    failed_one: '{{count}} entrée refusée',
-    failed_other: '{{count}} entrées refusées',
+    nothingPending: 'Aucune inscription en attente',
+    pending_one: '{{count}} inscription en attente',
+    pending_other: '{{count}} inscriptions en attente',
+    failed_one: '{{count}} inscription refusée',
+    failed_other: '{{count}} inscriptions refusées',
   },
   statusBar: {
     offline: 'Hors ligne',
@@ -22,7 +22,7 @@ export const syncFr = {
   clockSkew: {
     title: 'L’heure de ce téléphone est inexacte',
     message:
-      'Elle s’écarte de {{minutes}} min de l’heure réelle. Vos entrées sont conservées et signalées dans l’historique. Activez l’heure automatique dans les réglages du téléphone.',
+      'Elle s’écarte de {{minutes}} min de l’heure réelle. Vos inscriptions sont conservées et signalées dans l’historique. Activez l’heure automatique dans les réglages du téléphone.',
   },
   sections: {
     failed: 'Refusées',
@@ -33,13 +33,13 @@ export const syncFr = {
     'Une modification plus récente, faite ailleurs, a remplacé la vôtre. Vérifiez-la et refaites la vôtre au besoin.',
   dismiss: 'Compris',
   explanation:
-    'Frimas fonctionne sans réseau : vos entrées sont gardées sur ce téléphone, puis envoyées dès que la connexion revient.',
-  unlisted_one: 'Et {{count}} autre entrée',
-  unlisted_other: 'Et {{count}} autres entrées',
+    'Frimas fonctionne sans réseau : vos inscriptions sont gardées sur ce téléphone, puis envoyées dès que la connexion revient.',
+  unlisted_one: 'Et {{count}} autre inscription',
+  unlisted_other: 'Et {{count}} autres inscriptions',
   discard: {
     action: 'Abandonner',
-    title: 'Abandonner cette entrée?',
-    confirm: 'Abandonner l’entrée',
+    title: 'Abandonner cette inscription?',
+    confirm: 'Abandonner l’inscription',
     message:
       'Elle ne sera jamais inscrite au registre. S’il s’agit d’une modification, la version précédente sera rétablie.',
   },

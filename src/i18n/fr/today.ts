@@ -27,7 +27,7 @@ export const todayFr = {
     neverDue: 'Aucune heure d’utilisation prévue',
   },
   alert: {
-    summary: 'Hors norme {{time}}',
+    summary: 'Hors limites {{time}}',
     recheckAt: 'À revérifier {{time}}',
     recheckNow: 'À revérifier maintenant',
     ownerNotInformed:

@@ -77,6 +77,8 @@ test('a removed member is told that the queued record is kept', async () => {
   await renderApp(device);
 
   expect(
-    await screen.findByText(/1 entrée non synchronisée reste sur ce téléphone/),
+    await screen.findByText(
+      /1 inscription non synchronisée reste sur ce téléphone/,
+    ),
   ).toBeVisible();
 });

@@ -53,6 +53,6 @@ test('sign-out warns with the count of unsynced records', async () => {
   await user.press(screen.getByLabelText('Se déconnecter'));
 
   expect(
-    await screen.findByText(/2 entrées ne sont pas synchronisées/),
+    await screen.findByText(/2 inscriptions ne sont pas synchronisées/),
   ).toBeVisible();
 });

@@ -23,7 +23,7 @@ async function openFailedRecord() {
     await device.sync();
   }
   const user = await renderApp(device);
-  await user.press(await screen.findByLabelText('1 entrée refusée'));
+  await user.press(await screen.findByLabelText('1 inscription refusée'));
   return user;
 }
 
@@ -60,7 +60,7 @@ test('a confirmed discard deletes a failed record', async () => {
   const user = await openFailedRecord();
 
   await user.press(await screen.findByLabelText('Abandonner'));
-  await user.press(screen.getByLabelText('Abandonner l’entrée'));
+  await user.press(screen.getByLabelText('Abandonner l’inscription'));
   await screen.findByText('Tout est synchronisé');
 
   expect(await device.listRecords('appliance')).toEqual([]);

@@ -98,6 +98,6 @@ describe('an out-of-range reading logged offline by staff', () => {
 
     await renderApp(device);
 
-    expect(await screen.findByText('Hors norme à 9 h 00')).toBeOnTheScreen();
+    expect(await screen.findByText('Hors limites à 9 h 00')).toBeOnTheScreen();
   });
 });
