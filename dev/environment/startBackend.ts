@@ -7,6 +7,7 @@ import type {
   ServerDependencies,
 } from '../../server/src/dependencies';
 import { createSmtpMailer } from '../../server/src/mailer';
+import { startDispatcher } from '../../server/src/reminders/dispatcher';
 import { createApiClient, type ApiClient } from './apiClient';
 import { startMailInbox, type MailInbox } from './mailInbox';
 import { createOffsetClock, type OffsetClock } from './offsetClock';
@@ -57,6 +58,7 @@ export async function startBackend({
   };
   const server = await createServer(dependencies);
   const serverUrl = await server.listen({ host, port });
+  const stopDispatcher = startDispatcher(dependencies, server.log);
 
   return {
     serverUrl,
@@ -65,7 +67,7 @@ export async function startBackend({
     clock,
     inbox,
     async stop() {
-      await server.close();
+      await Promise.all([stopDispatcher(), server.close()]);
       await Promise.all([database.destroy(), inbox.stop()]);
     },
   };

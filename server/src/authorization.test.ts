@@ -98,6 +98,10 @@ const ROUTE_CASES: Record<string, { expected: Outcomes; body?: object }> = {
   },
   'GET /sync/pull': { expected: MEMBER },
   'GET /events': { expected: MEMBER },
+  'PUT /devices': {
+    expected: MEMBER,
+    body: { token: 'phone', platform: 'android' },
+  },
   'POST /exports/pdf': { expected: OWNER, body: EXPORT_REQUEST },
   'POST /exports/csv': { expected: OWNER, body: EXPORT_REQUEST },
 };

@@ -19,6 +19,7 @@ import { registerOpenApi } from './http/openApi';
 import { registerAccountRoutes } from './members/accountRoutes';
 import { registerMemberRoutes } from './members/memberRoutes';
 import { registerRestaurantRoutes } from './members/restaurantRoutes';
+import { registerDeviceRoutes } from './reminders/deviceRoutes';
 import { registerEventsRoute } from './sync/eventsRoute';
 import { registerSyncRoutes } from './sync/syncRoutes';
 
@@ -59,6 +60,7 @@ export async function createServer(
     registerMemberRoutes(api, dependencies);
     registerSyncRoutes(api, dependencies);
     registerEventsRoute(api, dependencies);
+    registerDeviceRoutes(api, dependencies);
     registerExportRoutes(api, dependencies);
   });
   return server;

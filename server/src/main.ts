@@ -7,6 +7,7 @@ import type { ServerDependencies } from './dependencies';
 import { parseEnvironment, type Environment } from './environment';
 import { closeGracefully } from './http/closeGracefully';
 import { createSmtpMailer } from './mailer';
+import { startDispatcher } from './reminders/dispatcher';
 
 const PURGE_INTERVAL_MS = 10 * 60 * 1000;
 
@@ -49,10 +50,11 @@ async function runServer(): Promise<void> {
       server.log.error({ err: error }, 'purging expired rows failed'),
     );
   }, PURGE_INTERVAL_MS);
+  const stopDispatcher = startDispatcher(dependencies, server.log);
 
   server.log.info(`received ${await stopSignal}, shutting down`);
   clearInterval(purgeTimer);
-  await closeGracefully(server);
+  await Promise.all([stopDispatcher(), closeGracefully(server)]);
   await dependencies.database.destroy();
 }
 

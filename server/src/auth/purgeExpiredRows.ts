@@ -1,7 +1,12 @@
 import { getInstant } from '../clock';
 import type { ServerDependencies } from '../dependencies';
 
-const EXPIRING_TABLES = ['signInCodes', 'sessions', 'rateLimits'] as const;
+const EXPIRING_TABLES = [
+  'signInCodes',
+  'sessions',
+  'rateLimits',
+  'queuedMails',
+] as const;
 
 export async function purgeExpiredRows({
   database,

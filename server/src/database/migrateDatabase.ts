@@ -4,12 +4,14 @@ import * as accounts from './migrations/001-accounts';
 import * as restaurants from './migrations/002-restaurants';
 import * as logbook from './migrations/003-logbook';
 import * as menu from './migrations/004-menu';
+import * as reminders from './migrations/005-reminders';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-restaurants': restaurants,
   '003-logbook': logbook,
   '004-menu': menu,
+  '005-reminders': reminders,
 };
 
 /** Applies the pending migrations in one transaction. An advisory lock serializes concurrent callers. */

@@ -1,5 +1,7 @@
 import type { Locale } from '@frimas/domain/locale';
 import type { EntityType, RecordByType } from '@frimas/domain/records/entities';
+import type { Generated } from 'kysely';
+import type { ReminderTables } from '../reminders/reminderTables';
 
 /** The row of a synchronized record. Names are camelCase here and snake_case in PostgreSQL. */
 type RecordRow<Type extends EntityType> = RecordByType[Type] & {
@@ -22,6 +24,8 @@ interface ChangeBatchRow {
   restaurantId: string;
   lastChangeNumber: number;
   id: string;
+  /** Whether the restaurant's reminders take this batch into account. */
+  isPlanned: Generated<boolean>;
 }
 
 interface UserRow {
@@ -56,7 +60,7 @@ interface RateLimitRow {
   expiresAt: string;
 }
 
-export interface Tables {
+export interface Tables extends ReminderTables {
   users: UserRow;
   sessions: SessionRow;
   signInCodes: SignInCodeRow;

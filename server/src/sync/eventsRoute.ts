@@ -9,6 +9,7 @@ import type { z } from 'zod';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/ApiServer';
 import { getActor } from '../members/membership';
+import { deliverReminders } from '../reminders/deliverReminders';
 import { getLatestCursor } from './cursor';
 import { startLongPoll, type LongPoll } from './longPoll';
 import { createNotificationListener } from './notifications';
@@ -23,7 +24,12 @@ async function readEvents(
     actor.restaurantId,
     query.since,
   );
-  return { hasChanges: latestCursor !== query.since, reminders: [] };
+  return {
+    hasChanges: latestCursor !== query.since,
+    reminders: query.deviceToken
+      ? await deliverReminders(database, actor, query.deviceToken)
+      : [],
+  };
 }
 
 function hasEvents({ hasChanges, reminders }: EventsResponse): boolean {
