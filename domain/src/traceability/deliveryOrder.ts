@@ -1,0 +1,18 @@
+import type { CorrectedRecord } from '../corrections/resolveCorrections';
+import type { Delivery } from '../records/delivery';
+import { getEffectiveInstant } from '../time/clockSkew';
+
+export function getLoggedAt({ original }: CorrectedRecord<Delivery>): string {
+  return getEffectiveInstant(original.createdAt, original.receivedAt);
+}
+
+/** Newest first: by current date, then by the time of the original, so that correcting a note changes no order. */
+export function compareDeliveries(
+  first: CorrectedRecord<Delivery>,
+  second: CorrectedRecord<Delivery>,
+): number {
+  if (first.current.date !== second.current.date) {
+    return first.current.date > second.current.date ? -1 : 1;
+  }
+  return Date.parse(getLoggedAt(second)) - Date.parse(getLoggedAt(first));
+}
