@@ -97,12 +97,11 @@ export class PdfTable {
     for (const row of wrappedRows) {
       this.drawRow(row);
     }
-    canvas.fillRectangle(
+    canvas.strokeRectangle(
       CONTENT_LEFT,
-      canvas.y - RULE_WIDTH,
+      canvas.y - RULE_WIDTH / 2,
       CONTENT_WIDTH,
-      RULE_WIDTH,
-      COLORS.rule,
+      0,
     );
   }
 
@@ -119,13 +118,19 @@ export class PdfTable {
     return lines;
   }
 
+  private wrapCell(paragraphs: StyledText[], width: number): StyledText[] {
+    const lines: StyledText[] = [];
+    for (const paragraph of paragraphs) {
+      lines.push(...this.wrapCellText(paragraph, width));
+    }
+    return lines;
+  }
+
   private wrapRow({ cells, isHighlighted }: TableRow): TableRow {
     return {
       isHighlighted,
       cells: this.columns.map(({ width }, columnIndex) =>
-        (cells[columnIndex] ?? []).flatMap(paragraph =>
-          this.wrapCellText(paragraph, width),
-        ),
+        this.wrapCell(cells[columnIndex] ?? [], width),
       ),
     };
   }

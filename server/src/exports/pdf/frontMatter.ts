@@ -155,50 +155,41 @@ export function drawTitleBlock(canvas: PdfCanvas, source: ExportSource): void {
   );
 }
 
-function drawPageHeader(canvas: PdfCanvas, source: ExportSource): void {
+/** Returns the function that draws a page's header and footer. */
+export function createPageFrameDrawer(
+  source: ExportSource,
+): (canvas: PdfCanvas) => void {
   const { restaurant, locale } = source;
   const permitText = formatLabelledValue(
     INSPECTION_LABELS.permitNumber[locale],
     restaurant.permitNumber,
     locale,
   );
-  const text = joinLines(`${restaurant.name} · ${permitText}`);
-  canvas.drawAlignedText(
-    { text: formatPeriod(source), style: TEXT_STYLES.cell },
-    CONTENT_RIGHT,
-    canvas.y,
-    'right',
-  );
-  drawColumns(
-    canvas,
-    [
+  const nameColumn: Column = {
+    width: CONTENT_WIDTH - HEADER_PERIOD_WIDTH,
+    paragraphs: [
       {
-        width: CONTENT_WIDTH - HEADER_PERIOD_WIDTH,
-        paragraphs: [{ text, style: TEXT_STYLES.cell }],
+        text: joinLines(`${restaurant.name} · ${permitText}`),
+        style: TEXT_STYLES.cell,
       },
     ],
-    12,
-  );
-}
+  };
+  const period = { text: formatPeriod(source), style: TEXT_STYLES.cell };
+  const footer = {
+    text: `Frimas · ${LOGBOOK_LABEL[locale]} · ${EXPORT_LABELS.exportedAt[locale]} ${formatExportTime(source)} (${restaurant.timezone})`,
+    style: TEXT_STYLES.caption,
+  };
 
-export function drawPageFrame(canvas: PdfCanvas, source: ExportSource): void {
-  const { restaurant, locale } = source;
-  if (canvas.pageNumber > 1) {
-    drawPageHeader(canvas, source);
-  }
-  const footerText = `Frimas · ${LOGBOOK_LABEL[locale]} · ${EXPORT_LABELS.exportedAt[locale]} ${formatExportTime(source)} (${restaurant.timezone})`;
-  canvas.drawText(
-    { text: footerText, style: TEXT_STYLES.caption },
-    CONTENT_LEFT,
-    FOOTER_TOP,
-  );
-  canvas.drawAlignedText(
-    {
+  return canvas => {
+    if (canvas.pageNumber > 1) {
+      canvas.drawAlignedText(period, CONTENT_RIGHT, canvas.y, 'right');
+      drawColumns(canvas, [nameColumn], 12);
+    }
+    const pageNumber = {
       text: `${EXPORT_LABELS.page[locale]} ${canvas.pageNumber}`,
       style: TEXT_STYLES.label,
-    },
-    CONTENT_RIGHT,
-    FOOTER_TOP,
-    'right',
-  );
+    };
+    canvas.drawText(footer, CONTENT_LEFT, FOOTER_TOP);
+    canvas.drawAlignedText(pageNumber, CONTENT_RIGHT, FOOTER_TOP, 'right');
+  };
 }

@@ -5,7 +5,7 @@ import { EXPORT_LABELS, formatLabelledValue } from '../exportLabels';
 import type { ExportSource } from '../exportSource';
 import { listEntryColumns, listEntryRows } from './entryRows';
 import { formatTitleDate } from './headingText';
-import { drawPageFrame, drawTitleBlock } from './frontMatter';
+import { createPageFrameDrawer, drawTitleBlock } from './frontMatter';
 import { drawGridPages } from './gridPages';
 import { PdfCanvas } from './PdfCanvas';
 import { PdfTable } from './PdfTable';
@@ -103,7 +103,7 @@ export async function* generatePdf(
         CreationDate: new Date(exportedAtMs),
       },
     },
-    pageCanvas => drawPageFrame(pageCanvas, source),
+    createPageFrameDrawer(source),
   );
   canvas.addPage();
   drawTitleBlock(canvas, source);
