@@ -3,11 +3,13 @@ import { createDatabase } from './database/createDatabase';
 import { readDeviceState } from './database/deviceState';
 import { migrateDatabase } from './database/migrations';
 import { saveRecords } from './database/saveRecords';
+import { createReminderScheduler } from './notification/createReminderScheduler';
 import type { DeviceServices, Unsubscribe } from './services/DeviceServices';
 import { createAccountManager } from './session/createAccountManager';
 import { baseApi, type TagType } from './store/baseApi';
 import { createStore, type AppStore } from './store/createStore';
 import { preferencesChanged, preferencesReset } from './store/preferencesSlice';
+import { SNAPSHOT_TAGS } from './store/scheduleApi';
 import { accountChanged, loadFailed } from './store/sessionSlice';
 import type { StoreContext } from './store/StoreContext';
 import { syncStatusChanged, syncStatusReset } from './store/syncSlice';
@@ -20,8 +22,9 @@ export interface Runtime extends StoreContext {
   loadState(): Promise<void>;
   /** Loads the state and syncs automatically, until the returned function is called. */
   startApp(): Unsubscribe;
-  /** Loads the state and syncs once. It never throws. */
+  /** Loads the state, syncs once and updates the notifications. It never throws. */
   runBackgroundTask(): Promise<void>;
+  reconcileReminders(): Promise<void>;
 }
 
 export function createRuntime(services: DeviceServices): Runtime {
@@ -47,6 +50,9 @@ export function createRuntime(services: DeviceServices): Runtime {
 
   function invalidateQueries(tableNames: TagType[]): void {
     store.dispatch(baseApi.util.invalidateTags(tableNames));
+    if (tableNames.some(tableName => SNAPSHOT_TAGS.includes(tableName))) {
+      reminderScheduler.reconcileReminders();
+    }
   }
 
   const syncScheduler = createSyncScheduler(
@@ -76,6 +82,7 @@ export function createRuntime(services: DeviceServices): Runtime {
     },
   };
   const store = createStore(context);
+  const reminderScheduler = createReminderScheduler(context, store);
 
   async function readStoredState(): Promise<void> {
     await migrateDatabase(database);
@@ -103,6 +110,7 @@ export function createRuntime(services: DeviceServices): Runtime {
     await loadState();
     // A failure is in the sync status, and the queue waits for the next trigger.
     await syncScheduler.syncNow().catch(() => {});
+    await reminderScheduler.reconcileReminders();
   }
 
   function startApp(): Unsubscribe {
@@ -110,10 +118,22 @@ export function createRuntime(services: DeviceServices): Runtime {
     services.lifecycle
       .registerBackgroundTask(runBackgroundTask)
       .catch(error => services.crashReporter.reportError(error));
-    return syncScheduler.startTriggers();
+    const stopSync = syncScheduler.startTriggers();
+    const stopReminders = reminderScheduler.startTriggers();
+    return () => {
+      stopSync();
+      stopReminders();
+    };
   }
 
-  return { ...context, store, loadState, startApp, runBackgroundTask };
+  return {
+    ...context,
+    store,
+    loadState,
+    startApp,
+    runBackgroundTask,
+    reconcileReminders: reminderScheduler.reconcileReminders,
+  };
 }
 
 const runtimesByServices = new WeakMap<DeviceServices, Runtime>();

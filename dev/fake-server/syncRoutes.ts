@@ -1,4 +1,5 @@
 import {
+  deviceRegistrationSchema,
   EVENTS_POLL_TIMEOUT_MS,
   type EventsResponse,
 } from '@frimas/domain/api/events';
@@ -79,6 +80,10 @@ export function createSyncRoutes(state: ServerState, pageSize: number): Routes {
         hasMore: entries.length > page.length,
         remainingCount: entries.length - page.length,
       };
+    },
+    'PUT /devices': (request): void => {
+      authenticateMember(state, request);
+      deviceRegistrationSchema.parse(request.body);
     },
     'GET /events': async (request): Promise<EventsResponse> => {
       const { restaurantId } = authenticateMember(state, request);

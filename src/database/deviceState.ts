@@ -1,6 +1,7 @@
 import type { User } from '@frimas/domain/api/auth';
 import type { Locale } from '@frimas/domain/locale';
 import type { Actor } from '@frimas/domain/sync/pushContext';
+import type { FireTimes } from '../notification/planNotifications';
 import type { Database } from './schema';
 
 /** The account that the stored records belong to. */
@@ -31,12 +32,15 @@ export interface SyncProgress {
 export interface Preferences {
   /** `null` follows the phone's language. */
   locale: Locale | null;
+  areRemindersMuted: boolean;
+  isExactAlarmBannerDismissed: boolean;
 }
 
 export interface DeviceState {
   account: Account;
   sync: SyncProgress;
   preferences: Preferences;
+  reminders: { fireTimes: FireTimes };
 }
 
 export const DEFAULT_DEVICE_STATE: DeviceState = {
@@ -48,7 +52,12 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
     lastSyncedAt: null,
     clockSkewMs: null,
   },
-  preferences: { locale: null },
+  preferences: {
+    locale: null,
+    areRemindersMuted: false,
+    isExactAlarmBannerDismissed: false,
+  },
+  reminders: { fireTimes: {} },
 };
 
 export async function readDeviceState<Section extends keyof DeviceState>(

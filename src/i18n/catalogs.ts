@@ -2,6 +2,7 @@ import { authEn } from './en/auth';
 import { commonEn } from './en/common';
 import { errorsEn } from './en/errors';
 import { exportEn } from './en/export';
+import { remindersEn } from './en/reminders';
 import { settingsEn } from './en/settings';
 import { syncEn } from './en/sync';
 import { appliancesEn } from './en/appliances';
@@ -12,6 +13,7 @@ import { authFr } from './fr/auth';
 import { commonFr } from './fr/common';
 import { errorsFr } from './fr/errors';
 import { exportFr } from './fr/export';
+import { remindersFr } from './fr/reminders';
 import { settingsFr } from './fr/settings';
 import { syncFr } from './fr/sync';
 import { appliancesFr } from './fr/appliances';
@@ -24,6 +26,7 @@ export const frenchCatalog = {
   common: commonFr,
   errors: errorsFr,
   export: exportFr,
+  reminders: remindersFr,
   settings: settingsFr,
   sync: syncFr,
   appliances: appliancesFr,
@@ -37,6 +40,7 @@ export const englishCatalog: typeof frenchCatalog = {
   common: commonEn,
   errors: errorsEn,
   export: exportEn,
+  reminders: remindersEn,
   settings: settingsEn,
   sync: syncEn,
   appliances: appliancesEn,

@@ -9,6 +9,8 @@ export interface ReminderNotification {
   /** The name of the Android notification channel, in the user's language. */
   channelName: string;
   reminders: Reminder[];
+  /** Replaces the displayed notification `id` with no sound or banner. */
+  isSilent?: boolean;
 }
 
 export interface LocalReminder extends ReminderNotification {

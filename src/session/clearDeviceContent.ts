@@ -1,16 +1,8 @@
-import type { PushGateway } from '../notification/PushGateway';
+import { cancelAllNotifications } from '../notification/cancelAllNotifications';
 import type { DeviceServices } from '../services/DeviceServices';
 
 /** Every `FileStore` path must be under one of these, so that signing out deletes it. */
 export const FILE_DIRECTORIES = { photos: 'photos', exports: 'exports' };
-
-async function cancelAllNotifications(pushGateway: PushGateway): Promise<void> {
-  const notifications = [
-    ...(await pushGateway.listScheduled()),
-    ...(await pushGateway.listDisplayed()),
-  ];
-  await pushGateway.cancelNotifications(notifications.map(({ id }) => id));
-}
 
 /** Deletes an account's files and notifications. A failed step is reported and does not stop the others. */
 export async function clearDeviceContent({

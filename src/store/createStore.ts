@@ -7,6 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 import { baseApi } from './baseApi';
 import { createPreferencesState, preferencesSlice } from './preferencesSlice';
+import { remindersSlice } from './remindersSlice';
 import { sessionSlice } from './sessionSlice';
 import type { StoreContext } from './StoreContext';
 import { syncSlice } from './syncSlice';
@@ -15,6 +16,7 @@ const rootReducer = combineSlices(
   sessionSlice,
   syncSlice,
   preferencesSlice,
+  remindersSlice,
   baseApi,
 );
 

@@ -2,21 +2,23 @@ import {
   loadScheduleSnapshot,
   type LocalSnapshot,
 } from '../database/scheduleSnapshot';
-import { baseApi, createQueryFn } from './baseApi';
+import { baseApi, createQueryFn, type TagType } from './baseApi';
+
+export const SNAPSHOT_TAGS: TagType[] = [
+  'restaurant',
+  'member',
+  'appliance',
+  'reading',
+  'maintenanceEvent',
+  'cleaningTask',
+  'taskCompletion',
+];
 
 export const scheduleApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getScheduleSnapshot: build.query<LocalSnapshot | null, void>({
       queryFn: createQueryFn(({ database }) => loadScheduleSnapshot(database)),
-      providesTags: [
-        'restaurant',
-        'member',
-        'appliance',
-        'reading',
-        'maintenanceEvent',
-        'cleaningTask',
-        'taskCompletion',
-      ],
+      providesTags: SNAPSHOT_TAGS,
     }),
   }),
 });

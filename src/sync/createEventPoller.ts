@@ -1,3 +1,4 @@
+import { putDevice } from '../api/devices';
 import { getEvents } from '../api/events';
 import { hasErrorCode } from '../api/RequestError';
 import { readDeviceState } from '../database/deviceState';
@@ -15,15 +16,24 @@ export function createEventPoller(
   { services, database }: SyncDependencies,
   requestSync: () => void,
 ): EventPoller {
-  const { clock, pushGateway } = services;
+  const { clock, deviceInfo, pushGateway } = services;
   const backoff = createBackoff(clock, requestSync);
   let abortController: AbortController | null = null;
+  let registeredSession: Session | null = null;
 
   async function waitForChanges(
     session: Session,
     signal: AbortSignal,
   ): Promise<void> {
     const deviceToken = await pushGateway.register();
+    if (session !== registeredSession) {
+      await putDevice(
+        session.restaurantClient,
+        { token: deviceToken, platform: deviceInfo.platform },
+        signal,
+      );
+      registeredSession = session;
+    }
     let hasChanges = false;
     while (!hasChanges) {
       const { cursor } = await readDeviceState(database, 'sync');

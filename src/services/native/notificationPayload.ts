@@ -35,9 +35,15 @@ export function createPayload(content: ReminderNotification): Notification {
       importance: AndroidImportance.HIGH,
       smallIcon: 'ic_notification',
       showTimestamp: true,
+      onlyAlertOnce: content.isSilent === true,
       style: { type: AndroidStyle.BIGTEXT, text: body },
     },
-    ios: { sound: 'default' },
+    ios: content.isSilent
+      ? {
+          interruptionLevel: 'passive',
+          foregroundPresentationOptions: { banner: false, sound: false },
+        }
+      : { sound: 'default' },
   };
 }
 
