@@ -1,4 +1,5 @@
 import type { DeviceServices } from '../../src/services/DeviceServices';
+import { createFakeCamera, type FakeCamera } from './fakeCamera';
 import {
   createFakeConnectivity,
   type FakeConnectivity,
@@ -12,20 +13,22 @@ export interface FakeServices extends DeviceServices {
   connectivity: FakeConnectivity;
   lifecycle: FakeLifecycle;
   files: FakeFileStore;
+  camera: FakeCamera;
   pushGateway: FakePushGateway;
 }
 
-/** Completes `baseServices` with in-memory fakes. The camera, sharing, PDF view and date picker do nothing. */
+/** Completes `baseServices` with in-memory fakes. Sharing, the PDF view and date picker do nothing. */
 export function createFakeServices(
   baseServices: Pick<
     DeviceServices,
     'serverUrl' | 'httpAdapter' | 'sqlConnection' | 'clock'
   >,
 ): FakeServices {
+  const files = createFakeFileStore();
   return {
     ...baseServices,
     keystore: createFakeKeystore(),
-    files: createFakeFileStore(),
+    files,
     connectivity: createFakeConnectivity(),
     lifecycle: createFakeLifecycle(),
     pushGateway: createFakePushGateway(baseServices.clock),
@@ -36,11 +39,7 @@ export function createFakeServices(
       getDeviceId: async () => 'fake-device',
     },
     systemSettings: { openAppSettings: async () => {} },
-    camera: {
-      getPermission: async () => 'granted',
-      requestPermission: async () => 'granted',
-      Viewfinder: () => null,
-    },
+    camera: createFakeCamera(files),
     sharing: { shareText: async () => {}, shareFile: async () => {} },
     haptics: { triggerFeedback: () => {} },
     crashReporter: {

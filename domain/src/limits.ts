@@ -19,5 +19,10 @@ export const MAX_PUSH_CHANGE_COUNT = 500;
 export const MAX_PUSH_BODY_BYTES = 8 * 1024 * 1024;
 export const PULL_PAGE_SIZE = 2000;
 
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+export const MAX_PHOTO_PIXEL_COUNT = 25_000_000;
+/** The server scales a larger photo down to this width and height. */
+export const MAX_STORED_PHOTO_SIDE_PX = 2560;
+
 /** Ten years, with their leap days. */
 export const MAX_EXPORT_DAY_COUNT = 3660;

@@ -159,6 +159,16 @@ const INITIAL_SCHEMA = [
     isRecovery INTEGER NOT NULL DEFAULT 0,
     UNIQUE (entityType, recordId))`,
 
+  `CREATE TABLE photo (
+    id TEXT PRIMARY KEY NOT NULL,
+    status TEXT NOT NULL,
+    storedAt TEXT NOT NULL,
+    entityType TEXT,
+    recordId TEXT,
+    attemptCount INTEGER NOT NULL DEFAULT 0,
+    errorCode TEXT)`,
+  'CREATE INDEX photoByStatus ON photo (status, attemptCount, storedAt)',
+
   `CREATE TABLE supersededEdit (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
     change TEXT NOT NULL)`,

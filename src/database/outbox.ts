@@ -11,6 +11,7 @@ import {
 } from '@frimas/domain/sync/references';
 import { sql, type Selectable } from 'kysely';
 import { loadChangesByKey } from './localChanges';
+import { detachPhoto } from './photos';
 import { bindList, upsertRecords } from './records';
 import type { Database, OutboxTable, SyncState } from './schema';
 
@@ -287,6 +288,7 @@ export async function discardFailedRecord(
     await sql`DELETE FROM ${sql.table(entityType)} WHERE id = ${id}`.execute(
       transaction,
     );
+    await detachPhoto(transaction, id);
   } else {
     await upsertRecords(
       transaction,

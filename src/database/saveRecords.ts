@@ -17,6 +17,7 @@ import {
 import { getActor, readDeviceState } from './deviceState';
 import { loadChangesByKey } from './localChanges';
 import { enqueueChange } from './outbox';
+import { attachPhoto } from './photos';
 import { listEntityTypes, upsertChanges } from './records';
 import type { Database } from './schema';
 
@@ -64,7 +65,7 @@ function getSaveInstant(replaced: Change | undefined, nowMs: number): string {
 }
 
 /**
- * Applies the server's rules to the drafts, in order, then stores and queues them in one transaction. Returns their entity types.
+ * Applies the server's rules to the drafts, in order, then stores and queues them, with their photos, in one transaction. Returns their entity types.
  * Throws `RecordRejectedError` and saves nothing if one is rejected. Saving an identical append-only record again does nothing.
  */
 export function saveRecords(
@@ -124,6 +125,7 @@ export function saveRecords(
           stored?.record,
         );
         await enqueueChange(transaction, write, stored, now);
+        await attachPhoto(transaction, write);
         storedByKey.set(formatRecordKey(key), write);
         writes.push(write);
       }

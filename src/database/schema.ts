@@ -39,9 +39,30 @@ export interface OutboxTable {
   isRecovery: Generated<0 | 1>;
 }
 
+export type PhotoErrorCode =
+  | 'image_invalid'
+  | 'payload_too_large'
+  | 'unsupported_media_type'
+  | 'file_missing';
+
+/** One row for each photo file on the device. */
+export interface PhotoTable {
+  /** The record's `mediaId`, from which `getPhotoPath` derives the file's path. */
+  id: string;
+  /** `draft`: no saved record names it. `uploaded`: the server has it, which includes a downloaded photo. */
+  status: 'draft' | 'pending' | 'uploaded' | 'failed';
+  storedAt: string;
+  /** With `recordId`, the record that this device saved it with. `null` for a downloaded photo. */
+  entityType: EntityType | null;
+  recordId: string | null;
+  attemptCount: Generated<number>;
+  errorCode: PhotoErrorCode | null;
+}
+
 /** Each entity type has a table of the same name, with one column per record field. */
 export type Tables = { [Type in EntityType]: RecordRow<Type> } & {
   outbox: OutboxTable;
+  photo: PhotoTable;
   supersededEdit: { id: Generated<number>; change: string };
   deviceState: { section: string; field: string; value: string };
 };

@@ -14,13 +14,18 @@ export interface ViewfinderHandle {
   capturePhoto(cropRegion: CropRegion | null): Promise<string>;
 }
 
+export interface CameraCapabilities {
+  hasTorch: boolean;
+  maxZoomFactor: number;
+}
+
 export interface ViewfinderProps {
   ref: Ref<ViewfinderHandle>;
   isActive: boolean;
   isTorchOn: boolean;
   /** 1 is no magnification. */
   zoomFactor: number;
-  onReady: (capabilities: { hasTorch: boolean; maxZoomFactor: number }) => void;
+  onReady: (capabilities: CameraCapabilities) => void;
   onError: (error: Error) => void;
 }
 

@@ -10,7 +10,7 @@ import {
   updateDeviceState,
   type Account,
 } from '../database/deviceState';
-import { countOutboxEntries } from '../database/outbox';
+import { countQueuedItems } from '../database/queueCounts';
 import type { Database } from '../database/schema';
 import type { DeviceServices } from '../services/DeviceServices';
 import { clearDeviceContent } from './clearDeviceContent';
@@ -21,7 +21,7 @@ import {
   writeCredentials,
 } from './credentials';
 
-/** `needsConfirmation`: continuing would discard `queuedCount` records of another account or restaurant. */
+/** `needsConfirmation`: continuing would discard `queuedCount` records and photos of another account or restaurant. */
 export type SignInResult =
   | { outcome: 'signedIn' }
   | { outcome: 'needsConfirmation'; queuedCount: number };
@@ -145,7 +145,7 @@ export function createAccountManager({
     const { user } = response;
     const storedRestaurantId =
       account.user?.id === user.id ? account.user.restaurantId : null;
-    const { pendingCount, failedCount } = await countOutboxEntries(database);
+    const { pendingCount, failedCount } = await countQueuedItems(database);
     const queuedCount = pendingCount + failedCount;
 
     if (storedRestaurantId && user.restaurantId === storedRestaurantId) {

@@ -7,7 +7,12 @@ import {
 import { convertToFailure, type Failure } from './failure';
 import type { StoreContext } from './StoreContext';
 
-const TAG_TYPES = [...ENTITY_TYPES, 'outbox', 'supersededEdit'] as const;
+const TAG_TYPES = [
+  ...ENTITY_TYPES,
+  'outbox',
+  'photo',
+  'supersededEdit',
+] as const;
 export type TagType = (typeof TAG_TYPES)[number];
 
 /**

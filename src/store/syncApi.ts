@@ -1,13 +1,13 @@
 import type { RecordKey } from '@frimas/domain/records/entities';
 import { updateDeviceState } from '../database/deviceState';
 import {
-  countOutboxEntries,
   discardFailedRecord,
   listOutboxEntries,
   resetRejections,
   type OutboxCounts,
   type OutboxEntry,
 } from '../database/outbox';
+import { countQueuedItems } from '../database/queueCounts';
 import {
   deleteSupersededEdit,
   listSupersededEdits,
@@ -22,8 +22,8 @@ const MAX_LISTED_ENTRY_COUNT = 200;
 export const syncApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getOutboxCounts: build.query<OutboxCounts, void>({
-      queryFn: createQueryFn(({ database }) => countOutboxEntries(database)),
-      providesTags: ['outbox'],
+      queryFn: createQueryFn(({ database }) => countQueuedItems(database)),
+      providesTags: ['outbox', 'photo'],
     }),
     listOutboxEntries: build.query<OutboxEntry[], void>({
       queryFn: createQueryFn(({ database }) =>

@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../services/DeviceServices';
 import type { AccountManager } from '../session/createAccountManager';
 import { createBackoff } from './backoff';
 import { createEventPoller } from './createEventPoller';
+import { createPhotoWorker } from './createPhotoWorker';
 import { createSyncWorker } from './createSyncWorker';
 import type { SyncDependencies } from './SyncContext';
 
@@ -13,6 +14,8 @@ const TRIGGER_THROTTLE_MS = 200;
 export interface SyncScheduler {
   /** Runs a complete sync that starts after this call, and throws if it fails. */
   syncNow(): Promise<void>;
+  /** Uploads the queued photos. It never throws: after a failure they stay queued. */
+  uploadPhotos(): Promise<void>;
   /** Asks for a sync without waiting. Does nothing unless the triggers are started. */
   requestSync(): void;
   /** Aborts the requests in flight, resets the backoff and asks for a sync. */
@@ -29,6 +32,8 @@ export function createSyncScheduler(
   const worker = createSyncWorker(dependencies, accountManager);
   const poller = createEventPoller(dependencies, requestSync);
   const backoff = createBackoff(clock, requestSync);
+  const photoWorker = createPhotoWorker(dependencies, accountManager);
+  const photoBackoff = createBackoff(clock, uploadPhotos);
   // The worker has already put any failure in the sync status.
   const syncThrottled = throttle(
     () => syncNow().catch(() => {}),
@@ -42,12 +47,25 @@ export function createSyncScheduler(
     return getActor(account) !== null && account.accessError === null;
   }
 
+  async function uploadPhotos(): Promise<void> {
+    const isComplete = await photoWorker.enqueueUpload();
+    if (isStarted && hasAccess() && !isComplete) {
+      photoBackoff.scheduleRetry();
+    } else {
+      photoBackoff.resetDelay();
+    }
+  }
+
   async function syncNow(): Promise<void> {
     let shouldRetry = true;
     try {
       await worker.enqueueSync();
       const { pendingCount } = await countOutboxEntries(dependencies.database);
       shouldRetry = pendingCount > 0;
+      if (isStarted) {
+        // Not awaited, so that a slow upload delays no record.
+        uploadPhotos();
+      }
       if (isStarted && hasAccess() && lifecycle.isInForeground()) {
         poller.startPolling(accountManager.getSession());
       }
@@ -69,12 +87,14 @@ export function createSyncScheduler(
   function cancelScheduledWork(): void {
     syncThrottled.cancel();
     backoff.resetDelay();
+    photoBackoff.resetDelay();
     poller.stopPolling();
   }
 
   function restartSync(): void {
     cancelScheduledWork();
     worker.abortSync();
+    photoWorker.abortUpload();
     requestSync();
   }
 
@@ -110,5 +130,5 @@ export function createSyncScheduler(
     };
   }
 
-  return { syncNow, requestSync, restartSync, startTriggers };
+  return { syncNow, uploadPhotos, requestSync, restartSync, startTriggers };
 }

@@ -10,6 +10,7 @@ import type { Actor } from '@frimas/domain/sync/pushContext';
 import { sql } from 'kysely';
 import { updateDeviceState } from '../database/deviceState';
 import { enqueueForRecovery } from '../database/outbox';
+import { requeueUploadedPhotos } from '../database/photos';
 import { bindList, listRecords, selectRecords } from '../database/records';
 import type { Database } from '../database/schema';
 import { runSyncTransaction, type SyncContext } from './SyncContext';
@@ -64,7 +65,7 @@ async function enqueueSyncedRecords(
 
 /**
  * Handles `cursor_unknown`, which means that the server was restored from a backup. One transaction queues
- * every record that the actor may push and resets the cursor, so an ordinary sync completes the recovery, even after a restart.
+ * every photo and every record that the actor may push, and resets the cursor, so an ordinary sync completes the recovery, even after a restart.
  */
 export async function startRecovery(context: SyncContext): Promise<void> {
   const queuedAt = new Date(context.services.clock.getNowMs()).toISOString();
@@ -81,10 +82,11 @@ export async function startRecovery(context: SyncContext): Promise<void> {
         queuedAt,
       );
     }
+    await requeueUploadedPhotos(transaction);
     await updateDeviceState(transaction, 'sync', {
       cursor: null,
       writeCursor: null,
     });
   });
-  context.onTablesChange([...ENTITY_TYPES, 'outbox']);
+  context.onTablesChange([...ENTITY_TYPES, 'outbox', 'photo']);
 }

@@ -1,0 +1,60 @@
+import { RequestError } from '../api/RequestError';
+import { getActor } from '../database/deviceState';
+import type { AccountManager } from '../session/createAccountManager';
+import type { SyncDependencies } from './SyncContext';
+import { uploadPhotos } from './uploadPhotos';
+
+/** Runs one pass over the photo queue at a time, concurrently with the sync worker. */
+export interface PhotoWorker {
+  /** Resolves to whether a pass that starts after this call left no photo pending. It never rejects. */
+  enqueueUpload(): Promise<boolean>;
+  abortUpload(): void;
+}
+
+export function createPhotoWorker(
+  dependencies: SyncDependencies,
+  accountManager: AccountManager,
+): PhotoWorker {
+  let abortController = new AbortController();
+  let lastPassPromise = Promise.resolve(true);
+  let isPassQueued = false;
+
+  function abortUpload(): void {
+    abortController.abort();
+  }
+
+  async function runPass(): Promise<boolean> {
+    isPassQueued = false;
+    const session = accountManager.getSession();
+    const actor = getActor(accountManager.getAccount());
+    if (!actor || session.signal.aborted) {
+      return false;
+    }
+    abortController = new AbortController();
+    const { signal } = abortController;
+    const client = session.restaurantClient;
+
+    session.signal.addEventListener('abort', abortUpload);
+    try {
+      await uploadPhotos({ ...dependencies, actor, client, signal });
+      return true;
+    } catch (error) {
+      if (!signal.aborted && !(error instanceof RequestError)) {
+        dependencies.services.crashReporter.reportError(error);
+      }
+      return false;
+    } finally {
+      session.signal.removeEventListener('abort', abortUpload);
+    }
+  }
+
+  function enqueueUpload(): Promise<boolean> {
+    if (!isPassQueued) {
+      isPassQueued = true;
+      lastPassPromise = lastPassPromise.then(runPass);
+    }
+    return lastPassPromise;
+  }
+
+  return { enqueueUpload, abortUpload };
+}
