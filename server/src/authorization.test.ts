@@ -9,7 +9,12 @@ import {
   type TestMember,
 } from './testing/accounts';
 import { createSampleChanges } from './testing/sampleChanges';
-import { createPushRequest, pullPage, pushChanges } from './testing/sync';
+import {
+  createPushRequest,
+  pullPage,
+  pushChanges,
+  pushRecords,
+} from './testing/sync';
 import {
   createTestServer,
   sendRequest,
@@ -54,7 +59,7 @@ const EXPORT_REQUEST = {
   locale: 'fr',
 };
 
-/** `{userId}` stands for a staff member of the owner's restaurant. */
+/** `{userId}` stands for a staff member of the owner's restaurant, and `{menuSlug}` for its published menu. */
 const ROUTE_CASES: Record<string, { expected: Outcomes; body?: object }> = {
   'GET /health': { expected: PUBLIC },
   'POST /auth/code': { expected: PUBLIC, body: { email: generateEmail() } },
@@ -102,6 +107,8 @@ const ROUTE_CASES: Record<string, { expected: Outcomes; body?: object }> = {
     expected: MEMBER,
     body: { token: 'phone', platform: 'android' },
   },
+  'GET /m/{menuSlug}': { expected: PUBLIC },
+  'GET /menu/table-card': { expected: OWNER },
   'POST /exports/pdf': { expected: OWNER, body: EXPORT_REQUEST },
   'POST /exports/csv': { expected: OWNER, body: EXPORT_REQUEST },
 };
@@ -169,7 +176,9 @@ async function callRoute(
   const response = await sendRequest(
     testServer,
     account,
-    route.replace('{userId}', colleague.user.id),
+    route
+      .replace('{userId}', colleague.user.id)
+      .replace('{menuSlug}', owner.restaurant.menuSlug),
     ROUTE_CASES[route].body,
   );
   return getOutcome(response);
@@ -193,6 +202,13 @@ describe.each(Object.entries(ROUTE_CASES))('%s', (route, { expected }) => {
 
   beforeEach(async () => {
     colleague = await signUpStaff(testServer, owner);
+    await pushRecords(testServer, owner, 'menuPublication', [
+      {
+        id: owner.restaurant.id,
+        menuPublished: true,
+        updatedAt: getInstant(testServer.clock),
+      },
+    ]);
   });
 
   test.each(CALLERS.map(caller => [caller, expected[caller]] as const))(

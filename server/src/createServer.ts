@@ -20,6 +20,8 @@ import { registerAccountRoutes } from './members/accountRoutes';
 import { registerMemberRoutes } from './members/memberRoutes';
 import { registerRestaurantRoutes } from './members/restaurantRoutes';
 import { registerDeviceRoutes } from './reminders/deviceRoutes';
+import { registerMenuPageRoute } from './menu/menuPageRoute';
+import { registerTableCardRoute } from './menu/tableCardRoute';
 import { registerEventsRoute } from './sync/eventsRoute';
 import { registerSyncRoutes } from './sync/syncRoutes';
 
@@ -62,6 +64,8 @@ export async function createServer(
     registerEventsRoute(api, dependencies);
     registerDeviceRoutes(api, dependencies);
     registerExportRoutes(api, dependencies);
+    registerMenuPageRoute(api, dependencies);
+    registerTableCardRoute(api, dependencies);
   });
   return server;
 }

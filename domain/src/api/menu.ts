@@ -1,0 +1,1 @@
+export const TABLE_CARD_FILE_NAME = 'menu-qr.pdf';

@@ -1,0 +1,48 @@
+import { TABLE_CARD_FILE_NAME } from '@frimas/domain/api/menu';
+import { z } from 'zod';
+import type { ServerDependencies } from '../dependencies';
+import type { ApiServer } from '../http/ApiServer';
+import { generateTableCards } from './generateTableCards';
+
+export function registerTableCardRoute(
+  server: ApiServer,
+  { database, configuration }: ServerDependencies,
+): void {
+  server.get(
+    '/menu/table-card',
+    {
+      config: { access: 'owner' },
+      schema: {
+        summary: "Get a printable sheet of table cards with the menu's QR code",
+        response: {
+          200: {
+            description: 'The file',
+            content: {
+              'application/pdf': {
+                schema: z.unknown().meta({ type: 'string', format: 'binary' }),
+              },
+            },
+          },
+        },
+      },
+    },
+    async ({ actor }, reply) => {
+      const { name, menuSlug } = await database
+        .selectFrom('restaurants')
+        .select(['name', 'menuSlug'])
+        .where('id', '=', actor.restaurantId)
+        .executeTakeFirstOrThrow();
+      const file = await generateTableCards({
+        restaurantName: name,
+        menuUrl: `${configuration.publicUrl}/m/${menuSlug}`,
+      });
+      return reply
+        .type('application/pdf')
+        .header(
+          'content-disposition',
+          `attachment; filename="${TABLE_CARD_FILE_NAME}"`,
+        )
+        .send(file);
+    },
+  );
+}
