@@ -34,6 +34,7 @@ export interface Preferences {
   locale: Locale | null;
   areRemindersMuted: boolean;
   isExactAlarmBannerDismissed: boolean;
+  isHoursPromptDismissed: boolean;
 }
 
 export interface DeviceState {
@@ -56,6 +57,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
     locale: null,
     areRemindersMuted: false,
     isExactAlarmBannerDismissed: false,
+    isHoursPromptDismissed: false,
   },
   reminders: { fireTimes: {} },
 };

@@ -1,23 +1,33 @@
+import { applianceDetailEn } from './en/applianceDetail';
 import { authEn } from './en/auth';
 import { commonEn } from './en/common';
 import { errorsEn } from './en/errors';
 import { exportEn } from './en/export';
+import { hoursEn } from './en/hours';
+import { maintenanceEn } from './en/maintenance';
+import { referencesEn } from './en/references';
 import { remindersEn } from './en/reminders';
 import { settingsEn } from './en/settings';
 import { syncEn } from './en/sync';
 import { appliancesEn } from './en/appliances';
 import { readingsEn } from './en/readings';
+import { tasksEn } from './en/tasks';
 import { todayEn } from './en/today';
 import { validationEn } from './en/validation';
+import { applianceDetailFr } from './fr/applianceDetail';
 import { authFr } from './fr/auth';
 import { commonFr } from './fr/common';
 import { errorsFr } from './fr/errors';
 import { exportFr } from './fr/export';
+import { hoursFr } from './fr/hours';
+import { maintenanceFr } from './fr/maintenance';
+import { referencesFr } from './fr/references';
 import { remindersFr } from './fr/reminders';
 import { settingsFr } from './fr/settings';
 import { syncFr } from './fr/sync';
 import { appliancesFr } from './fr/appliances';
 import { readingsFr } from './fr/readings';
+import { tasksFr } from './fr/tasks';
 import { todayFr } from './fr/today';
 import { validationFr } from './fr/validation';
 
@@ -31,6 +41,11 @@ export const frenchCatalog = {
   sync: syncFr,
   appliances: appliancesFr,
   readings: readingsFr,
+  applianceDetail: applianceDetailFr,
+  hours: hoursFr,
+  maintenance: maintenanceFr,
+  references: referencesFr,
+  tasks: tasksFr,
   today: todayFr,
   validation: validationFr,
 };
@@ -45,6 +60,11 @@ export const englishCatalog: typeof frenchCatalog = {
   sync: syncEn,
   appliances: appliancesEn,
   readings: readingsEn,
+  applianceDetail: applianceDetailEn,
+  hours: hoursEn,
+  maintenance: maintenanceEn,
+  references: referencesEn,
+  tasks: tasksEn,
   today: todayEn,
   validation: validationEn,
 };

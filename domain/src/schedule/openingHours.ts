@@ -8,7 +8,7 @@ export type RestaurantHours = Pick<
   'timezone' | 'openingHours' | 'previousOpeningHours' | 'closedDates'
 >;
 
-const ALL_DAY: DailyHours = { opensAt: '00:00', closesAt: '00:00' };
+export const ALL_DAY: DailyHours = { opensAt: '00:00', closesAt: '00:00' };
 
 /** Returns the weekly hours in force on `date`; `null` is always open. */
 export function getWeeklyHours(

@@ -63,19 +63,23 @@ export function listApplianceStates(
     .map(appliance => getApplianceState(snapshot, appliance));
 }
 
+export function getTaskState(
+  snapshot: ScheduleSnapshot,
+  task: CleaningTask,
+): TaskState {
+  const completions = snapshot.latestCompletions.filter(
+    ({ taskId }) => taskId === task.id,
+  );
+  return {
+    task,
+    latestCompletion:
+      listCountingRecords(completions, ({ doneAt }) => doneAt).pop() ?? null,
+  };
+}
+
 /** Omits inactive tasks. */
 export function listTaskStates(snapshot: ScheduleSnapshot): TaskState[] {
   return snapshot.tasks
     .filter(({ active }) => active)
-    .map(task => {
-      const completions = snapshot.latestCompletions.filter(
-        ({ taskId }) => taskId === task.id,
-      );
-      return {
-        task,
-        latestCompletion:
-          listCountingRecords(completions, ({ doneAt }) => doneAt).pop() ??
-          null,
-      };
-    });
+    .map(task => getTaskState(snapshot, task));
 }

@@ -10,6 +10,8 @@ export const validationEn: typeof validationFr = {
   maxLength: 'Enter at most {{limit}} characters.',
   minValue: 'The minimum is {{limit}}.',
   maxValue: 'The maximum is {{limit}}.',
+  minDate: 'Choose {{date}} or later.',
+  maxDate: 'Choose {{date}} or earlier.',
   notInteger: 'Enter a whole number.',
   temperature: {
     empty: 'Enter a temperature.',

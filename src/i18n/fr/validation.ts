@@ -8,6 +8,8 @@ export const validationFr = {
   maxLength: 'Entrez au plus {{limit}} caractères.',
   minValue: 'Le minimum est {{limit}}.',
   maxValue: 'Le maximum est {{limit}}.',
+  minDate: 'Choisissez le {{date}} au plus tôt.',
+  maxDate: 'Choisissez le {{date}} au plus tard.',
   notInteger: 'Entrez un nombre entier.',
   temperature: {
     empty: 'Entrez une température.',

@@ -1,0 +1,53 @@
+import type { hoursFr } from '../fr/hours';
+
+export const hoursEn: typeof hoursFr = {
+  settingsSection: 'Kitchen',
+  title: 'Opening hours',
+  message:
+    'No reading is due while the kitchen is closed. A change applies from today on.',
+  alwaysOpen: 'Always open',
+  openDayCount_one: 'Open {{count}} day a week',
+  openDayCount_other: 'Open {{count}} days a week',
+  setWeek: 'Set the whole week',
+  saved: 'Opening hours saved',
+  modes: { open: 'Open', allDay: '24 hours', closed: 'Closed' },
+  range: '{{opensAt}} to {{closesAt}}',
+  rangeToMidnight: '{{opensAt}} to midnight',
+  rangeToNextDay: '{{opensAt}} to {{closesAt}} the next day',
+  sheet: {
+    title: 'Hours',
+    weekdays: 'Days',
+    mode: 'Open or closed',
+    opensAt: 'Opens',
+    closesAt: 'Closes',
+    apply: 'Apply',
+    noWeekday: 'Choose at least one day.',
+    equalTimes: 'Choose a time other than the opening time.',
+  },
+  prompt: {
+    title: 'Does your kitchen close at night?',
+    message: 'No reading will be due outside your hours.',
+    action: 'Set my hours',
+  },
+  closures: {
+    title: 'Closed dates',
+    settingsDetail: 'Holidays and vacations',
+    message:
+      'Holidays, vacations or renovations: no reading or task is due on these days.',
+    empty: 'No closure planned',
+    add: 'Add a closure',
+    startDate: 'First day',
+    endDate: 'Last day',
+    endDateHint: 'Leave empty for a single day.',
+    reversedRange: 'The last day cannot be before the first.',
+    tooManyDates: 'The logbook keeps at most {{limit}} closed dates.',
+    range: '{{startDate}} to {{endDate}}',
+    dayCount_one: '{{count}} day',
+    dayCount_other: '{{count}} days',
+    added: 'Closure added',
+    remove: 'Remove the closure: {{dates}}',
+    removeTitle: 'Remove this closure?',
+    removeConfirm: 'Remove',
+    removed: 'Closure removed',
+  },
+};

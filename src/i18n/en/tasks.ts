@@ -1,0 +1,61 @@
+import type { tasksFr } from '../fr/tasks';
+
+export const tasksEn: typeof tasksFr = {
+  title: 'Cleaning tasks',
+  add: 'Add a task',
+  manage: 'Manage cleaning tasks',
+  setUp: 'Add cleaning tasks',
+  settingsDetail: 'What to clean, and how often',
+  inactiveSection: 'Deactivated',
+  notFound: {
+    title: 'Task not found',
+    message: 'Choose another one on the Today tab.',
+  },
+  periods: { daily: 'Today', weekly: 'This week', monthly: 'This month' },
+  doneAt: 'Done {{time}}',
+  lastDoneAt: 'Last done {{time}}',
+  neverDone: 'Not done yet',
+  checkOff: {
+    title: 'Cleaning task',
+    note: 'Note',
+    notePlaceholder: 'E.g. product used, damage found',
+    markDone: 'Mark as done',
+    markDoneAgain: 'Mark as done again',
+    markDoneAndNext: 'Done, go to the next task',
+    saved: 'Task done: {{name}}',
+    inactive: 'This task was deactivated, so it is no longer required.',
+  },
+  edit: {
+    newTitle: 'New task',
+    title: 'Edit task',
+    name: 'Name',
+    namePlaceholder: 'E.g. Sanitize counters',
+    area: 'Area',
+    areaPlaceholder: 'E.g. Kitchen',
+    frequency: 'Frequency',
+    saved: 'Task saved: {{name}}',
+    active: 'Active task',
+    activeDetail:
+      'A deactivated task is no longer required. Its history is kept.',
+  },
+  suggestions: {
+    title: 'Usual tasks',
+    message: 'Tap the ones that suit your kitchen. You can edit them later.',
+    added: 'Added',
+    names: {
+      counters: 'Sanitize counters',
+      cuttingBoards: 'Sanitize cutting boards',
+      floors: 'Mop the floors',
+      bins: 'Empty and wash the bins',
+      fridges: 'Clean the fridges',
+      hoodFilters: 'Degrease the hood filters',
+      iceMachine: 'Clean the ice machine',
+    },
+    areas: {
+      kitchen: 'Kitchen',
+      preparation: 'Prep',
+      cooking: 'Cook line',
+      storage: 'Storage',
+    },
+  },
+};

@@ -1,0 +1,14 @@
+export const applianceDetailFr = {
+  title: 'Appareil',
+  archived: 'Cet appareil est archivé. Son historique est conservé.',
+  chart: {
+    period: 'Période du graphique',
+    dayCount: '{{dayCount}} jours',
+    empty: 'Aucun relevé pour cette période.',
+    hint: 'Touchez le graphique pour lire un relevé.',
+    minimum: 'Minimum',
+    maximum: 'Maximum',
+    summary:
+      'Graphique des températures. Relevés : {{readingCount}}. Minimum : {{minimum}}. Maximum : {{maximum}}. Hors limites : {{outOfRangeCount}}.',
+  },
+};
