@@ -1,0 +1,78 @@
+import { listAllergenHints, listSuggestedAllergens } from './allergenHints';
+
+test.each([
+  ['Tahini', ['sesame']],
+  ['Beurre non salé', ['milk']],
+  ['Farine tout usage', ['wheat']],
+  ['OEUFS', ['eggs']],
+  ['Jaunes d’œufs', ['eggs']],
+  ['creme 35%', ['milk']],
+  ['Fromage en grains', ['milk']],
+  ['Fromage à pâte ferme', ['milk']],
+  ['Lait sans lactose', ['milk']],
+  ['Lactose-free milk', ['milk']],
+  ["Beurre d'arachide", ['peanuts']],
+  ['Beurre de pinottes', ['peanuts']],
+  ['Crunchy peanut butter', ['peanuts']],
+  ['Peanuts, butter', ['peanuts', 'milk']],
+  ['Beurre aux amandes', ['treeNuts', 'milk']],
+  ['Beurre noisette', ['milk']],
+  ['Lait d’amande', ['treeNuts']],
+  ['Crème d’amande', ['treeNuts', 'milk', 'eggs']],
+  ['Crème de tomates', ['milk']],
+  ['Oat milk', ['gluten']],
+  ['Farine de seigle', ['gluten']],
+  ['Noix de Grenoble', ['treeNuts']],
+  ['Noix de Saint-Jacques', ['molluscs']],
+  ['Pacanes', ['treeNuts']],
+  ['Sauce soya', ['soy', 'wheat']],
+  ['Mayonnaise', ['eggs', 'mustard']],
+  ['Mayonnaise végane', ['mustard']],
+  ['Pain sans gluten et sauce soya', ['soy', 'wheat']],
+  ['Goberge', ['fish']],
+  ['Anchovies', ['fish']],
+  ['Crevettes de Matane', ['crustaceans']],
+  ['Fruits de mer', ['fish', 'crustaceans', 'molluscs']],
+  ['Vinaigre de vin rouge', ['sulphites']],
+])('%s suggests %j', (name, expected) => {
+  expect(listSuggestedAllergens(name)).toEqual(expected);
+});
+
+test.each([
+  'Laitue romaine',
+  'Blé d’Inde',
+  'Bleuets',
+  'Bœuf haché',
+  'Lait de coco',
+  'Lait de noix de coco',
+  'Noix de muscade',
+  'Beurre d’érable',
+  'Crème de tartre',
+  'Veau de lait',
+  'Pâte de tomates',
+  'Farine de sarrasin',
+  'Nouilles de riz',
+  'Pain sans gluten',
+  'Courge spaghetti',
+  'Vinaigre blanc',
+  'Oignons dorés',
+  'Eggplant',
+  'Butternut squash',
+  'Nutmeg',
+  'Buckwheat flour',
+  'Oyster mushrooms',
+  'Gluten-free pasta',
+  '',
+])('"%s" suggests nothing', name => {
+  expect(listSuggestedAllergens(name)).toEqual([]);
+});
+
+test('a hint lists every name that suggests its allergen', () => {
+  expect(listAllergenHints(['Beurre', 'Sel', 'Crème'], [])).toEqual([
+    { allergen: 'milk', names: ['Beurre', 'Crème'] },
+  ]);
+});
+
+test('a declared allergen gets no hint', () => {
+  expect(listAllergenHints(['Beurre'], ['milk'])).toEqual([]);
+});
