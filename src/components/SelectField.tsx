@@ -11,8 +11,9 @@ import { Touchable } from './Touchable';
 
 interface SelectFieldProps extends FieldProps {
   icon?: IconName;
-  /** `null` shows a prompt to choose. */
+  /** `null` shows `placeholder`, or else a prompt to choose. */
   valueText: string | null;
+  placeholder?: string;
   onPress: () => void;
   /** Adds a clear button while there is a value. */
   onClear?: () => void;
@@ -22,13 +23,14 @@ interface SelectFieldProps extends FieldProps {
 export function SelectField({
   icon,
   valueText,
+  placeholder,
   onPress,
   onClear,
   ...fieldProps
 }: SelectFieldProps): ReactElement {
   const { t } = useTranslation();
   const { label, error } = fieldProps;
-  const displayedText = valueText ?? t('common.select');
+  const displayedText = valueText ?? placeholder ?? t('common.select');
 
   function handlePress(): void {
     Keyboard.dismiss();

@@ -9,6 +9,7 @@ import { SelectField } from './SelectField';
 /** Times are `HH:mm`. */
 export interface TimeFieldProps extends FieldProps {
   value: string | null;
+  placeholder?: string;
   /** Where the picker opens while `value` is `null`. */
   initialTime?: string;
   onChange: (time: string) => void;
