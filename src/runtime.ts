@@ -4,6 +4,7 @@ import { readDeviceState } from './database/deviceState';
 import { migrateDatabase } from './database/migrations';
 import { saveRecords } from './database/saveRecords';
 import { createReminderScheduler } from './notification/createReminderScheduler';
+import { deleteAbandonedPhotos } from './photos/photoFiles';
 import type { DeviceServices, Unsubscribe } from './services/DeviceServices';
 import { createAccountManager } from './session/createAccountManager';
 import { baseApi, type TagType } from './store/baseApi';
@@ -22,7 +23,7 @@ export interface Runtime extends StoreContext {
   loadState(): Promise<void>;
   /** Loads the state and syncs automatically, until the returned function is called. */
   startApp(): Unsubscribe;
-  /** Loads the state, syncs once and updates the notifications. It never throws. */
+  /** Loads the state, syncs once, updates the notifications and uploads the queued photos. It never throws. */
   runBackgroundTask(): Promise<void>;
   reconcileReminders(): Promise<void>;
 }
@@ -94,6 +95,9 @@ export function createRuntime(services: DeviceServices): Runtime {
     store.dispatch(
       syncStatusChanged({ isInitialPullComplete, lastSyncedAt, clockSkewMs }),
     );
+    await deleteAbandonedPhotos(context).catch(error =>
+      services.crashReporter.reportError(error),
+    );
     await accountManager.loadAccount();
   }
 
@@ -111,6 +115,8 @@ export function createRuntime(services: DeviceServices): Runtime {
     // A failure is in the sync status, and the queue waits for the next trigger.
     await syncScheduler.syncNow().catch(() => {});
     await reminderScheduler.reconcileReminders();
+    // Last, because the OS may end the task before a slow upload completes.
+    await syncScheduler.uploadPhotos();
   }
 
   function startApp(): Unsubscribe {

@@ -7,6 +7,7 @@ import { hoursEn } from './en/hours';
 import { maintenanceEn } from './en/maintenance';
 import { referencesEn } from './en/references';
 import { remindersEn } from './en/reminders';
+import { photoEn } from './en/photo';
 import { settingsEn } from './en/settings';
 import { syncEn } from './en/sync';
 import { appliancesEn } from './en/appliances';
@@ -23,6 +24,7 @@ import { hoursFr } from './fr/hours';
 import { maintenanceFr } from './fr/maintenance';
 import { referencesFr } from './fr/references';
 import { remindersFr } from './fr/reminders';
+import { photoFr } from './fr/photo';
 import { settingsFr } from './fr/settings';
 import { syncFr } from './fr/sync';
 import { appliancesFr } from './fr/appliances';
@@ -37,6 +39,7 @@ export const frenchCatalog = {
   errors: errorsFr,
   export: exportFr,
   reminders: remindersFr,
+  photo: photoFr,
   settings: settingsFr,
   sync: syncFr,
   appliances: appliancesFr,
@@ -56,6 +59,7 @@ export const englishCatalog: typeof frenchCatalog = {
   errors: errorsEn,
   export: exportEn,
   reminders: remindersEn,
+  photo: photoEn,
   settings: settingsEn,
   sync: syncEn,
   appliances: appliancesEn,

@@ -12,6 +12,9 @@ import { useLocale } from '../../i18n/useLocale';
 import { useStackNavigation } from '../../navigation/stack';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { spacing } from '../../theme/layout';
+import { PhotoReadButton } from '../photo/PhotoReadButton';
+import { PhotoReadScreen } from '../photo/PhotoReadScreen';
+import { useReadingPhoto } from '../photo/useReadingPhoto';
 import { ReadingEntryView } from './ReadingEntryView';
 import { SaveButtons } from './SaveButtons';
 import { useReadingEntry, type ReadingValues } from './useReadingEntry';
@@ -35,8 +38,10 @@ export function LogReadingForm({
   const showToast = useToast();
   const [saveRecords] = useSaveRecordsMutation();
   const entry = useReadingEntry(appliance, saveReading);
+  const photo = useReadingPhoto();
+  const isDirty = entry.form.formState.isDirty || photo.mediaId !== null;
   const { discardDialog, allowExit } = useDiscardGuard(
-    entry.form.formState.isDirty,
+    isDirty && photo.step === null,
   );
   const afterSave = useRef(closeScreen);
 
@@ -57,11 +62,11 @@ export function LogReadingForm({
         entityType: 'reading',
         record: {
           ...values,
+          ...photo.getRecordFields(values.valueC),
           id: createUuid(),
           applianceId: appliance.id,
           minC: appliance.minC,
           maxC: appliance.maxC,
-          source: 'manual',
           takenAt: now,
           takenBy: authorId,
           createdAt: now,
@@ -77,20 +82,26 @@ export function LogReadingForm({
     afterSave.current();
   }
 
+  const saveProps = {
+    entry,
+    onSave: () => submitReading(closeScreen),
+    onSaveAndNext: onNext && (() => submitReading(onNext)),
+  };
+
+  if (photo.step !== null) {
+    return <PhotoReadScreen photo={photo} {...saveProps} />;
+  }
   return (
     <Screen
       title={t('readings.title')}
       backgroundColor="surface"
       contentStyle={styles.content}
-      footer={
-        <SaveButtons
-          entry={entry}
-          onSave={() => submitReading(closeScreen)}
-          onSaveAndNext={onNext && (() => submitReading(onNext))}
-        />
-      }
+      footer={<SaveButtons {...saveProps} />}
     >
-      <ReadingEntryView entry={entry} />
+      <ReadingEntryView
+        entry={entry}
+        extraAction={<PhotoReadButton photo={photo} />}
+      />
       {discardDialog}
     </Screen>
   );

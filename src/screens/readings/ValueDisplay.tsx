@@ -55,18 +55,16 @@ function getValueStatus(
       };
 }
 
-interface ValueDisplayProps {
-  control: Control<ReadingFields>;
+interface ValuePanelProps {
+  valueText: string;
   appliance: MeasuredAppliance;
 }
 
-/** Subscribes to the value itself, so that a key press does not re-render its parents. */
-export function ValueDisplay({
-  control,
+export function ValuePanel({
+  valueText,
   appliance,
-}: ValueDisplayProps): ReactElement {
+}: ValuePanelProps): ReactElement {
   const { t } = useTranslation();
-  const valueText = useWatch({ control, name: 'valueText' });
   const value = localizeNumber(valueText, useLocale());
   const { tone, icon, labelKey } = getValueStatus(valueText, appliance);
   const { foreground, background } = tones[tone];
@@ -99,6 +97,20 @@ export function ValueDisplay({
       </View>
     </View>
   );
+}
+
+interface ValueDisplayProps {
+  control: Control<ReadingFields>;
+  appliance: MeasuredAppliance;
+}
+
+/** Subscribes to the value itself, so that a key press does not re-render its parents. */
+export function ValueDisplay({
+  control,
+  appliance,
+}: ValueDisplayProps): ReactElement {
+  const valueText = useWatch({ control, name: 'valueText' });
+  return <ValuePanel valueText={valueText} appliance={appliance} />;
 }
 
 const VALUE_LINE_HEIGHT = 72;

@@ -5,12 +5,15 @@ import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
+import { useListQueuedPhotosQuery } from '../../store/photosApi';
 import {
   useListOutboxEntriesQuery,
   useListSupersededEditsQuery,
 } from '../../store/syncApi';
 import { ChangeHeader } from './ChangeHeader';
+import { FailedPhotoCard } from './FailedPhotoCard';
 import { FailedRecordCard } from './FailedRecordCard';
+import { PhotoHeader } from './PhotoHeader';
 import { SupersededEditCard } from './SupersededEditCard';
 import { SyncNowButton } from './SyncNowButton';
 import { SyncOverview } from './SyncOverview';
@@ -25,9 +28,14 @@ export function SyncScreen(): ReactElement {
     refetch,
   } = useListOutboxEntriesQuery();
   const { data: supersededEdits = [] } = useListSupersededEditsQuery();
-  const unlistedCount = (useQueuedCount() ?? 0) - entries.length;
+  const { data: photos = [], isFetching: isFetchingPhotos } =
+    useListQueuedPhotosQuery();
+  const unlistedCount =
+    (useQueuedCount() ?? 0) - entries.length - photos.length;
   const failedEntries = entries.filter(entry => entry.syncState === 'failed');
   const pendingEntries = entries.filter(entry => entry.syncState === 'pending');
+  const failedPhotos = photos.filter(photo => photo.status === 'failed');
+  const pendingPhotos = photos.filter(photo => photo.status === 'pending');
 
   return (
     <Screen
@@ -37,11 +45,14 @@ export function SyncScreen(): ReactElement {
       <SyncOverview />
       {isError && <ErrorState onRetry={refetch} />}
 
-      {failedEntries.length > 0 && (
+      {failedEntries.length + failedPhotos.length > 0 && (
         <SectionTitle title={t('sync.sections.failed')} />
       )}
       {failedEntries.map(entry => (
         <FailedRecordCard key={entry.id} entry={entry} />
+      ))}
+      {failedPhotos.map(photo => (
+        <FailedPhotoCard key={photo.id} photo={photo} />
       ))}
 
       {supersededEdits.length > 0 && (
@@ -51,7 +62,7 @@ export function SyncScreen(): ReactElement {
         <SupersededEditCard key={edit.id} edit={edit} />
       ))}
 
-      {pendingEntries.length > 0 && (
+      {pendingEntries.length + pendingPhotos.length > 0 && (
         <SectionTitle title={t('sync.sections.pending')} />
       )}
       {pendingEntries.map(({ id, change, queuedAt }) => (
@@ -59,7 +70,12 @@ export function SyncScreen(): ReactElement {
           <ChangeHeader change={change} tone="warning" queuedAt={queuedAt} />
         </Card>
       ))}
-      {!isFetching && unlistedCount > 0 && (
+      {pendingPhotos.map(photo => (
+        <Card key={photo.id}>
+          <PhotoHeader photo={photo} />
+        </Card>
+      ))}
+      {!isFetching && !isFetchingPhotos && unlistedCount > 0 && (
         <Text variant="bodyStrong" align="center">
           {t('sync.unlisted', { count: unlistedCount })}
         </Text>

@@ -1,0 +1,118 @@
+import {
+  formatTemperature,
+  localizeNumber,
+} from '@frimas/domain/format/temperature';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { useLocale } from '../../i18n/useLocale';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/layout';
+import type { MeasuredAppliance } from '../readings/useReadingEntry';
+import { ValuePanel } from '../readings/ValueDisplay';
+import type { Proposal, ReadFailureReason, ReadState } from './useReadingPhoto';
+
+const FAILURE_ICONS: Record<ReadFailureReason, IconName> = {
+  unreadable: 'eye-off-outline',
+  offline: 'cloud-offline-outline',
+  slow: 'hourglass-outline',
+  refused: 'alert-circle-outline',
+};
+
+function ReadProgress(): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(t('photo.read.inProgress'));
+  return (
+    <View style={styles.status}>
+      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
+      <Text variant="section" align="center">
+        {t('photo.read.inProgress')}
+      </Text>
+    </View>
+  );
+}
+
+function ReadFailure({ reason }: { reason: ReadFailureReason }): ReactElement {
+  const { t } = useTranslation();
+  const title = t(`photo.read.failure.${reason}.title`);
+  useAnnouncement(title);
+  return (
+    <View style={styles.status}>
+      <IconTile icon={FAILURE_ICONS[reason]} tone="warning" />
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {t(`photo.read.failure.${reason}.message`)}{' '}
+        {t('photo.read.staysAttached')}
+      </Text>
+    </View>
+  );
+}
+
+interface ProposalViewProps {
+  proposal: Proposal;
+  appliance: MeasuredAppliance;
+}
+
+function ProposalView({
+  proposal: { valueC, valueF },
+  appliance,
+}: ProposalViewProps): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  return (
+    <>
+      <ValuePanel valueText={String(valueC)} appliance={appliance} />
+      {valueF === null ? (
+        <Text variant="detail" color="textSecondary" align="center">
+          {t('photo.read.check')}
+        </Text>
+      ) : (
+        <Banner
+          tone="primary"
+          icon="swap-horizontal"
+          message={t('photo.read.converted', {
+            displayValue: localizeNumber(String(valueF), locale),
+            value: formatTemperature(valueC, locale),
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+interface ReadResultProps {
+  readState: ReadState;
+  appliance: MeasuredAppliance;
+}
+
+export function ReadResult({
+  readState,
+  appliance,
+}: ReadResultProps): ReactElement {
+  switch (readState.status) {
+    case 'inProgress':
+      return <ReadProgress />;
+    case 'failed':
+      return <ReadFailure reason={readState.reason} />;
+    case 'proposed':
+      return (
+        <ProposalView proposal={readState.proposal} appliance={appliance} />
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+});
