@@ -14,6 +14,7 @@ interface CardListProps<Row> {
   getRowKey: (row: Row) => string;
   renderRow: (row: Row) => ReactNode;
   header?: ReactElement;
+  onEndReached?: () => void;
 }
 
 /** A list that syncs on pull to refresh. Views are recycled among rows of the same `kind`. */
@@ -22,6 +23,7 @@ export function CardList<Row extends { kind: string }>({
   getRowKey,
   renderRow,
   header,
+  onEndReached,
 }: CardListProps<Row>): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
@@ -44,6 +46,7 @@ export function CardList<Row extends { kind: string }>({
       )}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.row}
+      onEndReached={onEndReached}
       contentContainerStyle={styles.content}
       // The default would scroll after a row that moves to another section.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -11,7 +11,7 @@ function createRejection(message: string): Rejection {
   return { errorCode: 'forbidden', message };
 }
 
-function isOwnerOnly(change: ParsedChange): boolean {
+export function isOwnerOnly(change: ParsedChange): boolean {
   if (change.entityType === 'maintenanceEvent') {
     return change.record.kind === 'scheduled';
   }

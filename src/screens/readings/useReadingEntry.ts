@@ -56,10 +56,13 @@ const EMPTY_FIELDS: ReadingFields = {
   note: '',
 };
 
-/** The state behind `ReadingEntryView`. `onSave` succeeds at most once; when it rejects, the fields are kept. */
+/**
+ * The state behind `ReadingEntryView`. `onSave` succeeds at most once. When it rejects,
+ * or resolves to `deferred`, the fields are kept and can be submitted again.
+ */
 export function useReadingEntry(
   appliance: MeasuredAppliance,
-  onSave: (values: ReadingValues) => Promise<void>,
+  onSave: (values: ReadingValues) => Promise<'deferred' | void>,
   defaultValues: ReadingFields = EMPTY_FIELDS,
 ): ReadingEntry {
   const { t } = useTranslation();
@@ -94,8 +97,12 @@ export function useReadingEntry(
     isSaveStarted.current = true;
     returnToValue();
     try {
-      await onSave({ ...values, note: getValues('note') });
-      haptics.triggerFeedback('success');
+      const outcome = await onSave({ ...values, note: getValues('note') });
+      if (outcome === 'deferred') {
+        isSaveStarted.current = false;
+      } else {
+        haptics.triggerFeedback('success');
+      }
     } catch {
       isSaveStarted.current = false;
       haptics.triggerFeedback('error');

@@ -1,0 +1,152 @@
+import type { NamedRecords } from '@frimas/domain/history/describeEntry';
+import {
+  listHistoryEntries,
+  type HistoryEntry,
+} from '@frimas/domain/history/historyEntry';
+import {
+  CORRECTABLE_TYPES,
+  type CorrectableType,
+} from '@frimas/domain/records/entities';
+import { DEFAULT_TIMEZONE } from '@frimas/domain/records/restaurant';
+import { addDays, type DateRange } from '@frimas/domain/time/calendar';
+import { getTimeMs } from '@frimas/domain/time/zonedTime';
+import { sql, type RawBuilder } from 'kysely';
+import { listRecords, selectRecords } from './records';
+import type { Database, LocalRecord, SyncState } from './schema';
+
+/** `syncState` is `synced` only when the original and all of its corrections are. */
+export type LocalEntry<Type extends CorrectableType = CorrectableType> =
+  HistoryEntry<Type> & { syncState: SyncState };
+
+export interface EntryKey {
+  entityType: CorrectableType;
+  /** The id of the original or of one of its corrections. */
+  id: string;
+}
+
+/** The column that dates each type. A correction keeps an instant, and can change a date. */
+export const TIME_COLUMNS = {
+  reading: 'takenAt',
+  taskCompletion: 'doneAt',
+  maintenanceEvent: 'date',
+  delivery: 'date',
+} as const;
+
+export async function readTimezone(database: Database): Promise<string> {
+  const restaurant = await database
+    .selectFrom('restaurant')
+    .select('timezone')
+    .executeTakeFirst();
+  return restaurant?.timezone ?? DEFAULT_TIMEZONE;
+}
+
+export async function loadNamedRecords(
+  database: Database,
+): Promise<NamedRecords> {
+  return {
+    appliances: await listRecords(database, 'appliance'),
+    tasks: await listRecords(database, 'cleaningTask'),
+    members: await listRecords(database, 'member'),
+  };
+}
+
+/** Returns the SQL condition that a row of `entityType` is dated in `range`. */
+export function buildRangeCondition(
+  entityType: CorrectableType,
+  range: DateRange,
+  timezone: string,
+): RawBuilder<boolean> {
+  const columnName = TIME_COLUMNS[entityType];
+  const [start, end] = [range.startDate, addDays(range.endDate, 1)].map(date =>
+    columnName === 'date'
+      ? date
+      : new Date(getTimeMs(date, '00:00', timezone)).toISOString(),
+  );
+  const column = sql.ref(columnName);
+  return sql<boolean>`${column} >= ${start} AND ${column} < ${end}`;
+}
+
+/** Returns the SQL condition that a row belongs to an entry of which some row meets `condition`. */
+function buildEntryCondition(
+  entityType: CorrectableType,
+  condition: RawBuilder<unknown>,
+): RawBuilder<boolean> {
+  const originalIds = sql`(SELECT coalesce(amendsId, id) FROM ${sql.table(entityType)} WHERE ${condition})`;
+  return sql<boolean>`(id IN ${originalIds} OR amendsId IN ${originalIds})`;
+}
+
+/** Returns the entries of `rows`, oldest first. `rows` must hold each original with all of its corrections. */
+export function createLocalEntries<Type extends CorrectableType>(
+  entityType: Type,
+  rows: readonly LocalRecord<Type>[],
+  timezone: string,
+): LocalEntry[] {
+  const unsentStateById = new Map<string, SyncState>();
+  for (const { id, amendsId, syncState } of rows) {
+    if (
+      syncState !== 'synced' &&
+      unsentStateById.get(amendsId ?? id) !== 'failed'
+    ) {
+      unsentStateById.set(amendsId ?? id, syncState);
+    }
+  }
+  return listHistoryEntries({ [entityType]: rows }, timezone).map(entry =>
+    Object.assign(entry, {
+      syncState: unsentStateById.get(entry.id) ?? 'synced',
+    }),
+  );
+}
+
+/** Returns the entries whose original or any correction meets the SQL `condition`, oldest first. */
+export async function selectEntries(
+  database: Database,
+  entityType: CorrectableType,
+  condition: RawBuilder<unknown>,
+  timezone: string,
+): Promise<LocalEntry[]> {
+  const rows = await selectRecords(
+    database,
+    entityType,
+    sql`WHERE ${buildEntryCondition(entityType, condition)}`,
+  );
+  return createLocalEntries(entityType, rows, timezone);
+}
+
+/** Returns `null` for an entry that is unknown or deleted. */
+export async function findEntry(
+  database: Database,
+  { entityType, id }: EntryKey,
+): Promise<LocalEntry | null> {
+  const timezone = await readTimezone(database);
+  const [entry] = await selectEntries(
+    database,
+    entityType,
+    sql`id = ${id}`,
+    timezone,
+  );
+  return entry ?? null;
+}
+
+/** Counts the pending and failed rows that would change an export of `range`, including a correction that moves its entry out of it. */
+export async function countUnsentRecords(
+  database: Database,
+  range: DateRange,
+): Promise<number> {
+  const timezone = await readTimezone(database);
+  let unsentCount = 0;
+  for (const entityType of CORRECTABLE_TYPES) {
+    const { rowCount } = await database
+      .selectFrom(entityType)
+      .select(({ fn }) => fn.countAll<number>().as('rowCount'))
+      .where('syncState', '!=', 'synced')
+      .where(
+        buildEntryCondition(
+          entityType,
+          buildRangeCondition(entityType, range, timezone),
+        ),
+      )
+      .executeTakeFirstOrThrow();
+    unsentCount += rowCount;
+  }
+  return unsentCount;
+}

@@ -1,0 +1,50 @@
+import type { NamedRecords } from '@frimas/domain/history/describeEntry';
+import type { HistoryFilter } from '@frimas/domain/history/historyFilter';
+import { CORRECTABLE_TYPES } from '@frimas/domain/records/entities';
+import {
+  findEntry,
+  loadNamedRecords,
+  readTimezone,
+  type EntryKey,
+  type LocalEntry,
+} from '../database/historyEntries';
+import { loadHistoryPage, type HistoryPage } from '../database/historyPage';
+import { baseApi, createQueryFn } from './baseApi';
+
+export const historyApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listHistory: build.infiniteQuery<
+      HistoryPage,
+      HistoryFilter,
+      { endDate: string | null }
+    >({
+      infiniteQueryOptions: {
+        initialPageParam: { endDate: null },
+        getNextPageParam: ({ nextEndDate }) =>
+          nextEndDate === null ? null : { endDate: nextEndDate },
+      },
+      queryFn: createQueryFn(({ database }, { queryArg, pageParam }) =>
+        loadHistoryPage(database, queryArg, pageParam.endDate),
+      ),
+      providesTags: ['restaurant', ...CORRECTABLE_TYPES],
+      keepUnusedDataFor: 0,
+    }),
+    getHistoryEntry: build.query<LocalEntry | null, EntryKey>({
+      queryFn: createQueryFn(({ database }, key) => findEntry(database, key)),
+      providesTags: (_result, _error, key) => ['restaurant', key.entityType],
+    }),
+    getNamedRecords: build.query<NamedRecords & { timezone: string }, void>({
+      queryFn: createQueryFn(async ({ database }) => ({
+        ...(await loadNamedRecords(database)),
+        timezone: await readTimezone(database),
+      })),
+      providesTags: ['restaurant', 'appliance', 'cleaningTask', 'member'],
+    }),
+  }),
+});
+
+export const {
+  useListHistoryInfiniteQuery,
+  useGetHistoryEntryQuery,
+  useGetNamedRecordsQuery,
+} = historyApi;
