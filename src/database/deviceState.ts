@@ -32,6 +32,7 @@ export interface SyncProgress {
 export interface Preferences {
   /** `null` follows the phone's language. */
   locale: Locale | null;
+  dismissedLotOfferIds: string[];
   areRemindersMuted: boolean;
   isExactAlarmBannerDismissed: boolean;
   isHoursPromptDismissed: boolean;
@@ -55,6 +56,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   },
   preferences: {
     locale: null,
+    dismissedLotOfferIds: [],
     areRemindersMuted: false,
     isExactAlarmBannerDismissed: false,
     isHoursPromptDismissed: false,

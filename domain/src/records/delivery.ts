@@ -23,6 +23,19 @@ export const deliveryLineSchema = z.object({
 });
 export type DeliveryLine = z.output<typeof deliveryLineSchema>;
 
+export const BLANK_DELIVERY_LINE: DeliveryLine = {
+  product: '',
+  lotOrOrigin: '',
+  quantity: '',
+};
+
+export function hasInvoiceOrLines(delivery: {
+  mediaId: string | null;
+  lines: DeliveryLine[];
+}): boolean {
+  return delivery.mediaId !== null || delivery.lines.length > 0;
+}
+
 export const deliverySchema = z
   .object({
     id: idSchema,
@@ -38,7 +51,7 @@ export const deliverySchema = z
     createdAt: instantSchema,
     ...correctionFields,
   })
-  .refine(delivery => delivery.mediaId !== null || delivery.lines.length > 0, {
+  .refine(hasInvoiceOrLines, {
     path: ['lines'],
     error: 'lines must not be empty when mediaId is null',
   });

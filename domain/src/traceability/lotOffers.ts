@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import {
   groupCorrections,
   type CorrectedRecord,
@@ -161,6 +162,18 @@ export function listLotOffers(
     }
   }
   return offers.filter(({ replacements }) => replacements.length > 0);
+}
+
+/** An offer that differs in any dish or lot from `offer` does not count. */
+export function includesOffer(
+  offers: readonly LotOffer[],
+  offer: LotOffer,
+): boolean {
+  return offers.some(candidate => isEqual(candidate, offer));
+}
+
+export function countOfferDishes({ replacements }: LotOffer): number {
+  return new Set(replacements.map(({ dishId }) => dishId)).size;
 }
 
 /** Another supplier's product may contain other allergens. */

@@ -1,5 +1,9 @@
 import { groupCorrections } from '../corrections/resolveCorrections';
-import type { Delivery, DeliveryLine } from '../records/delivery';
+import {
+  BLANK_DELIVERY_LINE,
+  type Delivery,
+  type DeliveryLine,
+} from '../records/delivery';
 import type { LotAssignment } from '../records/lotAssignment';
 import { compareDeliveries } from './deliveryOrder';
 import type { LotKeys } from './lotMatcher';
@@ -30,8 +34,6 @@ export interface RecallIndex {
   recordedUsesByDishId: Record<string, LotUse[]>;
 }
 
-const BLANK_LINE: DeliveryLine = { product: '', lotOrOrigin: '', quantity: '' };
-
 /** A `lotOrOrigin` with no digit is taken as an origin, which rules out no lot. */
 function hasLotNumber({ lotOrOrigin }: DeliveryLine): boolean {
   return /\d/.test(lotOrOrigin);
@@ -45,7 +47,7 @@ export function buildRecallIndex(
   const getKey = memoize(getSearchKey);
 
   function indexLines({ supplier, lines }: Delivery): IndexedLine[] {
-    return (lines.length > 0 ? lines : [BLANK_LINE]).map(
+    return (lines.length > 0 ? lines : [BLANK_DELIVERY_LINE]).map(
       ({ product, lotOrOrigin, quantity }) => ({
         product,
         lotOrOrigin,

@@ -1,0 +1,33 @@
+import type { Dish } from '@frimas/domain/records/dish';
+import { listRecords } from './records';
+import type { Database } from './schema';
+
+/** A dish with no known server version may still have reached the server, if its push response was lost. */
+function mayBeVisible(serverRecord: string | null): boolean {
+  if (serverRecord === null) {
+    return true;
+  }
+  const { visible, archived }: Dish = JSON.parse(serverRecord);
+  return visible && !archived;
+}
+
+/** Lists the dishes that have an unsynced edit while the public page may show their previous version. */
+export async function listQueuedPublicDishIds(
+  database: Database,
+): Promise<string[]> {
+  const [publication] = await listRecords(database, 'menuPublication');
+  const isUnpublished =
+    !publication ||
+    (!publication.menuPublished && publication.syncState === 'synced');
+  if (isUnpublished) {
+    return [];
+  }
+  const entries = await database
+    .selectFrom('outbox')
+    .select(['recordId', 'serverRecord'])
+    .where('entityType', '=', 'dish')
+    .execute();
+  return entries
+    .filter(({ serverRecord }) => mayBeVisible(serverRecord))
+    .map(({ recordId }) => recordId);
+}

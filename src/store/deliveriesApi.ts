@@ -1,0 +1,71 @@
+import {
+  includesOffer,
+  listOfferChanges,
+  type LotOffer,
+} from '@frimas/domain/traceability/lotOffers';
+import { v4 as createUuid } from 'uuid';
+import { listRecords } from '../database/records';
+import {
+  loadDeliverySuggestions,
+  loadLotOffers,
+  type DeliverySuggestions,
+} from '../database/deliveries';
+import { baseApi, createQueryFn } from './baseApi';
+import type { StoreContext } from './StoreContext';
+
+interface LotOfferRequest {
+  /** The offer as the owner reviewed it. */
+  offer: LotOffer;
+  assignedBy: string;
+}
+
+type LotOfferOutcome = 'applied' | 'outdated';
+
+/** Pulls first, so that a stale dish overwrites no other device's edit. Saves nothing if the pull changed the offer. */
+async function applyLotOffer(
+  { syncScheduler, saveRecords, services }: StoreContext,
+  { offer, assignedBy }: LotOfferRequest,
+): Promise<LotOfferOutcome> {
+  await syncScheduler.syncNow();
+  const nowMs = services.clock.getNowMs();
+  let outcome: LotOfferOutcome = 'outdated';
+  await saveRecords(async transaction => {
+    const currentOffers = await loadLotOffers(transaction, nowMs);
+    if (!includesOffer(currentOffers, offer)) {
+      return [];
+    }
+    outcome = 'applied';
+    return listOfferChanges(offer, await listRecords(transaction, 'dish'), {
+      assignedBy,
+      createdAt: new Date(nowMs).toISOString(),
+      createId: createUuid,
+    });
+  });
+  return outcome;
+}
+
+export const deliveriesApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getDeliverySuggestions: build.query<DeliverySuggestions, void>({
+      queryFn: createQueryFn(({ database }) =>
+        loadDeliverySuggestions(database),
+      ),
+      providesTags: ['delivery', 'dish'],
+    }),
+    listLotOffers: build.query<LotOffer[], void>({
+      queryFn: createQueryFn(({ database, services }) =>
+        loadLotOffers(database, services.clock.getNowMs()),
+      ),
+      providesTags: ['restaurant', 'delivery', 'dish', 'lotAssignment'],
+    }),
+    applyLotOffer: build.mutation<LotOfferOutcome, LotOfferRequest>({
+      queryFn: createQueryFn(applyLotOffer),
+    }),
+  }),
+});
+
+export const {
+  useGetDeliverySuggestionsQuery,
+  useListLotOffersQuery,
+  useApplyLotOfferMutation,
+} = deliveriesApi;
