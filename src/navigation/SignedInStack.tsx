@@ -1,11 +1,19 @@
 import type { ReactElement } from 'react';
+import { ApplianceDetailScreen } from '../screens/appliance-detail/ApplianceDetailScreen';
 import { ApplianceEditScreen } from '../screens/appliances/ApplianceEditScreen';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { PdfPreviewScreen } from '../screens/export/PdfPreviewScreen';
+import { ClosedDatesScreen } from '../screens/hours/ClosedDatesScreen';
+import { OpeningHoursScreen } from '../screens/hours/OpeningHoursScreen';
+import { MaintenanceEntryScreen } from '../screens/maintenance/MaintenanceEntryScreen';
 import { LogReadingScreen } from '../screens/readings/LogReadingScreen';
+import { ReferencesScreen } from '../screens/references/ReferencesScreen';
 import { InitialPullScreen } from '../screens/sync/InitialPullScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
+import { TaskCheckOffScreen } from '../screens/tasks/TaskCheckOffScreen';
+import { TaskEditScreen } from '../screens/tasks/TaskEditScreen';
+import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectIsOwner, selectSessionStatus } from '../store/sessionSlice';
 import { selectIsInitialPullComplete } from '../store/syncSlice';
@@ -27,8 +35,21 @@ export function SignedInStack(): ReactElement {
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
       <Stack.Screen name="LogReading" component={LogReadingScreen} />
+      <Stack.Screen name="ApplianceDetail" component={ApplianceDetailScreen} />
+      <Stack.Screen
+        name="MaintenanceEntry"
+        component={MaintenanceEntryScreen}
+      />
+      <Stack.Screen name="TaskCheckOff" component={TaskCheckOffScreen} />
+      <Stack.Screen name="References" component={ReferencesScreen} />
       {isOwner && (
-        <Stack.Screen name="ApplianceEdit" component={ApplianceEditScreen} />
+        <>
+          <Stack.Screen name="ApplianceEdit" component={ApplianceEditScreen} />
+          <Stack.Screen name="Tasks" component={TasksScreen} />
+          <Stack.Screen name="TaskEdit" component={TaskEditScreen} />
+          <Stack.Screen name="OpeningHours" component={OpeningHoursScreen} />
+          <Stack.Screen name="ClosedDates" component={ClosedDatesScreen} />
+        </>
       )}
       {status === 'sessionExpired' && (
         <>

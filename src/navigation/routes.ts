@@ -1,3 +1,4 @@
+import type { MaintenanceKind } from '@frimas/domain/records/maintenanceEvent';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -16,6 +17,14 @@ export type StackParamList = {
   Sync: undefined;
   PdfPreview: { path: string; title: string };
   LogReading: { applianceId: string };
+  ApplianceDetail: { applianceId: string };
+  MaintenanceEntry: { applianceId: string; kind: MaintenanceKind };
+  TaskCheckOff: { taskId: string };
+  Tasks: undefined;
+  TaskEdit: { taskId: string } | undefined;
+  OpeningHours: undefined;
+  ClosedDates: undefined;
+  References: undefined;
   ApplianceEdit: { applianceId: string } | undefined;
 };
 

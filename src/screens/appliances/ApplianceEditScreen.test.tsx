@@ -73,6 +73,7 @@ describe('an existing appliance', () => {
     user = await renderApp(device);
     await user.press(await screen.findByText('Appareils'));
     await user.press(await screen.findByText('Walk-in'));
+    await user.press(await screen.findByLabelText('Modifier l’appareil'));
   }
 
   test('is archived after a confirmation', async () => {

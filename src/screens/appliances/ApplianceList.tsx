@@ -9,8 +9,6 @@ import { CardList } from '../../components/CardList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useNowMs } from '../../context/useNowMs';
 import { useStackNavigation } from '../../navigation/stack';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsOwner } from '../../store/sessionSlice';
 import { ApplianceCard } from './ApplianceCard';
 import { NoAppliancesState } from './NoAppliancesState';
 
@@ -40,7 +38,6 @@ export function ApplianceList({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const isOwner = useAppSelector(selectIsOwner);
   const nowMs = useNowMs();
 
   function renderRow(row: Row): ReactElement {
@@ -53,11 +50,7 @@ export function ApplianceList({
         state={getApplianceState(snapshot, row.appliance)}
         restaurant={snapshot.restaurant}
         nowMs={nowMs}
-        onPress={
-          isOwner
-            ? () => navigation.navigate('ApplianceEdit', { applianceId })
-            : undefined
-        }
+        onPress={() => navigation.navigate('ApplianceDetail', { applianceId })}
       />
     );
   }

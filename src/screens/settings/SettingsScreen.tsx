@@ -13,6 +13,7 @@ import { selectIsOwner } from '../../store/sessionSlice';
 import { SignOutButton } from '../auth/SignOutButton';
 import { useSyncSummary } from '../sync/useSyncSummary';
 import { InviteCodeCard } from './InviteCodeCard';
+import { KitchenSettings } from './KitchenSettings';
 import { LanguageSelector } from './LanguageSelector';
 import { ProfileCard } from './ProfileCard';
 
@@ -27,6 +28,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('common.tabs.settings')}>
       <ProfileCard />
+      {isOwner && <KitchenSettings />}
       {isOwner && restaurant?.inviteCode ? (
         <>
           <SectionTitle title={t('settings.team')} />
@@ -46,6 +48,12 @@ export function SettingsScreen(): ReactElement {
           label={t('sync.title')}
           detail={syncSummary.text}
           onPress={() => navigation.navigate('Sync')}
+        />
+        <SettingsRow
+          icon="book-outline"
+          label={t('references.title')}
+          detail={t('references.settingsDetail')}
+          onPress={() => navigation.navigate('References')}
         />
       </RowGroup>
       <SignOutButton variant="dangerTint" />

@@ -9,12 +9,17 @@ import { CardList } from '../../components/CardList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { NoAppliancesState } from '../appliances/NoAppliancesState';
+import { MaintenanceRow } from '../maintenance/MaintenanceRow';
+import { TaskRow } from '../tasks/TaskRow';
+import { TasksLink } from '../tasks/TasksLink';
 import { ReadingRow } from './ReadingRow';
 import { TodayHeader } from './TodayHeader';
 import type { TodayProps } from './TodayProps';
 
 type Row =
-  AgendaItem | { kind: 'section'; status: DueStatus; itemCount: number };
+  | AgendaItem
+  | { kind: 'section'; status: DueStatus; itemCount: number }
+  | { kind: 'tasksLink' };
 
 function listRows(items: AgendaItem[]): Row[] {
   return DUE_STATUSES.flatMap((status): Row[] => {
@@ -32,6 +37,8 @@ function getRowKey(row: Row): string {
   switch (row.kind) {
     case 'section':
       return row.status;
+    case 'tasksLink':
+      return row.kind;
     case 'task':
       return row.task.id;
     default:
@@ -44,7 +51,7 @@ export function AgendaList(props: TodayProps): ReactElement {
   const { snapshot, agenda } = props;
   const hasAppliances = snapshot.appliances.some(({ archived }) => !archived);
 
-  function renderRow(row: Row): ReactElement | null {
+  function renderRow(row: Row): ReactElement {
     switch (row.kind) {
       case 'section':
         return (
@@ -59,8 +66,12 @@ export function AgendaList(props: TodayProps): ReactElement {
         );
       case 'reading':
         return <ReadingRow item={row} {...props} />;
-      default:
-        return null;
+      case 'task':
+        return <TaskRow item={row} {...props} />;
+      case 'maintenance':
+        return <MaintenanceRow item={row} {...props} />;
+      case 'tasksLink':
+        return <TasksLink {...props} />;
     }
   }
 
@@ -69,7 +80,7 @@ export function AgendaList(props: TodayProps): ReactElement {
   }
   return (
     <CardList
-      rows={listRows(agenda.items)}
+      rows={[...listRows(agenda.items), { kind: 'tasksLink' }]}
       getRowKey={getRowKey}
       renderRow={renderRow}
       header={<TodayHeader {...props} />}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { HoursPrompt } from '../hours/HoursPrompt';
 import { AlertCard } from './AlertCard';
 import { ProgressCard } from './ProgressCard';
 import type { TodayProps } from './TodayProps';
@@ -11,6 +12,7 @@ export function TodayHeader(props: TodayProps): ReactElement {
       {props.agenda.alerts.map(alert => (
         <AlertCard key={alert.appliance.id} alert={alert} {...props} />
       ))}
+      <HoursPrompt {...props} />
     </>
   );
 }

@@ -1,0 +1,105 @@
+import type { DailyHours } from '@frimas/domain/records/fields';
+import type { OpeningHours } from '@frimas/domain/records/restaurant';
+import {
+  changeOpeningHours,
+  isSameOpeningHours,
+} from '@frimas/domain/schedule/changeOpeningHours';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { useSaveAction } from '../../components/form/useSaveAction';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useServices } from '../../context/ServicesContext';
+import { useLocale } from '../../i18n/useLocale';
+import { useStackNavigation } from '../../navigation/stack';
+import { useUpdateRestaurantMutation } from '../../store/restaurantApi';
+import { DailyHoursSheet } from './DailyHoursSheet';
+import { listWeekdayNames } from './listWeekdayNames';
+import { WeekdayRow } from './WeekdayRow';
+
+export function OpeningHoursForm({
+  storedHours,
+}: {
+  storedHours: OpeningHours;
+}): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const navigation = useStackNavigation();
+  const { clock } = useServices();
+  const [updateRestaurant] = useUpdateRestaurantMutation();
+  const runSave = useSaveAction();
+  const [editedHours, setEditedHours] = useState<OpeningHours | null>(null);
+  const [sheetIndexes, setSheetIndexes] = useState<number[] | null>(null);
+  const weeklyHours = editedHours ?? storedHours;
+  const { discardDialog, allowExit } = useDiscardGuard(
+    !isSameOpeningHours(weeklyHours, storedHours),
+  );
+
+  function applyHours(
+    weekdayIndexes: number[],
+    hours: DailyHours | null,
+  ): void {
+    setEditedHours(
+      weeklyHours.map((currentHours, index) =>
+        weekdayIndexes.includes(index) ? hours : currentHours,
+      ),
+    );
+    setSheetIndexes(null);
+  }
+
+  function saveHours(): Promise<void> {
+    return runSave({
+      save: () =>
+        updateRestaurant(stored =>
+          changeOpeningHours(stored, weeklyHours, clock.getNowMs()),
+        ),
+      successMessage: t('hours.saved'),
+      onSaved() {
+        allowExit();
+        navigation.goBack();
+      },
+    });
+  }
+
+  return (
+    <Screen
+      title={t('hours.title')}
+      footer={<Button label={t('common.save')} onPress={saveHours} />}
+    >
+      <Button
+        label={t('hours.setWeek')}
+        variant="secondary"
+        icon="calendar-outline"
+        isCompact
+        onPress={() => setSheetIndexes([...weeklyHours.keys()])}
+      />
+      <RowGroup>
+        {listWeekdayNames(locale).map((name, index) => (
+          <WeekdayRow
+            key={name}
+            name={name}
+            hours={weeklyHours[index] ?? null}
+            onPress={() => setSheetIndexes([index])}
+          />
+        ))}
+      </RowGroup>
+      <Text variant="detail" color="textSecondary">
+        {t('hours.message')}
+      </Text>
+      {sheetIndexes && (
+        <DailyHoursSheet
+          weekdayIndexes={sheetIndexes}
+          hours={
+            sheetIndexes.map(index => weeklyHours[index]).find(Boolean) ?? null
+          }
+          onApply={applyHours}
+          onClose={() => setSheetIndexes(null)}
+        />
+      )}
+      {discardDialog}
+    </Screen>
+  );
+}
