@@ -1,6 +1,7 @@
 import { ENTITY_TYPES, type EntityType } from '@frimas/domain/records/entities';
 import type { LightMyRequestResponse } from 'fastify';
 import { HOUR_MS } from '@frimas/domain/time/calendar';
+import { randomUUID } from 'node:crypto';
 import { getInstant } from './clock';
 import {
   generateEmail,
@@ -8,6 +9,7 @@ import {
   signUpStaff,
   type TestMember,
 } from './testing/accounts';
+import { createUploadForm, SMALL_PNG, uploadMedia } from './testing/media';
 import { createSampleChanges } from './testing/sampleChanges';
 import {
   createPushRequest,
@@ -52,6 +54,9 @@ const NON_MEMBER = {
   anonymous: 'unauthenticated',
   removed: 'ok',
 };
+
+/** A photo of the owner's restaurant. */
+const MEDIA_ID = randomUUID();
 
 const EXPORT_REQUEST = {
   startDate: '2026-03-01',
@@ -109,6 +114,11 @@ const ROUTE_CASES: Record<string, { expected: Outcomes; body?: object }> = {
   },
   'GET /m/{menuSlug}': { expected: PUBLIC },
   'GET /menu/table-card': { expected: OWNER },
+  'POST /media': {
+    expected: MEMBER,
+    body: createUploadForm(MEDIA_ID, SMALL_PNG),
+  },
+  'GET /media/{id}': { expected: { ...MEMBER, otherOwner: 'not_found' } },
   'POST /exports/pdf': { expected: OWNER, body: EXPORT_REQUEST },
   'POST /exports/csv': { expected: OWNER, body: EXPORT_REQUEST },
 };
@@ -178,6 +188,7 @@ async function callRoute(
     account,
     route
       .replace('{userId}', colleague.user.id)
+      .replace('{id}', MEDIA_ID)
       .replace('{menuSlug}', owner.restaurant.menuSlug),
     ROUTE_CASES[route].body,
   );
@@ -202,6 +213,7 @@ describe.each(Object.entries(ROUTE_CASES))('%s', (route, { expected }) => {
 
   beforeEach(async () => {
     colleague = await signUpStaff(testServer, owner);
+    await uploadMedia(testServer, owner, SMALL_PNG, MEDIA_ID);
     await pushRecords(testServer, owner, 'menuPublication', [
       {
         id: owner.restaurant.id,

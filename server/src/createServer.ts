@@ -16,6 +16,7 @@ import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { registerHealthRoute } from './http/healthRoute';
 import { createLoggerOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
+import { registerMediaRoutes } from './media/mediaRoutes';
 import { registerAccountRoutes } from './members/accountRoutes';
 import { registerMemberRoutes } from './members/memberRoutes';
 import { registerRestaurantRoutes } from './members/restaurantRoutes';
@@ -63,6 +64,7 @@ export async function createServer(
     registerSyncRoutes(api, dependencies);
     registerEventsRoute(api, dependencies);
     registerDeviceRoutes(api, dependencies);
+    registerMediaRoutes(api, dependencies);
     registerExportRoutes(api, dependencies);
     registerMenuPageRoute(api, dependencies);
     registerTableCardRoute(api, dependencies);

@@ -60,6 +60,16 @@ interface RateLimitRow {
   expiresAt: string;
 }
 
+interface MediaRow {
+  restaurantId: string;
+  id: string;
+  /** A JPEG. */
+  content: Buffer;
+  receivedAt: string;
+  /** When the photo is deleted unless a record names it. `null` once the purge has found such a record. */
+  expiresAt: string | null;
+}
+
 export interface Tables extends ReminderTables {
   users: UserRow;
   sessions: SessionRow;
@@ -77,4 +87,5 @@ export interface Tables extends ReminderTables {
   menuPublications: RecordRow<'menuPublication'>;
   deliveries: RecordRow<'delivery'>;
   lotAssignments: RecordRow<'lotAssignment'>;
+  media: MediaRow;
 }

@@ -4,6 +4,7 @@
  */
 import { userSchema } from '@frimas/domain/api/auth';
 import { errorResponseSchema } from '@frimas/domain/api/errors';
+import { mediaKeySchema } from '@frimas/domain/api/media';
 import {
   cursorSchema,
   pushRequestSchema,
@@ -93,6 +94,10 @@ const pushResultSchema = z.object({
 export const DOCUMENTED_SCHEMAS_BY_URL: Record<string, FastifySchema> = {
   '/restaurants': { response: { 200: membershipResponseSchema } },
   '/restaurants/join': { response: { 200: membershipResponseSchema } },
+  '/media': {
+    consumes: ['multipart/form-data'],
+    body: mediaKeySchema.extend({ file: z.file() }),
+  },
   '/sync/push': {
     body: pushRequestSchema.extend({ changes: z.array(changeSchema) }),
     response: {
