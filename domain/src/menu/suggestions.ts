@@ -1,0 +1,26 @@
+import { foldText } from './foldText';
+
+const MAX_SUGGESTION_COUNT = 6;
+
+/** Lists the distinct `candidates` that contain `text`, those that start with it first. `text` itself is left out. */
+export function listSuggestions(
+  candidates: readonly string[],
+  text: string,
+): string[] {
+  const query = foldText(text);
+  const matchesByKey = new Map<string, string>();
+  for (const candidate of new Set(candidates)) {
+    const key = foldText(candidate);
+    if (key !== '' && key.includes(query) && !matchesByKey.has(key)) {
+      matchesByKey.set(key, candidate);
+    }
+  }
+  const matches = [...matchesByKey];
+  return [
+    ...matches.filter(([key]) => key.startsWith(query)),
+    ...matches.filter(([key]) => !key.startsWith(query)),
+  ]
+    .map(([, candidate]) => candidate)
+    .filter(candidate => candidate !== text.trim())
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
