@@ -1,4 +1,5 @@
 import type { User } from '@frimas/domain/api/auth';
+import type { ExportFormat, ExportRequest } from '@frimas/domain/api/exports';
 import type { Locale } from '@frimas/domain/locale';
 import type { Actor } from '@frimas/domain/sync/pushContext';
 import type { FireTimes } from '../notification/planNotifications';
@@ -28,10 +29,20 @@ export interface SyncProgress {
   clockSkewMs: number | null;
 }
 
+export interface ExportedFile extends ExportRequest {
+  /** A `FileStore` path. */
+  path: string;
+  format: ExportFormat;
+  exportedAt: string;
+  /** The number of this device's records in the range that the file lacks. */
+  unsentCount: number;
+}
+
 /** Settings of this device. Signing out resets all but `locale`. */
 export interface Preferences {
   /** `null` follows the phone's language. */
   locale: Locale | null;
+  lastExport: ExportedFile | null;
   dismissedLotOfferIds: string[];
   areRemindersMuted: boolean;
   isExactAlarmBannerDismissed: boolean;
@@ -56,6 +67,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   },
   preferences: {
     locale: null,
+    lastExport: null,
     dismissedLotOfferIds: [],
     areRemindersMuted: false,
     isExactAlarmBannerDismissed: false,

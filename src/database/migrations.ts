@@ -98,6 +98,8 @@ const INITIAL_SCHEMA = [
     ON reading (applianceId, min(takenAt, coalesce(receivedAt, takenAt)), takenAt)
     WHERE amendsId IS NULL`,
   'CREATE INDEX readingByTime ON reading (takenAt)',
+  'CREATE INDEX outOfRangeReadingByTime ON reading (takenAt) WHERE inRange = 0',
+  'CREATE INDEX outOfRangeReadingByAppliance ON reading (applianceId, takenAt) WHERE inRange = 0',
   'CREATE INDEX readingByOriginal ON reading (amendsId) WHERE amendsId IS NOT NULL',
 
   `CREATE TABLE taskCompletion (${CORRECTABLE_COLUMNS},

@@ -2,6 +2,9 @@ import { applianceDetailEn } from './en/applianceDetail';
 import { authEn } from './en/auth';
 import { commonEn } from './en/common';
 import { errorsEn } from './en/errors';
+import { inspectionEn } from './en/inspection';
+import { correctionsEn } from './en/corrections';
+import { historyEn } from './en/history';
 import { exportEn } from './en/export';
 import { hoursEn } from './en/hours';
 import { maintenanceEn } from './en/maintenance';
@@ -19,6 +22,9 @@ import { applianceDetailFr } from './fr/applianceDetail';
 import { authFr } from './fr/auth';
 import { commonFr } from './fr/common';
 import { errorsFr } from './fr/errors';
+import { inspectionFr } from './fr/inspection';
+import { correctionsFr } from './fr/corrections';
+import { historyFr } from './fr/history';
 import { exportFr } from './fr/export';
 import { hoursFr } from './fr/hours';
 import { maintenanceFr } from './fr/maintenance';
@@ -37,6 +43,9 @@ export const frenchCatalog = {
   auth: authFr,
   common: commonFr,
   errors: errorsFr,
+  inspection: inspectionFr,
+  corrections: correctionsFr,
+  history: historyFr,
   export: exportFr,
   reminders: remindersFr,
   photo: photoFr,
@@ -57,6 +66,9 @@ export const englishCatalog: typeof frenchCatalog = {
   auth: authEn,
   common: commonEn,
   errors: errorsEn,
+  inspection: inspectionEn,
+  corrections: correctionsEn,
+  history: historyEn,
   export: exportEn,
   reminders: remindersEn,
   photo: photoEn,

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppliancesScreen } from '../screens/appliances/AppliancesScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabParamList } from './routes';
@@ -23,6 +24,11 @@ export function MainTabs(): ReactElement {
         name="Appliances"
         component={AppliancesScreen}
         options={createTabOptions(t('common.tabs.appliances'), 'thermometer')}
+      />
+      <Tabs.Screen
+        name="History"
+        component={HistoryScreen}
+        options={createTabOptions(t('common.tabs.history'), 'time')}
       />
       <Tabs.Screen
         name="Settings"

@@ -3,6 +3,11 @@ import { ApplianceDetailScreen } from '../screens/appliance-detail/ApplianceDeta
 import { ApplianceEditScreen } from '../screens/appliances/ApplianceEditScreen';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { HistoryEntryScreen } from '../screens/history/HistoryEntryScreen';
+import { CorrectionScreen } from '../screens/corrections/CorrectionScreen';
+import { CorrectionReasonScreen } from '../screens/corrections/CorrectionReasonScreen';
+import { InspectionScreen } from '../screens/inspection/InspectionScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
 import { PdfPreviewScreen } from '../screens/export/PdfPreviewScreen';
 import { ClosedDatesScreen } from '../screens/hours/ClosedDatesScreen';
 import { OpeningHoursScreen } from '../screens/hours/OpeningHoursScreen';
@@ -33,6 +38,14 @@ export function SignedInStack(): ReactElement {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabsScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
+      <Stack.Screen name="Correction" component={CorrectionScreen} />
+      <Stack.Screen
+        name="CorrectionReason"
+        component={CorrectionReasonScreen}
+      />
+      <Stack.Screen name="Inspection" component={InspectionScreen} />
+      {isOwner && <Stack.Screen name="Export" component={ExportScreen} />}
       <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
       <Stack.Screen name="LogReading" component={LogReadingScreen} />
       <Stack.Screen name="ApplianceDetail" component={ApplianceDetailScreen} />

@@ -1,10 +1,14 @@
 import type { MaintenanceKind } from '@frimas/domain/records/maintenanceEvent';
+import type { CorrectedFields } from '@frimas/domain/corrections/buildCorrection';
+import type { DateRange } from '@frimas/domain/time/calendar';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { EntryKey } from '../database/historyEntries';
 
 export type TabParamList = {
   Today: undefined;
   Appliances: undefined;
+  History: undefined;
   Settings: undefined;
 };
 
@@ -15,6 +19,11 @@ export type StackParamList = {
   RestaurantSetup: { mode: 'create' | 'join' } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Sync: undefined;
+  HistoryEntry: EntryKey;
+  Correction: EntryKey;
+  CorrectionReason: { entryKey: EntryKey; fields: CorrectedFields };
+  Inspection: undefined;
+  Export: { range: DateRange | null };
   PdfPreview: { path: string; title: string };
   LogReading: { applianceId: string };
   ApplianceDetail: { applianceId: string };

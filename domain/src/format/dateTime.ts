@@ -52,6 +52,16 @@ export function formatDate(
   return locale === 'fr' ? text.replace(/\b1(?=\s)/, '1er') : text;
 }
 
+/** Formats a date with an initial capital, which French month and weekday names lack. */
+export function formatTitleDate(
+  date: string,
+  locale: Locale,
+  style: DateStyle,
+): string {
+  const text = formatDate(date, locale, style);
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Formats `HH:mm` as `14 h 30` or `2:30 p.m.` */
 export function formatTimeOfDay(timeOfDay: string, locale: Locale): string {
   const hour = Number(timeOfDay.slice(0, 2));

@@ -7,7 +7,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { updatePreferences } from '../../store/preferencesSlice';
 
 // Each language is named in that language, so the labels are not translated.
-const LANGUAGE_OPTIONS: { value: Locale; label: string }[] = [
+export const LANGUAGE_OPTIONS: { value: Locale; label: string }[] = [
   { value: 'fr', label: 'Français' },
   { value: 'en', label: 'English' },
 ];

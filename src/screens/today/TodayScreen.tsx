@@ -4,6 +4,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useGetScheduleSnapshotQuery } from '../../store/scheduleApi';
+import { InspectionButton } from '../inspection/InspectionButton';
 import { AgendaList } from './AgendaList';
 import { useAgenda } from './useAgenda';
 
@@ -13,7 +14,11 @@ export function TodayScreen(): ReactElement {
   const agenda = useAgenda(query.data);
 
   return (
-    <Screen title={t('today.title')} isScrollable={false}>
+    <Screen
+      title={t('today.title')}
+      isScrollable={false}
+      headerAction={<InspectionButton />}
+    >
       <QueryContent query={query}>
         {snapshot =>
           snapshot && agenda ? (

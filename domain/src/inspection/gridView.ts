@@ -1,0 +1,61 @@
+/** The month grid as a device displays it. */
+
+import type { SafeRange } from '../readings/safeRange';
+import type { TaskFrequency } from '../records/cleaningTask';
+import type { CellStatus, GridCell } from './gridCell';
+import type { MonthGrid } from './monthGrid';
+
+/** A cell that names its entries and does not hold them. */
+export interface ViewCell extends Omit<GridCell, 'entries'> {
+  entryIds: string[];
+}
+
+/** `id` is the appliance's or the task's. */
+export type ViewRow = { id: string; cells: ViewCell[] } & (
+  | { entityType: 'reading'; safeRanges: SafeRange[] }
+  | { entityType: 'taskCompletion'; frequency: TaskFrequency }
+);
+
+export interface GridView {
+  dates: string[];
+  applianceRows: ViewRow[];
+  taskRows: ViewRow[];
+}
+
+/** `notSynced`: this device has no record for the day, and another device may have. */
+export type ViewStatus = CellStatus | 'notSynced';
+
+function createViewCell({ entries, ...cell }: GridCell): ViewCell {
+  return { ...cell, entryIds: entries.map(({ id }) => id) };
+}
+
+export function createGridView({
+  dates,
+  applianceRows,
+  taskRows,
+}: MonthGrid): GridView {
+  return {
+    dates,
+    applianceRows: applianceRows.map(({ appliance, safeRanges, cells }) => ({
+      entityType: 'reading',
+      id: appliance.id,
+      safeRanges,
+      cells: cells.map(createViewCell),
+    })),
+    taskRows: taskRows.map(({ task, cells }) => ({
+      entityType: 'taskCompletion',
+      id: task.id,
+      frequency: task.frequency,
+      cells: cells.map(createViewCell),
+    })),
+  };
+}
+
+/** A day counts as missed only if it had ended when the device last synced. */
+export function getViewStatus(
+  { status, date }: Pick<ViewCell, 'status' | 'date'>,
+  lastSyncDate: string | null,
+): ViewStatus {
+  const isDaySynced = lastSyncDate !== null && date < lastSyncDate;
+  return status === 'noRecord' && !isDaySynced ? 'notSynced' : status;
+}

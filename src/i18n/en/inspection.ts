@@ -1,0 +1,16 @@
+import type { inspectionFr } from '../fr/inspection';
+
+export const inspectionEn: typeof inspectionFr = {
+  title: 'Inspection view',
+  otherLanguage: 'Français',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  visibleDays: 'Days shown',
+  labelledValue: '{{label}}: {{value}}',
+  lastSync: 'Synced on {{time}}',
+  notSynced: 'Not synced',
+  staleWarning:
+    'Anything logged since then on other phones or tablets is not shown here.',
+  emptyGrid: 'The logbook has no appliance or task for this month.',
+  noMaintenance: 'No maintenance is recorded for this month.',
+};

@@ -1,0 +1,14 @@
+export const inspectionFr = {
+  title: 'Vue d’inspection',
+  otherLanguage: 'English',
+  previousMonth: 'Mois précédent',
+  nextMonth: 'Mois suivant',
+  visibleDays: 'Jours affichés',
+  labelledValue: '{{label}} : {{value}}',
+  lastSync: 'Synchronisé le {{time}}',
+  notSynced: 'Non synchronisé',
+  staleWarning:
+    'Ce qui a été inscrit depuis sur d’autres téléphones ou tablettes ne figure pas ici.',
+  emptyGrid: 'Aucun appareil ni aucune tâche au registre pour ce mois.',
+  noMaintenance: 'Aucun entretien inscrit pour ce mois.',
+};

@@ -1,0 +1,42 @@
+import { INSPECTION_LABELS } from '@frimas/domain/inspection/inspectionLabels';
+import { LOGBOOK_LABEL } from '@frimas/domain/labels/regulatoryReferences';
+import type { Restaurant } from '@frimas/domain/records/restaurant';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../i18n/useLocale';
+import { spacing } from '../../theme/layout';
+import { SyncNotice } from './SyncNotice';
+
+export function InspectionHeading({
+  restaurant,
+}: {
+  restaurant: Restaurant;
+}): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  return (
+    <View style={styles.heading}>
+      <View>
+        <Text variant="captionStrong" color="primary">
+          {LOGBOOK_LABEL[locale]}
+        </Text>
+        <Text role="heading" variant="title">
+          {restaurant.name}
+        </Text>
+        <Text variant="detail">
+          {t('inspection.labelledValue', {
+            label: INSPECTION_LABELS.permitNumber[locale],
+            value: restaurant.permitNumber || '–',
+          })}
+        </Text>
+      </View>
+      <SyncNotice timezone={restaurant.timezone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.sm, paddingTop: spacing.md },
+});
