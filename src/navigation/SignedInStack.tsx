@@ -14,6 +14,8 @@ import { OpeningHoursScreen } from '../screens/hours/OpeningHoursScreen';
 import { MaintenanceEntryScreen } from '../screens/maintenance/MaintenanceEntryScreen';
 import { LogReadingScreen } from '../screens/readings/LogReadingScreen';
 import { ReferencesScreen } from '../screens/references/ReferencesScreen';
+import { RemindersScreen } from '../screens/reminders/RemindersScreen';
+import { useReminderNavigation } from '../screens/reminders/useReminderNavigation';
 import { InitialPullScreen } from '../screens/sync/InitialPullScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { TaskCheckOffScreen } from '../screens/tasks/TaskCheckOffScreen';
@@ -28,6 +30,7 @@ import { Stack, STACK_SCREEN_OPTIONS } from './stack';
 /** A partial pull would show completed readings as overdue, so the tabs wait for the last page. */
 function TabsScreen(): ReactElement {
   const isInitialPullComplete = useAppSelector(selectIsInitialPullComplete);
+  useReminderNavigation();
   return isInitialPullComplete ? <MainTabs /> : <InitialPullScreen />;
 }
 
@@ -38,6 +41,7 @@ export function SignedInStack(): ReactElement {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabsScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
       <Stack.Screen name="Correction" component={CorrectionScreen} />
       <Stack.Screen

@@ -19,6 +19,7 @@ export type StackParamList = {
   RestaurantSetup: { mode: 'create' | 'join' } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Sync: undefined;
+  Reminders: undefined;
   HistoryEntry: EntryKey;
   Correction: EntryKey;
   CorrectionReason: { entryKey: EntryKey; fields: CorrectedFields };

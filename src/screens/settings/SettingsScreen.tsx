@@ -11,6 +11,7 @@ import { useAppSelector } from '../../store/hooks';
 import { useGetRestaurantQuery } from '../../store/recordsApi';
 import { selectIsOwner } from '../../store/sessionSlice';
 import { SignOutButton } from '../auth/SignOutButton';
+import { RemindersSettingsRow } from '../reminders/RemindersSettingsRow';
 import { useSyncSummary } from '../sync/useSyncSummary';
 import { InviteCodeCard } from './InviteCodeCard';
 import { KitchenSettings } from './KitchenSettings';
@@ -42,6 +43,7 @@ export function SettingsScreen(): ReactElement {
       <LanguageSelector />
       <SectionTitle title={t('settings.application')} />
       <RowGroup>
+        <RemindersSettingsRow />
         <SettingsRow
           icon={syncSummary.icon}
           tone={syncSummary.tone}

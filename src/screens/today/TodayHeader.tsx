@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { HoursPrompt } from '../hours/HoursPrompt';
+import { RemindersBanner } from '../reminders/RemindersBanner';
 import { AlertCard } from './AlertCard';
 import { ProgressCard } from './ProgressCard';
 import type { TodayProps } from './TodayProps';
@@ -12,6 +13,7 @@ export function TodayHeader(props: TodayProps): ReactElement {
       {props.agenda.alerts.map(alert => (
         <AlertCard key={alert.appliance.id} alert={alert} {...props} />
       ))}
+      <RemindersBanner />
       <HoursPrompt {...props} />
     </>
   );
