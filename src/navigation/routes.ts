@@ -35,6 +35,8 @@ export type StackParamList = {
   OpeningHours: undefined;
   ClosedDates: undefined;
   References: undefined;
+  Delivery: undefined;
+  Recall: undefined;
   ApplianceEdit: { applianceId: string } | undefined;
 };
 
