@@ -48,6 +48,8 @@ export function CardList<Row extends { kind: string }>({
       ListHeaderComponentStyle={styles.row}
       onEndReached={onEndReached}
       contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       // The default would scroll after a row that moves to another section.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={

@@ -44,7 +44,7 @@ export class RecordRejectedError extends Error {
   }
 }
 
-async function readActor(database: Database): Promise<Actor> {
+export async function readActor(database: Database): Promise<Actor> {
   const actor = getActor(await readDeviceState(database, 'account'));
   if (!actor) {
     throw new RecordRejectedError({

@@ -11,6 +11,7 @@ import { maintenanceEn } from './en/maintenance';
 import { referencesEn } from './en/references';
 import { remindersEn } from './en/reminders';
 import { photoEn } from './en/photo';
+import { menuEn } from './en/menu';
 import { settingsEn } from './en/settings';
 import { syncEn } from './en/sync';
 import { appliancesEn } from './en/appliances';
@@ -31,6 +32,7 @@ import { maintenanceFr } from './fr/maintenance';
 import { referencesFr } from './fr/references';
 import { remindersFr } from './fr/reminders';
 import { photoFr } from './fr/photo';
+import { menuFr } from './fr/menu';
 import { settingsFr } from './fr/settings';
 import { syncFr } from './fr/sync';
 import { appliancesFr } from './fr/appliances';
@@ -49,6 +51,7 @@ export const frenchCatalog = {
   export: exportFr,
   reminders: remindersFr,
   photo: photoFr,
+  menu: menuFr,
   settings: settingsFr,
   sync: syncFr,
   appliances: appliancesFr,
@@ -72,6 +75,7 @@ export const englishCatalog: typeof frenchCatalog = {
   export: exportEn,
   reminders: remindersEn,
   photo: photoEn,
+  menu: menuEn,
   settings: settingsEn,
   sync: syncEn,
   appliances: appliancesEn,
