@@ -1,6 +1,8 @@
 import { applianceDetailEn } from './en/applianceDetail';
 import { authEn } from './en/auth';
 import { commonEn } from './en/common';
+import { deliveriesEn } from './en/deliveries';
+import { recallEn } from './en/recall';
 import { errorsEn } from './en/errors';
 import { inspectionEn } from './en/inspection';
 import { correctionsEn } from './en/corrections';
@@ -22,6 +24,8 @@ import { validationEn } from './en/validation';
 import { applianceDetailFr } from './fr/applianceDetail';
 import { authFr } from './fr/auth';
 import { commonFr } from './fr/common';
+import { deliveriesFr } from './fr/deliveries';
+import { recallFr } from './fr/recall';
 import { errorsFr } from './fr/errors';
 import { inspectionFr } from './fr/inspection';
 import { correctionsFr } from './fr/corrections';
@@ -44,6 +48,8 @@ import { validationFr } from './fr/validation';
 export const frenchCatalog = {
   auth: authFr,
   common: commonFr,
+  deliveries: deliveriesFr,
+  recall: recallFr,
   errors: errorsFr,
   inspection: inspectionFr,
   corrections: correctionsFr,
@@ -68,6 +74,8 @@ export const frenchCatalog = {
 export const englishCatalog: typeof frenchCatalog = {
   auth: authEn,
   common: commonEn,
+  deliveries: deliveriesEn,
+  recall: recallEn,
   errors: errorsEn,
   inspection: inspectionEn,
   corrections: correctionsEn,
