@@ -1,8 +1,10 @@
 import type { Appliance } from '@frimas/domain/records/appliance';
+import type { CleaningTask } from '@frimas/domain/records/cleaningTask';
 import type { Reading } from '@frimas/domain/records/reading';
 import {
   APPLIANCE_ID,
   createAppliance,
+  createCleaningTask,
   createReading,
 } from '@frimas/domain/testing/factories';
 import type { TestDevice } from './testDevice';
@@ -30,5 +32,18 @@ export async function saveReading(
     ...overrides,
   });
   await device.runtime.saveRecords([{ entityType: 'reading', record }]);
+  return record;
+}
+
+/** Creates a daily task now. */
+export async function saveTask(
+  device: TestDevice,
+  overrides: Partial<CleaningTask> = {},
+) {
+  const record = createCleaningTask({
+    createdAt: new Date(device.clock.getNowMs()).toISOString(),
+    ...overrides,
+  });
+  await device.runtime.saveRecords([{ entityType: 'cleaningTask', record }]);
   return record;
 }

@@ -5,6 +5,8 @@ export const maintenanceEn: typeof maintenanceFr = {
   todayTitle: 'Maintenance: {{name}}',
   dueOn: 'Due on {{date}}',
   dueToday: 'Due today',
+  next: 'Next maintenance',
+  overdue: 'Maintenance overdue',
   nonePlanned: 'No maintenance planned',
   interval_one: 'Every day',
   interval_other: 'Every {{count}} days',

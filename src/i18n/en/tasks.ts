@@ -19,6 +19,7 @@ export const tasksEn: typeof tasksFr = {
     title: 'Cleaning task',
     note: 'Note',
     notePlaceholder: 'E.g. product used, damage found',
+    openEntry: 'View or correct',
     markDone: 'Mark as done',
     markDoneAgain: 'Mark as done again',
     markDoneAndNext: 'Done, go to the next task',

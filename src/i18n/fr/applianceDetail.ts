@@ -6,9 +6,9 @@ export const applianceDetailFr = {
     dayCount: '{{dayCount}} jours',
     empty: 'Aucun relevé pour cette période.',
     hint: 'Touchez le graphique pour lire un relevé.',
-    minimum: 'Minimum',
-    maximum: 'Maximum',
+    minimum: 'Plus basse',
+    maximum: 'Plus haute',
     summary:
-      'Graphique des températures. Relevés : {{readingCount}}. Minimum : {{minimum}}. Maximum : {{maximum}}. Hors limites : {{outOfRangeCount}}.',
+      'Graphique des températures. Relevés : {{readingCount}}. Plus basse : {{minimum}}. Plus haute : {{maximum}}. Hors limites : {{outOfRangeCount}}.',
   },
 };

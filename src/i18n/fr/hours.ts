@@ -9,12 +9,13 @@ export const hoursFr = {
   setWeek: 'Régler toute la semaine',
   saved: 'Heures d’ouverture enregistrées',
   modes: { open: 'Ouvert', allDay: '24 heures', closed: 'Fermé' },
+  openAllDay: 'Ouvert 24 heures',
   range: '{{opensAt}} à {{closesAt}}',
   rangeToMidnight: '{{opensAt}} à minuit',
   rangeToNextDay: '{{opensAt}} à {{closesAt}} le lendemain',
   sheet: {
     title: 'Horaire',
-    weekdays: 'Jours',
+    weekdays: 'Jours qui suivent cet horaire',
     mode: 'Ouvert ou fermé',
     opensAt: 'Ouverture',
     closesAt: 'Fermeture',
@@ -31,7 +32,7 @@ export const hoursFr = {
     title: 'Jours de fermeture',
     settingsDetail: 'Jours fériés et vacances',
     message:
-      'Jours fériés, vacances ou travaux : aucun relevé ni tâche n’est demandé ces jours-là.',
+      'Rien n’est demandé pendant une fermeture : jour férié, vacances ou travaux.',
     empty: 'Aucune fermeture prévue',
     add: 'Ajouter une fermeture',
     startDate: 'Premier jour',

@@ -3,6 +3,8 @@ export const maintenanceFr = {
   todayTitle: 'Entretien : {{name}}',
   dueOn: 'Prévu le {{date}}',
   dueToday: 'Prévu aujourd’hui',
+  next: 'Prochain entretien',
+  overdue: 'Entretien en retard',
   nonePlanned: 'Aucun entretien prévu',
   interval_one: 'Chaque jour',
   interval_other: 'Tous les {{count}} jours',

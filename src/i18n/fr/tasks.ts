@@ -3,7 +3,7 @@ export const tasksFr = {
   add: 'Ajouter une tâche',
   manage: 'Gérer les tâches de nettoyage',
   setUp: 'Ajouter des tâches de nettoyage',
-  settingsDetail: 'Quoi nettoyer, et à quelle fréquence',
+  settingsDetail: 'Quoi nettoyer, et quand',
   inactiveSection: 'Désactivées',
   notFound: {
     title: 'Tâche introuvable',
@@ -21,6 +21,7 @@ export const tasksFr = {
     title: 'Tâche de nettoyage',
     note: 'Note',
     notePlaceholder: 'Ex. : produit utilisé, bris constaté',
+    openEntry: 'Voir ou corriger',
     markDone: 'Marquer comme faite',
     markDoneAgain: 'Marquer comme refaite',
     markDoneAndNext: 'Faite, passer à la suivante',

@@ -1,6 +1,7 @@
 import { formatSafeRange } from '@frimas/domain/format/temperature';
 import { APPLIANCE_TYPE_LABELS } from '@frimas/domain/labels/recordLabels';
 import type { MaintenanceKind } from '@frimas/domain/records/maintenanceEvent';
+import { getMaintenanceStatus } from '@frimas/domain/schedule/maintenanceStatus';
 import { isOutOfService } from '@frimas/domain/schedule/outOfService';
 import { getApplianceState } from '@frimas/domain/schedule/snapshot';
 import { getLocalDate } from '@frimas/domain/time/zonedTime';
@@ -45,6 +46,16 @@ export function ApplianceDetailScreen({
   }
   const { restaurant } = snapshot;
   const state = getApplianceState(snapshot, appliance);
+  const isMaintenanceOnAgenda =
+    getMaintenanceStatus(restaurant, state, nowMs) !== null;
+  const maintenanceCard = !appliance.archived && (
+    <NextMaintenanceCard
+      state={state}
+      restaurant={restaurant}
+      nowMs={nowMs}
+      onAddEvent={openMaintenanceEntry}
+    />
+  );
 
   return (
     <Screen
@@ -100,20 +111,14 @@ export function ApplianceDetailScreen({
           }}
         />
       )}
+      {isMaintenanceOnAgenda && maintenanceCard}
       <ChartCard
         key={applianceId}
         appliance={appliance}
         currentDate={getLocalDate(nowMs, restaurant.timezone)}
         timezone={restaurant.timezone}
       />
-      {!appliance.archived && (
-        <NextMaintenanceCard
-          state={state}
-          restaurant={restaurant}
-          nowMs={nowMs}
-          onAddEvent={openMaintenanceEntry}
-        />
-      )}
+      {!isMaintenanceOnAgenda && maintenanceCard}
       <MaintenanceLog snapshot={snapshot} applianceId={applianceId} />
     </Screen>
   );

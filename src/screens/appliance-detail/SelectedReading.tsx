@@ -5,8 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../i18n/useLocale';
+import { useStackNavigation } from '../../navigation/stack';
 import { spacing } from '../../theme/layout';
 
 interface SelectedReadingProps {
@@ -21,8 +24,17 @@ export function SelectedReading({
 }: SelectedReadingProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
+  const navigation = useStackNavigation();
   return (
-    <View style={styles.row}>
+    <Touchable
+      onPress={() =>
+        navigation.navigate('HistoryEntry', {
+          entityType: 'reading',
+          id: reading.id,
+        })
+      }
+      style={styles.row}
+    >
       <View style={styles.value}>
         <Text variant="heading" color={reading.inRange ? 'text' : 'danger'}>
           {formatTemperature(reading.valueC, locale)}
@@ -46,7 +58,8 @@ export function SelectedReading({
           />
         )}
       </View>
-    </View>
+      <Icon name="chevron-forward" size={20} color="controlOutline" />
+    </Touchable>
   );
 }
 

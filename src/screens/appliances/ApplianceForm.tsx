@@ -1,15 +1,15 @@
 import type { Appliance } from '@frimas/domain/records/appliance';
 import type { ParseKeys } from 'i18next';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FormTextField } from '../../components/form/FormFields';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { useSaveAction } from '../../components/form/useSaveAction';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
 import type { RecordDraft } from '../../database/saveRecords';
 import { useLocale } from '../../i18n/useLocale';
@@ -34,37 +34,29 @@ export function ApplianceForm({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { clock } = useServices();
-  const showToast = useToast();
+  const runSave = useSaveAction();
   const [saveRecords] = useSaveRecordsMutation();
   const form = useZodForm(
     applianceFormSchema,
     getInitialFields(appliance, useLocale()),
   );
   const { discardDialog, allowExit } = useDiscardGuard(form.formState.isDirty);
-  const isSaveStarted = useRef(false);
 
   function closeScreen(): void {
     allowExit();
     navigation.goBack();
   }
 
-  async function saveAppliance(
+  function saveAppliance(
     record: RecordDraft<'appliance'>['record'],
     messageKey: ParseKeys,
     onSaved: () => void,
   ): Promise<void> {
-    if (isSaveStarted.current) {
-      return;
-    }
-    isSaveStarted.current = true;
-    const { error } = await saveRecords([{ entityType: 'appliance', record }]);
-    if (error) {
-      isSaveStarted.current = false;
-      showToast(t('common.saveFailed'), 'danger');
-    } else {
-      showToast(t(messageKey, { name: record.name }));
-      onSaved();
-    }
+    return runSave({
+      save: () => saveRecords([{ entityType: 'appliance', record }]),
+      successMessage: t(messageKey, { name: record.name }),
+      onSaved,
+    });
   }
 
   function createSubmitHandler(onSaved: () => void): () => void {

@@ -15,31 +15,29 @@ import {
   convertToDailyHours,
   dailyHoursFormSchema,
   DAY_MODES,
-  getInitialFields,
+  type DailyHoursFields,
 } from './dailyHoursFormSchema';
 import { describeDailyHours } from './describeDailyHours';
 import { WeekdaysField } from './WeekdaysField';
 
 interface DailyHoursSheetProps {
-  weekdayIndexes: number[];
-  hours: DailyHours | null;
+  initialFields: DailyHoursFields;
   onApply: (weekdayIndexes: number[], hours: DailyHours | null) => void;
   onClose: () => void;
 }
 
 /** Edits one day's hours, and copies them to every selected weekday. */
 export function DailyHoursSheet({
-  weekdayIndexes,
-  hours,
+  initialFields,
   onApply,
   onClose,
 }: DailyHoursSheetProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { control, handleSubmit, watch } = useZodForm(dailyHoursFormSchema, {
-    ...getInitialFields(hours),
-    weekdayIndexes,
-  });
+  const { control, handleSubmit, watch } = useZodForm(
+    dailyHoursFormSchema,
+    initialFields,
+  );
   const modeField = useController({ control, name: 'mode' }).field;
   const weekdays = useController({ control, name: 'weekdayIndexes' });
   const [opensAt, closesAt] = watch(['opensAt', 'closesAt']);

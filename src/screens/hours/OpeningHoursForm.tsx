@@ -16,6 +16,11 @@ import { useServices } from '../../context/ServicesContext';
 import { useLocale } from '../../i18n/useLocale';
 import { useStackNavigation } from '../../navigation/stack';
 import { useUpdateRestaurantMutation } from '../../store/restaurantApi';
+import {
+  getWeekdayFields,
+  getWeekFields,
+  type DailyHoursFields,
+} from './dailyHoursFormSchema';
 import { DailyHoursSheet } from './DailyHoursSheet';
 import { listWeekdayNames } from './listWeekdayNames';
 import { WeekdayRow } from './WeekdayRow';
@@ -32,7 +37,7 @@ export function OpeningHoursForm({
   const [updateRestaurant] = useUpdateRestaurantMutation();
   const runSave = useSaveAction();
   const [editedHours, setEditedHours] = useState<OpeningHours | null>(null);
-  const [sheetIndexes, setSheetIndexes] = useState<number[] | null>(null);
+  const [sheetFields, setSheetFields] = useState<DailyHoursFields | null>(null);
   const weeklyHours = editedHours ?? storedHours;
   const { discardDialog, allowExit } = useDiscardGuard(
     !isSameOpeningHours(weeklyHours, storedHours),
@@ -47,7 +52,7 @@ export function OpeningHoursForm({
         weekdayIndexes.includes(index) ? hours : currentHours,
       ),
     );
-    setSheetIndexes(null);
+    setSheetFields(null);
   }
 
   function saveHours(): Promise<void> {
@@ -74,7 +79,7 @@ export function OpeningHoursForm({
         variant="secondary"
         icon="calendar-outline"
         isCompact
-        onPress={() => setSheetIndexes([...weeklyHours.keys()])}
+        onPress={() => setSheetFields(getWeekFields(weeklyHours))}
       />
       <RowGroup>
         {listWeekdayNames(locale).map((name, index) => (
@@ -82,21 +87,18 @@ export function OpeningHoursForm({
             key={name}
             name={name}
             hours={weeklyHours[index] ?? null}
-            onPress={() => setSheetIndexes([index])}
+            onPress={() => setSheetFields(getWeekdayFields(weeklyHours, index))}
           />
         ))}
       </RowGroup>
       <Text variant="detail" color="textSecondary">
         {t('hours.message')}
       </Text>
-      {sheetIndexes && (
+      {sheetFields && (
         <DailyHoursSheet
-          weekdayIndexes={sheetIndexes}
-          hours={
-            sheetIndexes.map(index => weeklyHours[index]).find(Boolean) ?? null
-          }
+          initialFields={sheetFields}
           onApply={applyHours}
-          onClose={() => setSheetIndexes(null)}
+          onClose={() => setSheetFields(null)}
         />
       )}
       {discardDialog}

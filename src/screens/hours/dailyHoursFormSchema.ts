@@ -2,6 +2,7 @@ import {
   dailyHoursSchema,
   type DailyHours,
 } from '@frimas/domain/records/fields';
+import type { OpeningHours } from '@frimas/domain/records/restaurant';
 import { ALL_DAY } from '@frimas/domain/schedule/openingHours';
 import { z } from 'zod';
 
@@ -23,19 +24,46 @@ export const dailyHoursFormSchema = dailyHoursSchema
     },
   );
 
-type HoursFields = Omit<z.input<typeof dailyHoursFormSchema>, 'weekdayIndexes'>;
+export type DailyHoursFields = z.input<typeof dailyHoursFormSchema>;
 
-/** A closed or 24-hour day has no times to edit, so its form proposes `DEFAULT_HOURS`. */
-export function getInitialFields(hours: DailyHours | null): HoursFields {
-  const hasTimes = hours !== null && hours.opensAt !== hours.closesAt;
-  return { mode: 'open', ...(hasTimes ? hours : DEFAULT_HOURS) };
+function isPartialDay(hours: DailyHours | null): hours is DailyHours {
+  return hours !== null && hours.opensAt !== hours.closesAt;
+}
+
+/** Returns the times to propose: those of the first day that is neither closed nor open 24 hours. */
+function getUsualHours(weeklyHours: OpeningHours): DailyHours {
+  return weeklyHours.find(isPartialDay) ?? DEFAULT_HOURS;
+}
+
+export function getWeekFields(weeklyHours: OpeningHours): DailyHoursFields {
+  return {
+    mode: 'open',
+    ...getUsualHours(weeklyHours),
+    weekdayIndexes: [...weeklyHours.keys()],
+  };
+}
+
+export function getWeekdayFields(
+  weeklyHours: OpeningHours,
+  weekdayIndex: number,
+): DailyHoursFields {
+  const hours = weeklyHours[weekdayIndex] ?? null;
+  const weekdayIndexes = [weekdayIndex];
+  if (isPartialDay(hours)) {
+    return { mode: 'open', ...hours, weekdayIndexes };
+  }
+  return {
+    mode: hours === null ? 'closed' : 'allDay',
+    ...getUsualHours(weeklyHours),
+    weekdayIndexes,
+  };
 }
 
 export function convertToDailyHours({
   mode,
   opensAt,
   closesAt,
-}: HoursFields): DailyHours | null {
+}: DailyHoursFields): DailyHours | null {
   switch (mode) {
     case 'open':
       return { opensAt, closesAt };

@@ -18,7 +18,7 @@ export function describeDailyHours(
   const closesAt = formatTimeOfDay(hours.closesAt, locale);
   if (hours.closesAt === MIDNIGHT) {
     return hours.opensAt === MIDNIGHT
-      ? t('hours.modes.allDay')
+      ? t('hours.openAllDay')
       : t('hours.rangeToMidnight', { opensAt });
   }
   return hours.closesAt <= hours.opensAt

@@ -1,20 +1,21 @@
 import { formatDate } from '@frimas/domain/format/dateTime';
 import type { HistoryEntry } from '@frimas/domain/history/historyEntry';
-import { HISTORY_FLAG_LABELS } from '@frimas/domain/history/historyLabels';
 import { MAINTENANCE_KIND_LABELS } from '@frimas/domain/labels/recordLabels';
 import type { MaintenanceKind } from '@frimas/domain/records/maintenanceEvent';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../components/Badge';
+import { StyleSheet } from 'react-native';
 import { CardHeader } from '../../components/CardHeader';
 import { ChipRow } from '../../components/ChipRow';
-import type { IconName } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
 import { SyncBadge } from '../../components/SyncBadge';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import type { LocalSnapshot } from '../../database/scheduleSnapshot';
 import { useLocale } from '../../i18n/useLocale';
+import { useStackNavigation } from '../../navigation/stack';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
+import { FlagBadge } from '../history/FlagBadge';
 
 const KIND_ICONS: Record<MaintenanceKind, { icon: IconName; tone: Tone }> = {
   done: { icon: 'construct-outline', tone: 'success' },
@@ -33,19 +34,26 @@ export function MaintenanceLogRow({
   snapshot,
 }: MaintenanceLogRowProps): ReactElement {
   const locale = useLocale();
-  const { original, current, flags } = entry;
+  const navigation = useStackNavigation();
+  const { entityType, id, original, current, flags } = entry;
   const syncState = snapshot.syncStateById[current.id] ?? 'synced';
   const authorName =
     original.doneBy && snapshot.memberNameById[original.doneBy];
 
   return (
-    <View style={styles.row}>
+    <Touchable
+      onPress={() => navigation.navigate('HistoryEntry', { entityType, id })}
+      style={styles.row}
+    >
       <CardHeader
         {...KIND_ICONS[current.kind]}
         title={MAINTENANCE_KIND_LABELS[current.kind][locale]}
         detail={[formatDate(current.date, locale), authorName]
           .filter(Boolean)
           .join(' · ')}
+        trailing={
+          <Icon name="chevron-forward" size={20} color="controlOutline" />
+        }
       />
       {current.description !== '' && (
         <Text variant="detail" numberOfLines={3}>
@@ -55,16 +63,12 @@ export function MaintenanceLogRow({
       {(flags.length > 0 || syncState !== 'synced') && (
         <ChipRow>
           {flags.map(flag => (
-            <Badge
-              key={flag}
-              icon="information-circle"
-              label={HISTORY_FLAG_LABELS[flag][locale]}
-            />
+            <FlagBadge key={flag} flag={flag} />
           ))}
           {syncState !== 'synced' && <SyncBadge syncState={syncState} />}
         </ChipRow>
       )}
-    </View>
+    </Touchable>
   );
 }
 

@@ -36,27 +36,22 @@ export function NextMaintenanceCard({
   const serviceKind = isOutOfService(state.outOfServicePeriods)
     ? 'inService'
     : 'outOfService';
-  const dueKey = isOverdue
-    ? 'appliances.maintenanceOverdue'
-    : 'appliances.nextMaintenance';
+  const titleKey = isOverdue ? 'maintenance.overdue' : 'maintenance.next';
+  const detail = [
+    nextMaintenanceDue && formatDate(nextMaintenanceDue, locale),
+    appliance.maintenanceEveryDays &&
+      t('maintenance.interval', { count: appliance.maintenanceEveryDays }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Card>
       <CardHeader
         icon={isOverdue ? 'alert-circle' : 'construct-outline'}
         tone={isOverdue ? 'danger' : 'primary'}
-        title={
-          nextMaintenanceDue === null
-            ? t('maintenance.nonePlanned')
-            : t(dueKey, { date: formatDate(nextMaintenanceDue, locale) })
-        }
-        detail={
-          appliance.maintenanceEveryDays === null
-            ? undefined
-            : t('maintenance.interval', {
-                count: appliance.maintenanceEveryDays,
-              })
-        }
+        title={t(nextMaintenanceDue ? titleKey : 'maintenance.nonePlanned')}
+        detail={detail}
       />
       <ButtonRow>
         {isOwner && (

@@ -113,6 +113,18 @@ export function TaskCheckOffForm({
         tone={isDone ? 'success' : 'neutral'}
         icon={isDone ? 'checkmark-circle' : 'time-outline'}
         message={completionText}
+        action={
+          isDone && latestCompletion
+            ? {
+                label: t('tasks.checkOff.openEntry'),
+                onPress: () =>
+                  navigation.navigate('HistoryEntry', {
+                    entityType: 'taskCompletion',
+                    id: latestCompletion.original.id,
+                  }),
+              }
+            : undefined
+        }
       />
       <FormTextField
         control={form.control}
