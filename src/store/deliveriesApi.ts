@@ -10,21 +10,16 @@ import {
   loadLotOffers,
   type DeliverySuggestions,
 } from '../database/deliveries';
+import { readActor } from '../database/saveRecords';
 import { baseApi, createQueryFn } from './baseApi';
 import type { StoreContext } from './StoreContext';
-
-interface LotOfferRequest {
-  /** The offer as the owner reviewed it. */
-  offer: LotOffer;
-  assignedBy: string;
-}
 
 type LotOfferOutcome = 'applied' | 'outdated';
 
 /** Pulls first, so that a stale dish overwrites no other device's edit. Saves nothing if the pull changed the offer. */
 async function applyLotOffer(
   { syncScheduler, saveRecords, services }: StoreContext,
-  { offer, assignedBy }: LotOfferRequest,
+  offer: LotOffer,
 ): Promise<LotOfferOutcome> {
   await syncScheduler.syncNow();
   const nowMs = services.clock.getNowMs();
@@ -36,7 +31,7 @@ async function applyLotOffer(
     }
     outcome = 'applied';
     return listOfferChanges(offer, await listRecords(transaction, 'dish'), {
-      assignedBy,
+      assignedBy: (await readActor(transaction)).userId,
       createdAt: new Date(nowMs).toISOString(),
       createId: createUuid,
     });
@@ -58,7 +53,7 @@ export const deliveriesApi = baseApi.injectEndpoints({
       ),
       providesTags: ['restaurant', 'delivery', 'dish', 'lotAssignment'],
     }),
-    applyLotOffer: build.mutation<LotOfferOutcome, LotOfferRequest>({
+    applyLotOffer: build.mutation<LotOfferOutcome, LotOffer>({
       queryFn: createQueryFn(applyLotOffer),
     }),
   }),

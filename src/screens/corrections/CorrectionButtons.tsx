@@ -60,14 +60,13 @@ export function CorrectionButtons({
             onPress={() => setIsDialogVisible(true)}
           />
         )}
-        {entry.entityType !== 'delivery' && (
-          <Button
-            label={t(
-              needsReason({}, nowMs) ? 'corrections.amend' : 'common.edit',
-            )}
-            onPress={() => navigation.navigate('Correction', entryKey)}
-          />
-        )}
+
+        <Button
+          label={t(
+            needsReason({}, nowMs) ? 'corrections.amend' : 'common.edit',
+          )}
+          onPress={() => navigation.navigate('Correction', entryKey)}
+        />
       </ButtonRow>
       <Dialog
         isVisible={isDialogVisible}

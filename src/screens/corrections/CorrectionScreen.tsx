@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackScreenProps } from '../../navigation/routes';
+import { DeliveryCorrectionForm } from '../deliveries/DeliveryCorrectionForm';
 import { EntryLoader } from '../history/EntryLoader';
 import type { EntryProps } from '../history/EntryProps';
 import { CompletionCorrectionForm } from './CompletionCorrectionForm';
@@ -16,7 +17,7 @@ function renderForm({ entry, context }: EntryProps): ReactElement {
     case 'maintenanceEvent':
       return <MaintenanceCorrectionForm entry={entry} context={context} />;
     case 'delivery':
-      throw new Error('entityType delivery has no correction form');
+      return <DeliveryCorrectionForm entry={entry} context={context} />;
   }
 }
 
