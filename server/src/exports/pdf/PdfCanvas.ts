@@ -1,5 +1,6 @@
 import PDFDocument from 'pdfkit';
 import { FONT_FILES, replaceMissingGlyphs } from './fonts';
+import { createLayoutCachePolicy } from './layoutCachePolicy';
 import {
   COLORS,
   CONTENT_BOTTOM,
@@ -30,6 +31,7 @@ export class PdfCanvas {
   pageNumber = 0;
 
   private readonly document: PDFKit.PDFDocument;
+  private readonly shouldCacheLayout = createLayoutCachePolicy();
   private fontStyle: TextStyle | null = null;
   private fillColor: string | null = null;
 
@@ -76,7 +78,7 @@ export class PdfCanvas {
 
   measureWidth({ text, style }: StyledText): number {
     this.setFont(style);
-    return this.document.widthOfString(text);
+    return this.document.widthOfString(text, this.getTextOptions(text));
   }
 
   /** Returns drawable lines of at most `width`. All user-entered text must pass through here. */
@@ -96,7 +98,7 @@ export class PdfCanvas {
   drawText({ text, style }: StyledText, x: number, y: number): void {
     this.setFont(style);
     this.setFillColor(style.color);
-    this.document.text(text, x, y, { lineBreak: false });
+    this.document.text(text, x, y, this.getTextOptions(text));
   }
 
   drawAlignedText(
@@ -156,6 +158,14 @@ export class PdfCanvas {
     ) {
       yield chunk as Buffer;
     }
+  }
+
+  /** pdfkit bypasses its layout cache for text that has `features`. */
+  private getTextOptions(text: string): PDFKit.Mixins.TextOptions {
+    return {
+      lineBreak: false,
+      features: this.shouldCacheLayout(text) ? undefined : [],
+    };
   }
 
   private setFont(style: TextStyle): void {

@@ -209,6 +209,20 @@ describe('pages', () => {
     expect((await exportText()).match(/#\d+/g)).toEqual(lines);
   });
 
+  test('words that bypass the layout cache are printed', async () => {
+    const words = Array.from({ length: 5200 }, (_, index) => `#${index}`);
+    const readings = Array.from({ length: 26 }, (_, index) =>
+      createReading({
+        note: words.slice(index * 200, (index + 1) * 200).join(' '),
+      }),
+    );
+    await logbook.addRecords('reading', ...readings);
+
+    expect((await exportText()).match(/#\d+/g).toSorted()).toEqual(
+      words.toSorted(),
+    );
+  });
+
   test('an empty range says so', async () => {
     const text = await exportText({
       startDate: '2020-01-01',

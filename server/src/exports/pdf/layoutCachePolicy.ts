@@ -1,0 +1,25 @@
+const ALWAYS_CACHED_WORD_COUNT = 5000;
+const MIN_CACHED_USE_COUNT = 10;
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufefc]/;
+
+/**
+ * pdfkit keeps the layout of every distinct word, at about 5 KB each, until the document ends.
+ * The returned function tells whether a line should use that cache: past the first few
+ * thousand words, a line with a rare one (a lot or page number) should not.
+ */
+export function createLayoutCachePolicy(): (line: string) => boolean {
+  const useCounts = new Map<string, number>();
+
+  return line => {
+    let hasRareWord = false;
+    for (const word of line.split(' ')) {
+      const initialCount =
+        useCounts.size < ALWAYS_CACHED_WORD_COUNT ? MIN_CACHED_USE_COUNT : 0;
+      const useCount = (useCounts.get(word) ?? initialCount) + 1;
+      useCounts.set(word, useCount);
+      hasRareWord ||= useCount < MIN_CACHED_USE_COUNT;
+    }
+    // An uncached line is laid out in one direction, which would reverse the numbers in right-to-left text.
+    return !hasRareWord || RIGHT_TO_LEFT_PATTERN.test(line);
+  };
+}
