@@ -45,6 +45,8 @@ const screenProject = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/**/*.test.tsx'],
   resolver: 'react-native-reanimated/jest/resolver',
+  // Added to the preset's transforms, for d3.
+  transform: { '\\.mjs$': 'babel-jest' },
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
