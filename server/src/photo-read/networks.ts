@@ -1,0 +1,59 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { env, InferenceSession, Tensor } from 'onnxruntime-web';
+import modelFormat from './models/format.json';
+import { CHANNEL_COUNT, cropView, type Photo } from './photoPixels';
+import type { RotatedBox } from './rotatedBox';
+
+// The worker pool already runs one photo on each core.
+env.wasm.numThreads = 1;
+
+/** Runs a network on one view of a photo. Each output is a list of rows along its last axis. */
+export type Network<OutputName extends string> = (
+  photo: Photo,
+  view: RotatedBox,
+) => Promise<Record<OutputName, number[][]>>;
+
+export interface Networks {
+  runLocator: Network<'cells'>;
+  runRecognizer: Network<'characters' | 'units'>;
+}
+
+function splitRows(tensor: Tensor): number[][] {
+  const values = [...(tensor.data as Float32Array)];
+  const rowLength = tensor.dims.at(-1)!;
+  return Array.from({ length: values.length / rowLength }, (_, index) =>
+    values.slice(index * rowLength, (index + 1) * rowLength),
+  );
+}
+
+async function loadNetwork(
+  name: 'locator' | 'recognizer',
+): Promise<Network<string>> {
+  const session = await InferenceSession.create(
+    await readFile(path.join(__dirname, 'models', `${name}.onnx`)),
+  );
+  const size = modelFormat[name];
+  return async (photo, view) => {
+    const pixels = new Tensor(cropView(photo, view, size), [
+      1,
+      size.height,
+      size.width,
+      CHANNEL_COUNT,
+    ]);
+    const outputs = await session.run({ pixels });
+    return Object.fromEntries(
+      Object.entries(outputs).map(([outputName, tensor]) => [
+        outputName,
+        splitRows(tensor),
+      ]),
+    );
+  };
+}
+
+export async function loadNetworks(): Promise<Networks> {
+  return {
+    runLocator: await loadNetwork('locator'),
+    runRecognizer: await loadNetwork('recognizer'),
+  };
+}
