@@ -1,3 +1,5 @@
+import { ALLERGEN_LABELS } from '../labels/recordLabels';
+import type { Locale } from '../locale';
 import { ALLERGENS, type Allergen } from '../records/dish';
 
 /** Returns each allergen once, in `ALLERGENS` order. Wheat implies gluten. */
@@ -8,7 +10,7 @@ export function normalizeAllergens(allergens: readonly Allergen[]): Allergen[] {
   );
 }
 
-export function isAllergenImplied(
+function isAllergenImplied(
   allergens: readonly Allergen[],
   allergen: Allergen,
 ): boolean {
@@ -25,4 +27,8 @@ export function toggleAllergen(
       ? allergens.filter(other => other !== allergen)
       : [...allergens, allergen],
   );
+}
+
+export function formatAllergens(allergens: readonly Allergen[], locale: Locale): string {
+  return allergens.map(allergen => ALLERGEN_LABELS[allergen][locale]).join(', ');
 }

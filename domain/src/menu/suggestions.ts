@@ -1,3 +1,4 @@
+import type { Dish, Ingredient } from '../records/dish';
 import { foldText } from './foldText';
 
 const MAX_SUGGESTION_COUNT = 6;
@@ -23,4 +24,13 @@ export function listSuggestions(
     .map(([, candidate]) => candidate)
     .filter(candidate => candidate !== text.trim())
     .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Lists the ingredients of the dishes that are not archived, most recently received first. */
+export function listRecentIngredients(dishes: readonly Dish[]): Ingredient[] {
+  const getReceivedMs = ({ receivedOn }: Ingredient): number => (receivedOn ? Date.parse(receivedOn) : 0);
+  return dishes
+    .filter(dish => !dish.archived)
+    .flatMap(dish => dish.ingredients)
+    .sort((first, second) => getReceivedMs(second) - getReceivedMs(first));
 }

@@ -2,6 +2,7 @@ import { formatDate, formatDateTime } from '@frimas/domain/format/dateTime';
 import { ALLERGEN_LABELS } from '@frimas/domain/labels/recordLabels';
 import type { Locale } from '@frimas/domain/locale';
 import { normalizeAllergens } from '@frimas/domain/menu/allergens';
+import { translateDish } from '@frimas/domain/menu/translateDish';
 import { ALLERGENS, type Allergen } from '@frimas/domain/records/dish';
 import { Eta } from 'eta';
 import { createHash } from 'node:crypto';
@@ -37,16 +38,6 @@ export const CONTENT_SECURITY_POLICY = [
 
 const templates = new Eta({ views: TEMPLATE_DIRECTORY, cache: true });
 
-function selectTranslation(
-  frenchText: string,
-  englishText: string | null,
-  locale: Locale,
-): { text: string; locale: Locale } {
-  return locale === 'en' && englishText
-    ? { text: englishText, locale: 'en' }
-    : { text: frenchText, locale: 'fr' };
-}
-
 export function renderMenuPage(menu: PublicMenu, locale: Locale): string {
   const labels = MENU_LABELS[locale];
   return templates.render('menu', {
@@ -60,12 +51,7 @@ export function renderMenuPage(menu: PublicMenu, locale: Locale): string {
     allergens: ALLERGENS,
     getAllergenLabel: (allergen: Allergen) => ALLERGEN_LABELS[allergen][locale],
     dishes: menu.dishes.map(dish => ({
-      name: selectTranslation(dish.name, dish.nameEn, locale),
-      description: selectTranslation(
-        dish.description,
-        dish.descriptionEn,
-        locale,
-      ),
+      ...translateDish(dish, locale),
       allergens: normalizeAllergens(dish.allergens),
       ingredients: dish.ingredients.map(ingredient => ({
         ...ingredient,

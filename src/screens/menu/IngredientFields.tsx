@@ -1,0 +1,63 @@
+import { listRecentIngredients } from '@frimas/domain/menu/suggestions';
+import type { Ingredient, ingredientSchema } from '@frimas/domain/records/dish';
+import { DEFAULT_TIMEZONE } from '@frimas/domain/records/restaurant';
+import { getLocalDate } from '@frimas/domain/time/zonedTime';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { FormDateField, FormTextField } from '../../components/form/FormFields';
+import { SuggestionChips } from '../../components/SuggestionChips';
+import { useNowMs } from '../../context/useNowMs';
+import { useListDishesQuery } from '../../store/menuApi';
+import { useGetRestaurantQuery } from '../../store/recordsApi';
+
+export type IngredientInput = z.input<typeof ingredientSchema>;
+
+const USER_EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+interface IngredientFieldsProps {
+  form: UseFormReturn<IngredientInput, unknown, Ingredient>;
+  isNew: boolean;
+}
+
+export function IngredientFields({ form: { control, setValue }, isNew }: IngredientFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: restaurant } = useGetRestaurantQuery();
+  const today = getLocalDate(useNowMs(), restaurant?.timezone ?? DEFAULT_TIMEZONE);
+  const { data: dishes } = useListDishesQuery();
+  const recentIngredients = useMemo(() => listRecentIngredients(dishes ?? []), [dishes]);
+  const { name = '', supplier = '', lotOrOrigin, receivedOn } = useWatch({ control });
+  // Suggestions stay after a blur, so that the fields do not move under a finger.
+  const [suggestedField, setSuggestedField] = useState<'name' | 'supplier' | null>(null);
+
+  /** Also copies the ingredient's latest lot, unless part of another lot is already entered. */
+  function selectName(selectedName: string): void {
+    setValue('name', selectedName, USER_EDIT_OPTIONS);
+    const latest = recentIngredients.find(ingredient => ingredient.name === selectedName);
+    if (latest && !supplier && !lotOrOrigin && !receivedOn) {
+      setValue('supplier', latest.supplier, USER_EDIT_OPTIONS);
+      setValue('lotOrOrigin', latest.lotOrOrigin, USER_EDIT_OPTIONS);
+      setValue('receivedOn', latest.receivedOn, USER_EDIT_OPTIONS);
+    }
+  }
+
+  return (
+    <>
+      <FormTextField control={control} name="name" label={t('menu.ingredient.name')} autoFocus={isNew} enterKeyHint="done" onFocus={() => setSuggestedField('name')} />
+      {suggestedField === 'name' && (
+        <SuggestionChips candidates={recentIngredients.map(ingredient => ingredient.name)} text={name} onSelect={selectName} />
+      )}
+      <FormTextField control={control} name="supplier" label={t('menu.ingredient.supplier')} isOptional autoCorrect={false} enterKeyHint="done" onFocus={() => setSuggestedField('supplier')} />
+      {suggestedField === 'supplier' && (
+        <SuggestionChips
+          candidates={recentIngredients.map(ingredient => ingredient.supplier)}
+          text={supplier}
+          onSelect={selected => setValue('supplier', selected, USER_EDIT_OPTIONS)}
+        />
+      )}
+      <FormTextField control={control} name="lotOrOrigin" label={t('menu.ingredient.lotOrOrigin')} placeholder={t('menu.ingredient.lotPlaceholder')} isOptional autoCorrect={false} enterKeyHint="done" />
+      <FormDateField control={control} name="receivedOn" label={t('menu.ingredient.receivedOn')} isOptional initialDate={today} maximumDate={today} />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { formatDate } from '@frimas/domain/format/dateTime';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useLocale } from '../../i18n/useLocale';
+import { spacing } from '../../theme/layout';
+import type { IngredientInput } from './IngredientFields';
+
+interface IngredientRowProps {
+  ingredient: IngredientInput;
+  onPress: () => void;
+}
+
+export function IngredientRow({ ingredient: { name, supplier, lotOrOrigin, receivedOn }, onPress }: IngredientRowProps): ReactElement {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const detail = [lotOrOrigin || t('menu.ingredient.noLot'), supplier, receivedOn && formatDate(receivedOn, locale)]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Touchable aria-label={t('menu.ingredient.edit', { name })} accessibilityHint={detail} onPress={() => onPress()} style={styles.row}>
+      <View style={styles.labels}>
+        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="detail" color="textSecondary">{detail}</Text>
+      </View>
+      <Icon name="create-outline" size={20} color="controlOutline" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  labels: { flex: 1 },
+});
