@@ -4,7 +4,10 @@ import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
 
 async function decodeQrCode(screenshot: Buffer) {
-  const { data, info } = await sharp(screenshot).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await sharp(screenshot)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
 }
 
@@ -20,12 +23,22 @@ async function publishPeanutDish(page: Page) {
   await page.getByRole('button', { name: 'Enregistrer' }).click();
   await page.getByRole('button', { name: 'Confirmer et enregistrer' }).click();
   await page.getByRole('button', { name: 'Publier le menu' }).click();
-  await expect(page.getByRole('img', { name: 'Code QR du menu' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Retirer le menu public' })).toBeVisible();
-  await expect(page.getByText('Les clients ne voient pas encore')).toHaveCount(0);
+  await expect(
+    page.getByRole('img', { name: 'Code QR du menu' }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Retirer le menu public' }),
+  ).toBeVisible();
+  await expect(page.getByText('Les clients ne voient pas encore')).toHaveCount(
+    0,
+  );
 }
 
-test('acceptance check 10: the QR code opens the menu until it is unpublished', async ({ openDevice, owner, page: dinerPage }) => {
+test('acceptance check 10: the QR code opens the menu until it is unpublished', async ({
+  openDevice,
+  owner,
+  page: dinerPage,
+}) => {
   const { page } = await openDevice(owner);
   await publishPeanutDish(page);
 
@@ -44,28 +57,42 @@ test('acceptance check 10: the QR code opens the menu until it is unpublished', 
   await expect(dinerPage.getByText('Menu unavailable')).toBeVisible();
 });
 
-test("the QR screen shares the menu's address", async ({ openDevice, owner }) => {
+test("the QR screen shares the menu's address", async ({
+  openDevice,
+  owner,
+}) => {
   const { page } = await openDevice(owner);
   await publishPeanutDish(page);
 
   await page.getByRole('button', { name: 'Partager le lien' }).click();
 
-  await expect(page.getByRole('dialog', { name: 'Share' })).toContainText(owner.restaurant.menuUrl);
+  await expect(page.getByRole('dialog', { name: 'Share' })).toContainText(
+    owner.restaurant.menuUrl,
+  );
 });
 
 test.describe('on a tablet', () => {
   test.use({ viewport: { width: 800, height: 1200 }, deviceScaleFactor: 2 });
 
-  test("a table card's code holds the menu's address", async ({ openDevice, owner }) => {
+  test("a table card's code holds the menu's address", async ({
+    openDevice,
+    owner,
+  }) => {
     const { page } = await openDevice(owner);
     await publishPeanutDish(page);
 
     await page.getByRole('button', { name: 'Imprimer' }).click();
 
     const sheet = await page.getByTestId('pdf-page').boundingBox();
-    const firstCard = { ...sheet, width: sheet.width / 2, height: sheet.height / 2 };
+    const firstCard = {
+      ...sheet,
+      width: sheet.width / 2,
+      height: sheet.height / 2,
+    };
     await expect
-      .poll(async () => decodeQrCode(await page.screenshot({ clip: firstCard })))
+      .poll(async () =>
+        decodeQrCode(await page.screenshot({ clip: firstCard })),
+      )
       .toBe(owner.restaurant.menuUrl);
   });
 });

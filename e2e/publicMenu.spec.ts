@@ -1,5 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
-import { createDish, createMenuPublication } from '@frimas/domain/testing/factories';
+import {
+  createDish,
+  createMenuPublication,
+} from '@frimas/domain/testing/factories';
 import { createIngredient } from '@frimas/domain/testing/ingredients';
 import { expect, test } from './support/fixtures';
 
@@ -7,13 +10,24 @@ const MATCH_TEXT = 'Contient un de vos allergènes';
 
 test.beforeEach(async ({ environment, owner }) => {
   const dishes = [
-    createDish({ name: 'Pad thaï', description: 'Nouilles sautées', ingredients: [createIngredient({ receivedOn: '2026-03-01' })] }),
-    createDish({ name: 'W'.repeat(100), allergens: ['milk'], ingredients: [createIngredient({ lotOrOrigin: '9'.repeat(100) })] }),
+    createDish({
+      name: 'Pad thaï',
+      description: 'Nouilles sautées',
+      ingredients: [createIngredient({ receivedOn: '2026-03-01' })],
+    }),
+    createDish({
+      name: 'W'.repeat(100),
+      allergens: ['milk'],
+      ingredients: [createIngredient({ lotOrOrigin: '9'.repeat(100) })],
+    }),
     createDish({ name: '<script>alert(1)</script>', allergens: [] }),
   ];
   await environment.api.pushChanges(owner, [
     ...dishes.map(record => ({ entityType: 'dish', record })),
-    { entityType: 'menuPublication', record: createMenuPublication({ id: owner.restaurant.id }) },
+    {
+      entityType: 'menuPublication',
+      record: createMenuPublication({ id: owner.restaurant.id }),
+    },
   ]);
 });
 
@@ -28,7 +42,10 @@ for (const locale of ['fr', 'en']) {
   });
 }
 
-test('the unavailable page has no axe violation', async ({ page, environment }) => {
+test('the unavailable page has no axe violation', async ({
+  page,
+  environment,
+}) => {
   await page.goto(`${environment.serverUrl}/m/unknown`);
 
   const { violations } = await new AxeBuilder({ page }).analyze();
@@ -36,13 +53,21 @@ test('the unavailable page has no axe violation', async ({ page, environment }) 
   expect(violations).toEqual([]);
 });
 
-test('output escaping: a dish named with a script tag shows as text', async ({ page, owner }) => {
+test('output escaping: a dish named with a script tag shows as text', async ({
+  page,
+  owner,
+}) => {
   await page.goto(owner.restaurant.menuUrl);
 
-  await expect(page.getByRole('heading', { name: '<script>alert(1)</script>' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: '<script>alert(1)</script>' }),
+  ).toBeVisible();
 });
 
-test('a visit with a ticked allergen makes one request', async ({ page, owner }) => {
+test('a visit with a ticked allergen makes one request', async ({
+  page,
+  owner,
+}) => {
   const requestedUrls = [];
   page.on('request', request => requestedUrls.push(request.url()));
 
@@ -61,12 +86,19 @@ test('long unbroken text does not widen the page', async ({ page, owner }) => {
 test.describe('without JavaScript', () => {
   test.use({ javaScriptEnabled: false });
 
-  test('a ticked allergen marks only the dishes that declare it', async ({ page, owner }) => {
+  test('a ticked allergen marks only the dishes that declare it', async ({
+    page,
+    owner,
+  }) => {
     await page.goto(owner.restaurant.menuUrl);
 
     await page.getByRole('checkbox', { name: 'Arachides' }).check();
 
-    const markedDishes = page.getByRole('article').filter({ has: page.getByText(MATCH_TEXT).filter({ visible: true }) });
-    await expect(markedDishes.getByRole('heading', { level: 3 })).toHaveText(['Pad thaï']);
+    const markedDishes = page
+      .getByRole('article')
+      .filter({ has: page.getByText(MATCH_TEXT).filter({ visible: true }) });
+    await expect(markedDishes.getByRole('heading', { level: 3 })).toHaveText([
+      'Pad thaï',
+    ]);
   });
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppliancesScreen } from '../screens/appliances/AppliancesScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
+import { MenuScreen } from '../screens/menu/MenuScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabParamList } from './routes';
@@ -24,6 +25,11 @@ export function MainTabs(): ReactElement {
         name="Appliances"
         component={AppliancesScreen}
         options={createTabOptions(t('common.tabs.appliances'), 'thermometer')}
+      />
+      <Tabs.Screen
+        name="Menu"
+        component={MenuScreen}
+        options={createTabOptions(t('common.tabs.menu'), 'restaurant')}
       />
       <Tabs.Screen
         name="History"

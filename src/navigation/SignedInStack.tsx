@@ -12,6 +12,9 @@ import { PdfPreviewScreen } from '../screens/export/PdfPreviewScreen';
 import { ClosedDatesScreen } from '../screens/hours/ClosedDatesScreen';
 import { OpeningHoursScreen } from '../screens/hours/OpeningHoursScreen';
 import { MaintenanceEntryScreen } from '../screens/maintenance/MaintenanceEntryScreen';
+import { DishEditScreen } from '../screens/menu/DishEditScreen';
+import { DishOrderScreen } from '../screens/menu/DishOrderScreen';
+import { MenuQrCodeScreen } from '../screens/menu/MenuQrCodeScreen';
 import { LogReadingScreen } from '../screens/readings/LogReadingScreen';
 import { ReferencesScreen } from '../screens/references/ReferencesScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
@@ -62,6 +65,9 @@ export function SignedInStack(): ReactElement {
       {isOwner && (
         <>
           <Stack.Screen name="ApplianceEdit" component={ApplianceEditScreen} />
+          <Stack.Screen name="DishEdit" component={DishEditScreen} />
+          <Stack.Screen name="DishOrder" component={DishOrderScreen} />
+          <Stack.Screen name="MenuQrCode" component={MenuQrCodeScreen} />
           <Stack.Screen name="Tasks" component={TasksScreen} />
           <Stack.Screen name="TaskEdit" component={TaskEditScreen} />
           <Stack.Screen name="OpeningHours" component={OpeningHoursScreen} />

@@ -8,6 +8,7 @@ import type { EntryKey } from '../database/historyEntries';
 export type TabParamList = {
   Today: undefined;
   Appliances: undefined;
+  Menu: undefined;
   History: undefined;
   Settings: undefined;
 };
@@ -37,6 +38,9 @@ export type StackParamList = {
   References: undefined;
   Delivery: undefined;
   Recall: undefined;
+  DishEdit: { dishId: string } | undefined;
+  DishOrder: undefined;
+  MenuQrCode: undefined;
   ApplianceEdit: { applianceId: string } | undefined;
 };
 

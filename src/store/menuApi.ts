@@ -1,7 +1,18 @@
 import { TABLE_CARD_FILE_NAME } from '@frimas/domain/api/menu';
-import { listDishChanges, type DishDraft } from '@frimas/domain/menu/dishChanges';
-import { getDishContent, isSameDishContent, type DishContent } from '@frimas/domain/menu/dishContent';
-import { getNextSortOrder, listReorderedDishes, sortDishes } from '@frimas/domain/menu/menuOrder';
+import {
+  listDishChanges,
+  type DishDraft,
+} from '@frimas/domain/menu/dishChanges';
+import {
+  getDishContent,
+  isSameDishContent,
+  type DishContent,
+} from '@frimas/domain/menu/dishContent';
+import {
+  getNextSortOrder,
+  listReorderedDishes,
+  sortDishes,
+} from '@frimas/domain/menu/menuOrder';
 import { v4 as createUuid } from 'uuid';
 import { findRecord, listRecords } from '../database/records';
 import { readActor } from '../database/saveRecords';
@@ -17,7 +28,8 @@ interface DishEdit {
   content: DishContent;
 }
 
-type SaveDishResult = { outcome: 'saved' } | { outcome: 'conflict'; storedContent: DishContent };
+type SaveDishResult =
+  { outcome: 'saved' } | { outcome: 'conflict'; storedContent: DishContent };
 
 async function saveDishChanges(
   { database, services, saveRecords }: StoreContext,
@@ -34,7 +46,10 @@ async function saveDishChanges(
   );
 }
 
-async function saveDish(context: StoreContext, { dishId, baseContent, content }: DishEdit): Promise<SaveDishResult> {
+async function saveDish(
+  context: StoreContext,
+  { dishId, baseContent, content }: DishEdit,
+): Promise<SaveDishResult> {
   const dishes = await listRecords(context.database, 'dish');
   const storedDish = dishes.find(({ id }) => id === dishId);
   if (!storedDish) {
@@ -61,11 +76,16 @@ export const menuApi = baseApi.injectEndpoints({
   endpoints: build => ({
     /** In menu order, including archived dishes. */
     listDishes: build.query<LocalRecord<'dish'>[], void>({
-      queryFn: createQueryFn(async ({ database }) => sortDishes(await listRecords(database, 'dish'))),
+      queryFn: createQueryFn(async ({ database }) =>
+        sortDishes(await listRecords(database, 'dish')),
+      ),
       providesTags: ['dish'],
     }),
     /** `null` until the menu is first published. */
-    getMenuPublication: build.query<LocalRecord<'menuPublication'> | null, void>({
+    getMenuPublication: build.query<
+      LocalRecord<'menuPublication'> | null,
+      void
+    >({
       queryFn: createQueryFn(async ({ database }) => {
         const [publication] = await listRecords(database, 'menuPublication');
         return publication ?? null;
@@ -76,34 +96,59 @@ export const menuApi = baseApi.injectEndpoints({
     saveDish: build.mutation<SaveDishResult, DishEdit>({
       queryFn: createQueryFn(saveDish),
     }),
-    setDishArchived: build.mutation<void, { dishId: string; archived: boolean }>({
+    setDishArchived: build.mutation<
+      void,
+      { dishId: string; archived: boolean }
+    >({
       queryFn: createQueryFn(async (context, { dishId, archived }) => {
         const dish = await findRecord(context.database, 'dish', dishId);
         if (!dish) {
           throw new Error(`dish ${dishId} does not exist`);
         }
         // A restored dish stays hidden until the owner has checked its recipe and lots.
-        await saveDishChanges(context, dish, { ...dish, archived, visible: false });
+        await saveDishChanges(context, dish, {
+          ...dish,
+          archived,
+          visible: false,
+        });
       }),
     }),
     /** Pulls first, because each moved dish is rewritten whole. */
     reorderDishes: build.mutation<void, string[]>({
-      queryFn: createQueryFn(async ({ database, syncScheduler, saveRecords }, orderedIds) => {
-        await syncScheduler.syncNow();
-        const dishes = await listRecords(database, 'dish');
-        await saveRecords(listReorderedDishes(dishes, orderedIds).map(record => ({ entityType: 'dish', record })));
-      }),
+      queryFn: createQueryFn(
+        async ({ database, syncScheduler, saveRecords }, orderedIds) => {
+          await syncScheduler.syncNow();
+          const dishes = await listRecords(database, 'dish');
+          await saveRecords(
+            listReorderedDishes(dishes, orderedIds).map(record => ({
+              entityType: 'dish',
+              record,
+            })),
+          );
+        },
+      ),
     }),
     setMenuPublished: build.mutation<void, boolean>({
-      queryFn: createQueryFn(async ({ database, saveRecords }, menuPublished) => {
-        const { restaurantId } = await readActor(database);
-        await saveRecords([{ entityType: 'menuPublication', record: { id: restaurantId, menuPublished } }]);
-      }),
+      queryFn: createQueryFn(
+        async ({ database, saveRecords }, menuPublished) => {
+          const { restaurantId } = await readActor(database);
+          await saveRecords([
+            {
+              entityType: 'menuPublication',
+              record: { id: restaurantId, menuPublished },
+            },
+          ]);
+        },
+      ),
     }),
     /** Resolves to the file's `FileStore` path. */
     downloadTableCard: build.mutation<string, void>({
       queryFn: createQueryFn(context =>
-        downloadFile(context, { method: 'GET', url: '/menu/table-card', format: 'pdf' }, TABLE_CARD_FILE_NAME),
+        downloadFile(
+          context,
+          { method: 'GET', url: '/menu/table-card', format: 'pdf' },
+          TABLE_CARD_FILE_NAME,
+        ),
       ),
     }),
   }),

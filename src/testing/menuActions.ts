@@ -5,7 +5,10 @@ import { renderApp } from './renderApp';
 import type { TestDevice } from './testDevice';
 
 /** Creates or edits the dish `DISH_ID`, unless `overrides` has another id. */
-export async function saveDish(device: TestDevice, overrides: Partial<Dish> = {}) {
+export async function saveDish(
+  device: TestDevice,
+  overrides: Partial<Dish> = {},
+) {
   const record = createDish({ id: DISH_ID, ...overrides });
   await device.runtime.saveRecords([{ entityType: 'dish', record }]);
   return record;

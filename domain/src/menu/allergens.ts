@@ -29,6 +29,11 @@ export function toggleAllergen(
   );
 }
 
-export function formatAllergens(allergens: readonly Allergen[], locale: Locale): string {
-  return allergens.map(allergen => ALLERGEN_LABELS[allergen][locale]).join(', ');
+export function formatAllergens(
+  allergens: readonly Allergen[],
+  locale: Locale,
+): string {
+  return allergens
+    .map(allergen => ALLERGEN_LABELS[allergen][locale])
+    .join(', ');
 }

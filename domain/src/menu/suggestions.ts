@@ -28,7 +28,8 @@ export function listSuggestions(
 
 /** Lists the ingredients of the dishes that are not archived, most recently received first. */
 export function listRecentIngredients(dishes: readonly Dish[]): Ingredient[] {
-  const getReceivedMs = ({ receivedOn }: Ingredient): number => (receivedOn ? Date.parse(receivedOn) : 0);
+  const getReceivedMs = ({ receivedOn }: Ingredient): number =>
+    receivedOn ? Date.parse(receivedOn) : 0;
   return dishes
     .filter(dish => !dish.archived)
     .flatMap(dish => dish.ingredients)

@@ -11,7 +11,11 @@ interface AllergenChipsProps {
   onToggle: (allergen: Allergen) => void;
 }
 
-export function AllergenChips({ selectedAllergens, isScrollable, onToggle }: AllergenChipsProps): ReactElement {
+export function AllergenChips({
+  selectedAllergens,
+  isScrollable,
+  onToggle,
+}: AllergenChipsProps): ReactElement {
   const locale = useLocale();
   return (
     <ChipRow isScrollable={isScrollable}>

@@ -21,12 +21,18 @@ interface AllergenConfirmationSheetProps {
 }
 
 export function AllergenConfirmationSheet({
-  editor, confirmation: { content, merge }, allergens, onToggleAllergen,
+  editor,
+  confirmation: { content, merge },
+  allergens,
+  onToggleAllergen,
 }: AllergenConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   // `content` is fixed while the sheet is open, so a ticked hint keeps its row.
-  const hints = listAllergenHints([...content.ingredients.map(({ name }) => name), content.name], content.allergens);
+  const hints = listAllergenHints(
+    [...content.ingredients.map(({ name }) => name), content.name],
+    content.allergens,
+  );
 
   return (
     <BottomSheet
@@ -35,20 +41,38 @@ export function AllergenConfirmationSheet({
       footer={
         <>
           <FailureBanner failure={editor.failure} />
-          <Button label={t('menu.confirmation.confirm')} isLoading={editor.isSaving} onPress={editor.acceptConfirmation} />
+          <Button
+            label={t('menu.confirmation.confirm')}
+            isLoading={editor.isSaving}
+            onPress={editor.acceptConfirmation}
+          />
         </>
       }
     >
       {merge && (
-        <Banner tone="primary" icon="git-merge-outline" title={t('menu.confirmation.mergedTitle')} message={t('menu.confirmation.mergedMessage')} />
+        <Banner
+          tone="primary"
+          icon="git-merge-outline"
+          title={t('menu.confirmation.mergedTitle')}
+          message={t('menu.confirmation.mergedMessage')}
+        />
       )}
       {merge && merge.overriddenTexts.length > 0 && (
-        <Banner tone="danger" message={t('menu.confirmation.overridden', { texts: merge.overriddenTexts.join(', ') })} />
+        <Banner
+          tone="danger"
+          message={t('menu.confirmation.overridden', {
+            texts: merge.overriddenTexts.join(', '),
+          })}
+        />
       )}
       <Text>{t('menu.confirmation.declared', { name: content.name })}</Text>
       <AllergenBadges allergens={allergens} />
       {hints.length > 0 && (
-        <Banner tone="warning" title={t('menu.confirmation.hintsTitle')} message={t('menu.confirmation.hintsMessage')} />
+        <Banner
+          tone="warning"
+          title={t('menu.confirmation.hintsTitle')}
+          message={t('menu.confirmation.hintsMessage')}
+        />
       )}
       {hints.map(({ allergen, names }) => (
         <OptionRow
@@ -60,7 +84,9 @@ export function AllergenConfirmationSheet({
           onPress={() => onToggleAllergen(allergen)}
         />
       ))}
-      <Text variant="detail" color="textSecondary">{t('menu.confirmation.reminder')}</Text>
+      <Text variant="detail" color="textSecondary">
+        {t('menu.confirmation.reminder')}
+      </Text>
     </BottomSheet>
   );
 }

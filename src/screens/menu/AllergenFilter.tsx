@@ -12,7 +12,10 @@ interface AllergenFilterProps {
 }
 
 /** Selects a diner's allergens. Here wheat does not imply gluten: a wheat allergy allows barley. */
-export function AllergenFilter({ selectedAllergens, onChange }: AllergenFilterProps): ReactElement {
+export function AllergenFilter({
+  selectedAllergens,
+  onChange,
+}: AllergenFilterProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
 
@@ -26,11 +29,17 @@ export function AllergenFilter({ selectedAllergens, onChange }: AllergenFilterPr
 
   return (
     <>
-      <AllergenChips isScrollable selectedAllergens={selectedAllergens} onToggle={handleToggle} />
+      <AllergenChips
+        isScrollable
+        selectedAllergens={selectedAllergens}
+        onToggle={handleToggle}
+      />
       {selectedAllergens.length > 0 && (
         <Banner
           tone="warning"
-          title={t('menu.filter.title', { allergens: formatAllergens(selectedAllergens, locale) })}
+          title={t('menu.filter.title', {
+            allergens: formatAllergens(selectedAllergens, locale),
+          })}
           message={t('menu.filter.warning')}
           onDismiss={() => onChange([])}
         />

@@ -11,7 +11,10 @@ interface ArchiveDishButtonProps {
   onArchived: () => void;
 }
 
-export function ArchiveDishButton({ dish, onArchived }: ArchiveDishButtonProps): ReactElement {
+export function ArchiveDishButton({
+  dish,
+  onArchived,
+}: ArchiveDishButtonProps): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const [setDishArchived] = useSetDishArchivedMutation();
@@ -19,7 +22,10 @@ export function ArchiveDishButton({ dish, onArchived }: ArchiveDishButtonProps):
 
   async function archiveDish(): Promise<void> {
     setIsConfirming(false);
-    const { error } = await setDishArchived({ dishId: dish.id, archived: true });
+    const { error } = await setDishArchived({
+      dishId: dish.id,
+      archived: true,
+    });
     if (error) {
       showToast(t('common.saveFailed'), 'danger');
     } else {
@@ -30,7 +36,12 @@ export function ArchiveDishButton({ dish, onArchived }: ArchiveDishButtonProps):
 
   return (
     <>
-      <Button label={t('menu.archive.action')} variant="dangerTint" icon="archive-outline" onPress={() => setIsConfirming(true)} />
+      <Button
+        label={t('menu.archive.action')}
+        variant="dangerTint"
+        icon="archive-outline"
+        onPress={() => setIsConfirming(true)}
+      />
       <Dialog
         isVisible={isConfirming}
         isDestructive

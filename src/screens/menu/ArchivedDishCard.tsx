@@ -13,7 +13,10 @@ export function ArchivedDishCard({ dish }: { dish: Dish }): ReactElement {
   const [setDishArchived] = useSetDishArchivedMutation();
 
   async function restoreDish(): Promise<void> {
-    const { error } = await setDishArchived({ dishId: dish.id, archived: false });
+    const { error } = await setDishArchived({
+      dishId: dish.id,
+      archived: false,
+    });
     if (error) {
       showToast(t('common.saveFailed'), 'danger');
     } else {
@@ -28,7 +31,15 @@ export function ArchivedDishCard({ dish }: { dish: Dish }): ReactElement {
         tone="neutral"
         title={dish.name}
         trailing={
-          <Button label={t('menu.archive.restore')} accessibilityLabel={t('menu.archive.restoreDish', { name: dish.name })} variant="neutral" isCompact onPress={restoreDish} />
+          <Button
+            label={t('menu.archive.restore')}
+            accessibilityLabel={t('menu.archive.restoreDish', {
+              name: dish.name,
+            })}
+            variant="neutral"
+            isCompact
+            onPress={restoreDish}
+          />
         }
       />
     </Card>

@@ -1,4 +1,7 @@
-import { formatAllergens, normalizeAllergens } from '@frimas/domain/menu/allergens';
+import {
+  formatAllergens,
+  normalizeAllergens,
+} from '@frimas/domain/menu/allergens';
 import { translateDish } from '@frimas/domain/menu/translateDish';
 import type { Allergen } from '@frimas/domain/records/dish';
 import type { ReactElement } from 'react';
@@ -21,32 +24,63 @@ interface DishCardProps {
   onPress?: () => void;
 }
 
-export function DishCard({ dish, dinerAllergens, onPress }: DishCardProps): ReactElement {
+export function DishCard({
+  dish,
+  dinerAllergens,
+  onPress,
+}: DishCardProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const { name, description } = translateDish(dish, locale);
   const allergens = normalizeAllergens(dish.allergens);
-  const matches = allergens.filter(allergen => dinerAllergens.includes(allergen));
+  const matches = allergens.filter(allergen =>
+    dinerAllergens.includes(allergen),
+  );
   const hasMatch = matches.length > 0;
 
   return (
     <Card onPress={onPress} style={hasMatch && styles.matchingCard}>
       {hasMatch && (
-        <IconText icon="alert-circle" color="danger" text={t('menu.filter.contains', { allergens: formatAllergens(matches, locale) })} />
+        <IconText
+          icon="alert-circle"
+          color="danger"
+          text={t('menu.filter.contains', {
+            allergens: formatAllergens(matches, locale),
+          })}
+        />
       )}
-      {!hasMatch && dinerAllergens.length > 0 && <IconText icon="help-circle-outline" text={t('menu.filter.undeclared')} />}
+      {!hasMatch && dinerAllergens.length > 0 && (
+        <IconText
+          icon="help-circle-outline"
+          text={t('menu.filter.undeclared')}
+        />
+      )}
       <View style={styles.heading}>
         <View style={styles.titleRow}>
-          <Text variant="section" style={styles.name}>{name.text}</Text>
-          {!dish.visible && <Badge icon="eye-off-outline" label={t('menu.hidden')} />}
-          {dish.syncState !== 'synced' && <SyncBadge syncState={dish.syncState} />}
+          <Text variant="section" style={styles.name}>
+            {name.text}
+          </Text>
+          {!dish.visible && (
+            <Badge icon="eye-off-outline" label={t('menu.hidden')} />
+          )}
+          {dish.syncState !== 'synced' && (
+            <SyncBadge syncState={dish.syncState} />
+          )}
         </View>
-        {description.text !== '' && <Text variant="detail" color="textSecondary">{description.text}</Text>}
+        {description.text !== '' && (
+          <Text variant="detail" color="textSecondary">
+            {description.text}
+          </Text>
+        )}
       </View>
       <AllergenBadges allergens={allergens} />
       {dish.ingredients.length > 0 && (
         <Text variant="caption" color="textSecondary">
-          {t('menu.ingredientList', { names: dish.ingredients.map(ingredient => ingredient.name).join(', ') })}
+          {t('menu.ingredientList', {
+            names: dish.ingredients
+              .map(ingredient => ingredient.name)
+              .join(', '),
+          })}
         </Text>
       )}
     </Card>

@@ -53,7 +53,9 @@ describe('a new dish', () => {
   test('declares gluten with wheat', async () => {
     await pressButton('Blé ou triticale');
 
-    expect(await saveWithConfirmation()).toMatchObject([{ name: 'Falafel', allergens: ['wheat', 'gluten'] }]);
+    expect(await saveWithConfirmation()).toMatchObject([
+      { name: 'Falafel', allergens: ['wheat', 'gluten'] },
+    ]);
   });
 
   test('does not take a hinted allergen by itself', async () => {
@@ -68,7 +70,9 @@ describe('a new dish', () => {
     await pressButton(/^Sésame, Possible dans\s: Tahini$/);
     await pressButton('Confirmer et enregistrer');
 
-    expect(await waitForSavedDishes()).toMatchObject([{ allergens: ['sesame'] }]);
+    expect(await waitForSavedDishes()).toMatchObject([
+      { allergens: ['sesame'] },
+    ]);
   });
 
   test('takes several ingredients from one sheet', async () => {
@@ -81,14 +85,19 @@ describe('a new dish', () => {
 
     const [{ ingredients }] = await saveWithConfirmation();
 
-    expect(ingredients).toMatchObject([{ name: 'Persil', lotOrOrigin: 'P-1' }, { name: 'Ail', lotOrOrigin: '' }]);
+    expect(ingredients).toMatchObject([
+      { name: 'Persil', lotOrOrigin: 'P-1' },
+      { name: 'Ail', lotOrOrigin: '' },
+    ]);
   });
 
   test('is refused with an overlong name', async () => {
     await fillField('Nom du plat', 'x'.repeat(101));
     await pressButton('Enregistrer');
 
-    expect(await screen.findByText('Entrez au plus 100 caractères.')).toBeVisible();
+    expect(
+      await screen.findByText('Entrez au plus 100 caractères.'),
+    ).toBeVisible();
   });
 
   test('asks before a half-typed ingredient is discarded', async () => {
@@ -113,7 +122,9 @@ describe('an existing dish', () => {
     await fillField('Nom du plat', 'Pad thaï maison');
     await pressButton('Enregistrer');
 
-    expect(await waitForSavedDishes()).toMatchObject([{ name: 'Pad thaï maison' }]);
+    expect(await waitForSavedDishes()).toMatchObject([
+      { name: 'Pad thaï maison' },
+    ]);
   });
 
   test('needs a confirmation to lose an allergen', async () => {
@@ -129,7 +140,9 @@ describe('an existing dish', () => {
     await pressButton('Terminé');
     await saveWithConfirmation();
 
-    expect(await device.listRecords('lotAssignment')).toMatchObject([{ lotOrOrigin: 'L-2240', isRemoval: false }]);
+    expect(await device.listRecords('lotAssignment')).toMatchObject([
+      { lotOrOrigin: 'L-2240', isRemoval: false },
+    ]);
   });
 
   test('gets a removal for a removed ingredient', async () => {
@@ -137,7 +150,9 @@ describe('an existing dish', () => {
     await pressButton('Retirer cet ingrédient');
     await saveWithConfirmation();
 
-    expect(await device.listRecords('lotAssignment')).toMatchObject([{ lotOrOrigin: 'L-2231', isRemoval: true }]);
+    expect(await device.listRecords('lotAssignment')).toMatchObject([
+      { lotOrOrigin: 'L-2231', isRemoval: true },
+    ]);
   });
 
   test('a suggested ingredient brings its lot', async () => {
@@ -145,7 +160,9 @@ describe('an existing dish', () => {
     await fillField('Ingrédient', 'feve');
     await pressButton('Fèves germées');
 
-    expect(screen.getByLabelText('Lot ou origine')).toHaveDisplayValue('L-2231');
+    expect(screen.getByLabelText('Lot ou origine')).toHaveDisplayValue(
+      'L-2231',
+    );
   });
 
   test('is archived after a confirmation', async () => {
@@ -157,9 +174,13 @@ describe('an existing dish', () => {
 
   test('keeps an allergen stored while its form was open', async () => {
     await fillField('Nom du plat', 'Pad thaï maison');
-    await act(() => saveDish(device, { ingredients, allergens: ['peanuts', 'fish'] }));
+    await act(() =>
+      saveDish(device, { ingredients, allergens: ['peanuts', 'fish'] }),
+    );
 
-    expect(await saveWithConfirmation()).toMatchObject([{ name: 'Pad thaï maison', allergens: ['peanuts', 'fish'] }]);
+    expect(await saveWithConfirmation()).toMatchObject([
+      { name: 'Pad thaï maison', allergens: ['peanuts', 'fish'] },
+    ]);
   });
 
   test('names a value stored meanwhile that the form would replace', async () => {
@@ -167,6 +188,8 @@ describe('an existing dish', () => {
     await act(() => saveDish(device, { ingredients, name: 'Nouilles' }));
     await pressButton('Enregistrer');
 
-    expect(await screen.findByText('Votre saisie remplacera : Nouilles')).toBeVisible();
+    expect(
+      await screen.findByText('Votre saisie remplacera : Nouilles'),
+    ).toBeVisible();
   });
 });

@@ -7,7 +7,9 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useListDishesQuery } from '../../store/menuApi';
 import { DishForm } from './DishForm';
 
-export function DishEditScreen({ route }: StackScreenProps<'DishEdit'>): ReactElement {
+export function DishEditScreen({
+  route,
+}: StackScreenProps<'DishEdit'>): ReactElement {
   const { t } = useTranslation();
   const dishId = route.params?.dishId;
   const query = useListDishesQuery();
@@ -17,7 +19,12 @@ export function DishEditScreen({ route }: StackScreenProps<'DishEdit'>): ReactEl
     return (
       <Screen title={t('menu.edit.title')}>
         <QueryContent query={query}>
-          {() => <EmptyState icon="help-circle-outline" title={t('menu.edit.notFound')} />}
+          {() => (
+            <EmptyState
+              icon="help-circle-outline"
+              title={t('menu.edit.notFound')}
+            />
+          )}
         </QueryContent>
       </Screen>
     );

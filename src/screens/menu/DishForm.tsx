@@ -49,26 +49,67 @@ export function DishForm({ dish }: { dish?: Dish }): ReactElement {
       footer={
         <>
           {!editor.confirmation && <FailureBanner failure={editor.failure} />}
-          <Button label={t('common.save')} isLoading={editor.isSaving} onPress={editor.submitForm} />
+          <Button
+            label={t('common.save')}
+            isLoading={editor.isSaving}
+            onPress={editor.submitForm}
+          />
         </>
       }
     >
-      <FormTextField control={control} name="name" label={t('menu.edit.name')} placeholder={t('menu.edit.namePlaceholder')} autoFocus={!dish} enterKeyHint="done" />
-      <FormTextField control={control} name="description" label={t('menu.edit.description')} isOptional multiline />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('menu.edit.name')}
+        placeholder={t('menu.edit.namePlaceholder')}
+        autoFocus={!dish}
+        enterKeyHint="done"
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('menu.edit.description')}
+        isOptional
+        multiline
+      />
 
       <SectionTitle title={t('menu.ingredient.section')} />
       <IngredientsField control={control} />
 
       <SectionTitle title={t('menu.edit.allergens')} />
-      <AllergenChips selectedAllergens={allergens.value} onToggle={handleAllergenToggle} />
-      <Text variant="detail" color="textSecondary">{t('menu.edit.allergensHint')}</Text>
+      <AllergenChips
+        selectedAllergens={allergens.value}
+        onToggle={handleAllergenToggle}
+      />
+      <Text variant="detail" color="textSecondary">
+        {t('menu.edit.allergensHint')}
+      </Text>
 
       <SectionTitle title={t('menu.edit.english')} />
-      <FormTextField control={control} name="nameEn" label={t('menu.edit.nameEn')} isOptional enterKeyHint="done" />
-      <FormTextField control={control} name="descriptionEn" label={t('menu.edit.descriptionEn')} isOptional multiline />
+      <FormTextField
+        control={control}
+        name="nameEn"
+        label={t('menu.edit.nameEn')}
+        isOptional
+        enterKeyHint="done"
+      />
+      <FormTextField
+        control={control}
+        name="descriptionEn"
+        label={t('menu.edit.descriptionEn')}
+        isOptional
+        multiline
+      />
 
-      <SwitchRow label={t('menu.edit.visible')} detail={t('menu.edit.visibleDetail')} value={visible.value} onChange={visible.onChange} />
-      {dish && !dish.archived && <ArchiveDishButton dish={dish} onArchived={closeScreen} />}
+      <SwitchRow
+        label={t('menu.edit.visible')}
+        detail={t('menu.edit.visibleDetail')}
+        value={visible.value}
+        onChange={visible.onChange}
+      />
+      {dish && !dish.archived && (
+        <ArchiveDishButton dish={dish} onArchived={closeScreen} />
+      )}
       {editor.confirmation && (
         <AllergenConfirmationSheet
           editor={editor}

@@ -18,7 +18,11 @@ import { getDishRowKey, listDishRows, type DishRow } from './dishRows';
 import { MenuHeader } from './MenuHeader';
 import { NoDishesState } from './NoDishesState';
 
-export function DishList({ dishes }: { dishes: LocalRecord<'dish'>[] }): ReactElement {
+export function DishList({
+  dishes,
+}: {
+  dishes: LocalRecord<'dish'>[];
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isOwner = useAppSelector(selectIsOwner);
@@ -34,8 +38,15 @@ export function DishList({ dishes }: { dishes: LocalRecord<'dish'>[] }): ReactEl
           <SectionTitle
             title={t('menu.dishCount', { count: row.dishCount })}
             trailing={
-              isOwner && row.dishCount > 1 && (
-                <Button label={t('menu.order.action')} variant="text" icon="swap-vertical" isCompact onPress={() => navigation.navigate('DishOrder')} />
+              isOwner &&
+              row.dishCount > 1 && (
+                <Button
+                  label={t('menu.order.action')}
+                  variant="text"
+                  icon="swap-vertical"
+                  isCompact
+                  onPress={() => navigation.navigate('DishOrder')}
+                />
               )
             }
           />
@@ -45,7 +56,11 @@ export function DishList({ dishes }: { dishes: LocalRecord<'dish'>[] }): ReactEl
           <DishCard
             dish={row.dish}
             dinerAllergens={dinerAllergens}
-            onPress={isOwner ? () => navigation.navigate('DishEdit', { dishId: row.dish.id }) : undefined}
+            onPress={
+              isOwner
+                ? () => navigation.navigate('DishEdit', { dishId: row.dish.id })
+                : undefined
+            }
           />
         );
       case 'archivedTitle':
@@ -54,7 +69,11 @@ export function DishList({ dishes }: { dishes: LocalRecord<'dish'>[] }): ReactEl
         return <ArchivedDishCard dish={row.dish} />;
       case 'empty':
         return hasDishes ? (
-          <EmptyState icon="search-outline" title={t('menu.noResult.title')} message={t('menu.noResult.message')} />
+          <EmptyState
+            icon="search-outline"
+            title={t('menu.noResult.title')}
+            message={t('menu.noResult.message')}
+          />
         ) : (
           <NoDishesState />
         );
@@ -71,8 +90,15 @@ export function DishList({ dishes }: { dishes: LocalRecord<'dish'>[] }): ReactEl
           <MenuHeader />
           {hasDishes && (
             <>
-              <SearchField label={t('menu.search')} value={query} onChangeText={setQuery} />
-              <AllergenFilter selectedAllergens={dinerAllergens} onChange={setDinerAllergens} />
+              <SearchField
+                label={t('menu.search')}
+                value={query}
+                onChangeText={setQuery}
+              />
+              <AllergenFilter
+                selectedAllergens={dinerAllergens}
+                onChange={setDinerAllergens}
+              />
             </>
           )}
         </>

@@ -2,7 +2,12 @@ import { sortDishes } from '@frimas/domain/menu/menuOrder';
 import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { openMenuTab, saveDish } from '../../testing/menuActions';
-import { createFakeBackend, createOwnerDevice, createTestDevice, OWNER_EMAIL } from '../../testing/testDevice';
+import {
+  createFakeBackend,
+  createOwnerDevice,
+  createTestDevice,
+  OWNER_EMAIL,
+} from '../../testing/testDevice';
 
 let backend;
 let device;
@@ -38,10 +43,15 @@ test("reordering keeps another device's allergen change", async () => {
 });
 
 test('reordering saves nothing when the pull fails', async () => {
-  await act(async () => device.network.setFaults({ errorCode: 'internal_error' }));
+  await act(async () =>
+    device.network.setFaults({ errorCode: 'internal_error' }),
+  );
 
   await user.press(screen.getByLabelText('Enregistrer'));
   await screen.findByText(/serveur/);
 
-  expect(sortDishes(await device.listRecords('dish'))).toMatchObject([{ name: 'Pad thai' }, { name: 'Soupe' }]);
+  expect(sortDishes(await device.listRecords('dish'))).toMatchObject([
+    { name: 'Pad thai' },
+    { name: 'Soupe' },
+  ]);
 });

@@ -11,19 +11,25 @@ import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
-import { useListDishesQuery, useReorderDishesMutation } from '../../store/menuApi';
+import {
+  useListDishesQuery,
+  useReorderDishesMutation,
+} from '../../store/menuApi';
 import { selectSyncStatus } from '../../store/syncSlice';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { DishOrderRow } from './DishOrderRow';
 
-export function DishOrderScreen({ navigation }: StackScreenProps<'DishOrder'>): ReactElement {
+export function DishOrderScreen({
+  navigation,
+}: StackScreenProps<'DishOrder'>): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const { isOnline } = useAppSelector(selectSyncStatus);
   const query = useListDishesQuery();
   const [reorderDishes] = useReorderDishesMutation();
   const [editedOrder, setEditedOrder] = useState<Dish[] | null>(null);
-  const dishes = editedOrder ?? (query.data ?? []).filter(dish => !dish.archived);
+  const dishes =
+    editedOrder ?? (query.data ?? []).filter(dish => !dish.archived);
   const { discardDialog, allowExit } = useDiscardGuard(editedOrder !== null);
 
   const saveOrder = useAsyncAction(async () => {
@@ -51,9 +57,18 @@ export function DishOrderScreen({ navigation }: StackScreenProps<'DishOrder'>): 
           {isOnline ? (
             <FailureBanner failure={saveOrder.failure} />
           ) : (
-            <Banner tone={saveOrder.failure ? 'danger' : 'warning'} icon="cloud-offline-outline" message={t('menu.order.offline')} />
+            <Banner
+              tone={saveOrder.failure ? 'danger' : 'warning'}
+              icon="cloud-offline-outline"
+              message={t('menu.order.offline')}
+            />
           )}
-          <Button label={t('common.save')} isDisabled={editedOrder === null} isLoading={saveOrder.isPending} onPress={saveOrder.run} />
+          <Button
+            label={t('common.save')}
+            isDisabled={editedOrder === null}
+            isLoading={saveOrder.isPending}
+            onPress={saveOrder.run}
+          />
         </>
       }
     >
@@ -65,7 +80,12 @@ export function DishOrderScreen({ navigation }: StackScreenProps<'DishOrder'>): 
             // The default would scroll after a moved row.
             maintainVisibleContentPosition={{ disabled: true }}
             renderItem={({ item, index }) => (
-              <DishOrderRow name={item.name} index={index} isLast={index === dishes.length - 1} onMove={targetIndex => moveDish(item, targetIndex)} />
+              <DishOrderRow
+                name={item.name}
+                index={index}
+                isLast={index === dishes.length - 1}
+                onMove={targetIndex => moveDish(item, targetIndex)}
+              />
             )}
           />
         )}

@@ -21,20 +21,38 @@ interface IngredientFieldsProps {
   isNew: boolean;
 }
 
-export function IngredientFields({ form: { control, setValue }, isNew }: IngredientFieldsProps): ReactElement {
+export function IngredientFields({
+  form: { control, setValue },
+  isNew,
+}: IngredientFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { data: restaurant } = useGetRestaurantQuery();
-  const today = getLocalDate(useNowMs(), restaurant?.timezone ?? DEFAULT_TIMEZONE);
+  const today = getLocalDate(
+    useNowMs(),
+    restaurant?.timezone ?? DEFAULT_TIMEZONE,
+  );
   const { data: dishes } = useListDishesQuery();
-  const recentIngredients = useMemo(() => listRecentIngredients(dishes ?? []), [dishes]);
-  const { name = '', supplier = '', lotOrOrigin, receivedOn } = useWatch({ control });
+  const recentIngredients = useMemo(
+    () => listRecentIngredients(dishes ?? []),
+    [dishes],
+  );
+  const {
+    name = '',
+    supplier = '',
+    lotOrOrigin,
+    receivedOn,
+  } = useWatch({ control });
   // Suggestions stay after a blur, so that the fields do not move under a finger.
-  const [suggestedField, setSuggestedField] = useState<'name' | 'supplier' | null>(null);
+  const [suggestedField, setSuggestedField] = useState<
+    'name' | 'supplier' | null
+  >(null);
 
   /** Also copies the ingredient's latest lot, unless part of another lot is already entered. */
   function selectName(selectedName: string): void {
     setValue('name', selectedName, USER_EDIT_OPTIONS);
-    const latest = recentIngredients.find(ingredient => ingredient.name === selectedName);
+    const latest = recentIngredients.find(
+      ingredient => ingredient.name === selectedName,
+    );
     if (latest && !supplier && !lotOrOrigin && !receivedOn) {
       setValue('supplier', latest.supplier, USER_EDIT_OPTIONS);
       setValue('lotOrOrigin', latest.lotOrOrigin, USER_EDIT_OPTIONS);
@@ -44,20 +62,56 @@ export function IngredientFields({ form: { control, setValue }, isNew }: Ingredi
 
   return (
     <>
-      <FormTextField control={control} name="name" label={t('menu.ingredient.name')} autoFocus={isNew} enterKeyHint="done" onFocus={() => setSuggestedField('name')} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('menu.ingredient.name')}
+        autoFocus={isNew}
+        enterKeyHint="done"
+        onFocus={() => setSuggestedField('name')}
+      />
       {suggestedField === 'name' && (
-        <SuggestionChips candidates={recentIngredients.map(ingredient => ingredient.name)} text={name} onSelect={selectName} />
+        <SuggestionChips
+          candidates={recentIngredients.map(ingredient => ingredient.name)}
+          text={name}
+          onSelect={selectName}
+        />
       )}
-      <FormTextField control={control} name="supplier" label={t('menu.ingredient.supplier')} isOptional autoCorrect={false} enterKeyHint="done" onFocus={() => setSuggestedField('supplier')} />
+      <FormTextField
+        control={control}
+        name="supplier"
+        label={t('menu.ingredient.supplier')}
+        isOptional
+        autoCorrect={false}
+        enterKeyHint="done"
+        onFocus={() => setSuggestedField('supplier')}
+      />
       {suggestedField === 'supplier' && (
         <SuggestionChips
           candidates={recentIngredients.map(ingredient => ingredient.supplier)}
           text={supplier}
-          onSelect={selected => setValue('supplier', selected, USER_EDIT_OPTIONS)}
+          onSelect={selected =>
+            setValue('supplier', selected, USER_EDIT_OPTIONS)
+          }
         />
       )}
-      <FormTextField control={control} name="lotOrOrigin" label={t('menu.ingredient.lotOrOrigin')} placeholder={t('menu.ingredient.lotPlaceholder')} isOptional autoCorrect={false} enterKeyHint="done" />
-      <FormDateField control={control} name="receivedOn" label={t('menu.ingredient.receivedOn')} isOptional initialDate={today} maximumDate={today} />
+      <FormTextField
+        control={control}
+        name="lotOrOrigin"
+        label={t('menu.ingredient.lotOrOrigin')}
+        placeholder={t('menu.ingredient.lotPlaceholder')}
+        isOptional
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <FormDateField
+        control={control}
+        name="receivedOn"
+        label={t('menu.ingredient.receivedOn')}
+        isOptional
+        initialDate={today}
+        maximumDate={today}
+      />
     </>
   );
 }

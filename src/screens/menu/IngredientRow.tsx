@@ -14,18 +14,32 @@ interface IngredientRowProps {
   onPress: () => void;
 }
 
-export function IngredientRow({ ingredient: { name, supplier, lotOrOrigin, receivedOn }, onPress }: IngredientRowProps): ReactElement {
+export function IngredientRow({
+  ingredient: { name, supplier, lotOrOrigin, receivedOn },
+  onPress,
+}: IngredientRowProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const detail = [lotOrOrigin || t('menu.ingredient.noLot'), supplier, receivedOn && formatDate(receivedOn, locale)]
+  const detail = [
+    lotOrOrigin || t('menu.ingredient.noLot'),
+    supplier,
+    receivedOn && formatDate(receivedOn, locale),
+  ]
     .filter(Boolean)
     .join(' · ');
 
   return (
-    <Touchable aria-label={t('menu.ingredient.edit', { name })} accessibilityHint={detail} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      aria-label={t('menu.ingredient.edit', { name })}
+      accessibilityHint={detail}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       <View style={styles.labels}>
         <Text variant="bodyStrong">{name}</Text>
-        <Text variant="detail" color="textSecondary">{detail}</Text>
+        <Text variant="detail" color="textSecondary">
+          {detail}
+        </Text>
       </View>
       <Icon name="create-outline" size={20} color="controlOutline" />
     </Touchable>
@@ -33,6 +47,11 @@ export function IngredientRow({ ingredient: { name, supplier, lotOrOrigin, recei
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
   labels: { flex: 1 },
 });

@@ -17,10 +17,19 @@ interface IngredientSheetProps {
   onAddAnother?: () => void;
 }
 
-export function IngredientSheet({ ingredient, onSave, onClose, onRemove, onAddAnother }: IngredientSheetProps): ReactElement {
+export function IngredientSheet({
+  ingredient,
+  onSave,
+  onClose,
+  onRemove,
+  onAddAnother,
+}: IngredientSheetProps): ReactElement {
   const { t } = useTranslation();
   const form = useZodForm(ingredientSchema, ingredient);
-  const { reset, formState: { isDirty } } = form;
+  const {
+    reset,
+    formState: { isDirty },
+  } = form;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   // A `key` would remount the modal, which iOS cannot present while it dismisses the previous one.
@@ -37,17 +46,33 @@ export function IngredientSheet({ ingredient, onSave, onClose, onRemove, onAddAn
 
   return (
     <BottomSheet
-      title={t(onRemove ? 'menu.ingredient.editTitle' : 'menu.ingredient.newTitle')}
+      title={t(
+        onRemove ? 'menu.ingredient.editTitle' : 'menu.ingredient.newTitle',
+      )}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
       footer={
         <ButtonRow>
-          {onAddAnother && <Button label={t('menu.ingredient.saveAndAdd')} variant="secondary" onPress={saveAndAddAnother} />}
+          {onAddAnother && (
+            <Button
+              label={t('menu.ingredient.saveAndAdd')}
+              variant="secondary"
+              onPress={saveAndAddAnother}
+            />
+          )}
           <Button label={t('common.done')} onPress={saveAndClose} />
         </ButtonRow>
       }
     >
       <IngredientFields key={ingredient.id} form={form} isNew={!onRemove} />
-      {onRemove && <Button label={t('menu.ingredient.remove')} variant="dangerTint" icon="trash-outline" isCompact onPress={onRemove} />}
+      {onRemove && (
+        <Button
+          label={t('menu.ingredient.remove')}
+          variant="dangerTint"
+          icon="trash-outline"
+          isCompact
+          onPress={onRemove}
+        />
+      )}
       <Dialog
         isVisible={isConfirmingDiscard}
         isDestructive

@@ -13,15 +13,27 @@ import { IngredientSheet } from './IngredientSheet';
 import type { DishFormApi } from './useDishEditor';
 
 function createBlankIngredient(): IngredientInput {
-  return { id: createUuid(), name: '', supplier: '', lotOrOrigin: '', receivedOn: null };
+  return {
+    id: createUuid(),
+    name: '',
+    supplier: '',
+    lotOrOrigin: '',
+    receivedOn: null,
+  };
 }
 
-export function IngredientsField({ control }: Pick<DishFormApi, 'control'>): ReactElement {
+export function IngredientsField({
+  control,
+}: Pick<DishFormApi, 'control'>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'ingredients' });
   const ingredients = field.value;
-  const [openIngredient, setOpenIngredient] = useState<IngredientInput | null>(null);
-  const isOpenIngredientNew = !ingredients.some(({ id }) => id === openIngredient?.id);
+  const [openIngredient, setOpenIngredient] = useState<IngredientInput | null>(
+    null,
+  );
+  const isOpenIngredientNew = !ingredients.some(
+    ({ id }) => id === openIngredient?.id,
+  );
 
   function openSheet(ingredient: IngredientInput): void {
     Keyboard.dismiss();
@@ -32,7 +44,9 @@ export function IngredientsField({ control }: Pick<DishFormApi, 'control'>): Rea
     field.onChange(
       isOpenIngredientNew
         ? [...ingredients, saved]
-        : ingredients.map(ingredient => (ingredient.id === saved.id ? saved : ingredient)),
+        : ingredients.map(ingredient =>
+            ingredient.id === saved.id ? saved : ingredient,
+          ),
     );
   }
 
@@ -46,14 +60,27 @@ export function IngredientsField({ control }: Pick<DishFormApi, 'control'>): Rea
       {ingredients.length > 0 && (
         <RowGroup>
           {ingredients.map(ingredient => (
-            <IngredientRow key={ingredient.id} ingredient={ingredient} onPress={() => openSheet(ingredient)} />
+            <IngredientRow
+              key={ingredient.id}
+              ingredient={ingredient}
+              onPress={() => openSheet(ingredient)}
+            />
           ))}
         </RowGroup>
       )}
       {ingredients.length < MAX_INGREDIENT_COUNT ? (
-        <Button label={t('menu.ingredient.add')} variant="neutral" icon="add" isCompact onPress={() => openSheet(createBlankIngredient())} />
+        <Button
+          label={t('menu.ingredient.add')}
+          variant="neutral"
+          icon="add"
+          isCompact
+          onPress={() => openSheet(createBlankIngredient())}
+        />
       ) : (
-        <Banner tone={fieldState.invalid ? 'danger' : 'neutral'} message={t('menu.ingredient.limit', { limit: MAX_INGREDIENT_COUNT })} />
+        <Banner
+          tone={fieldState.invalid ? 'danger' : 'neutral'}
+          message={t('menu.ingredient.limit', { limit: MAX_INGREDIENT_COUNT })}
+        />
       )}
       {openIngredient && (
         <IngredientSheet

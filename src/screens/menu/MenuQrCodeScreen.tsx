@@ -9,14 +9,19 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useDownloadTableCardMutation, useGetMenuPublicationQuery } from '../../store/menuApi';
+import {
+  useDownloadTableCardMutation,
+  useGetMenuPublicationQuery,
+} from '../../store/menuApi';
 import { useGetRestaurantQuery } from '../../store/recordsApi';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { QrCodeCard } from './QrCodeCard';
 import { UnpublishButton } from './UnpublishButton';
 import { UnsyncedMenuNotice } from './UnsyncedMenuNotice';
 
-export function MenuQrCodeScreen({ navigation }: StackScreenProps<'MenuQrCode'>): ReactElement {
+export function MenuQrCodeScreen({
+  navigation,
+}: StackScreenProps<'MenuQrCode'>): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const restaurantQuery = useGetRestaurantQuery();
@@ -27,7 +32,10 @@ export function MenuQrCodeScreen({ navigation }: StackScreenProps<'MenuQrCode'>)
   const openTableCard = useAsyncAction(async () => {
     const path = await downloadTableCard().unwrap();
     if (navigation.isFocused()) {
-      navigation.navigate('PdfPreview', { path, title: t('menu.qrCode.tableCards') });
+      navigation.navigate('PdfPreview', {
+        path,
+        title: t('menu.qrCode.tableCards'),
+      });
     }
   });
 
@@ -37,22 +45,44 @@ export function MenuQrCodeScreen({ navigation }: StackScreenProps<'MenuQrCode'>)
       footer={
         menuUrl !== undefined && (
           <>
-            <FailureBanner failure={openTableCard.failure ?? shareLink.failure} />
+            <FailureBanner
+              failure={openTableCard.failure ?? shareLink.failure}
+            />
             <ButtonRow>
-              <Button label={t('menu.qrCode.shareLink')} variant="secondary" onPress={() => shareLink.run(menuUrl)} />
-              <Button label={t('menu.qrCode.print')} icon="print-outline" isLoading={openTableCard.isPending} onPress={openTableCard.run} />
+              <Button
+                label={t('menu.qrCode.shareLink')}
+                variant="secondary"
+                onPress={() => shareLink.run(menuUrl)}
+              />
+              <Button
+                label={t('menu.qrCode.print')}
+                icon="print-outline"
+                isLoading={openTableCard.isPending}
+                onPress={openTableCard.run}
+              />
             </ButtonRow>
           </>
         )
       }
     >
       <UnsyncedMenuNotice />
-      {publication?.menuPublished === false && publication.syncState === 'synced' && (
-        <Banner tone="warning" title={t('menu.publication.unpublished')} message={t('menu.publication.unpublishedDetail')} />
+      {publication?.menuPublished === false &&
+        publication.syncState === 'synced' && (
+          <Banner
+            tone="warning"
+            title={t('menu.publication.unpublished')}
+            message={t('menu.publication.unpublishedDetail')}
+          />
+        )}
+      <QueryContent query={restaurantQuery}>
+        {restaurant => restaurant && <QrCodeCard restaurant={restaurant} />}
+      </QueryContent>
+      <Text variant="detail" color="textSecondary" align="center">
+        {t('menu.qrCode.help')}
+      </Text>
+      {publication?.menuPublished && (
+        <UnpublishButton onUnpublished={navigation.goBack} />
       )}
-      <QueryContent query={restaurantQuery}>{restaurant => restaurant && <QrCodeCard restaurant={restaurant} />}</QueryContent>
-      <Text variant="detail" color="textSecondary" align="center">{t('menu.qrCode.help')}</Text>
-      {publication?.menuPublished && <UnpublishButton onUnpublished={navigation.goBack} />}
     </Screen>
   );
 }

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { openMenuTab, saveDish } from '../../testing/menuActions';
-import { createFakeBackend, createOwnerDevice, createStaffDevice } from '../../testing/testDevice';
+import {
+  createFakeBackend,
+  createOwnerDevice,
+  createStaffDevice,
+} from '../../testing/testDevice';
 
 const UNSYNCED_NOTICE = 'Les clients ne voient pas encore vos changements';
 
@@ -38,7 +42,9 @@ describe('for an owner', () => {
     await openMenuTab(device);
 
     expect(await screen.findByText(UNSYNCED_NOTICE)).toBeVisible();
-    expect(screen.getByText('Le serveur a refusé un changement.')).toBeVisible();
+    expect(
+      screen.getByText('Le serveur a refusé un changement.'),
+    ).toBeVisible();
   });
 
   test('a synced menu shows no notice', async () => {
@@ -58,7 +64,9 @@ describe('for an owner', () => {
 
     await openMenuTab(device);
 
-    expect(await screen.findByText('Les clients voient encore le menu')).toBeVisible();
+    expect(
+      await screen.findByText('Les clients voient encore le menu'),
+    ).toBeVisible();
   });
 
   test('publishing stops at a dish that declares no allergen', async () => {
@@ -78,7 +86,9 @@ describe('for an owner', () => {
     await user.press(await screen.findByText('Restaurer'));
     await screen.findByText(/^Plat restauré/);
 
-    expect(await device.listRecords('dish')).toMatchObject([{ archived: false, visible: false }]);
+    expect(await device.listRecords('dish')).toMatchObject([
+      { archived: false, visible: false },
+    ]);
   });
 });
 
@@ -93,7 +103,9 @@ describe('for staff', () => {
   });
 
   test('there is no editing control', () => {
-    expect(screen.queryAllByLabelText(/Ajouter un plat|Publier|Réorganiser/)).toEqual([]);
+    expect(
+      screen.queryAllByLabelText(/Ajouter un plat|Publier|Réorganiser/),
+    ).toEqual([]);
   });
 
   test('the filter marks a dish that declares the allergen', async () => {

@@ -5,7 +5,10 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useStackNavigation } from '../../navigation/stack';
 import { useAppSelector } from '../../store/hooks';
-import { useGetMenuPublicationQuery, useListDishesQuery } from '../../store/menuApi';
+import {
+  useGetMenuPublicationQuery,
+  useListDishesQuery,
+} from '../../store/menuApi';
 import { selectIsOwner } from '../../store/sessionSlice';
 import { DishList } from './DishList';
 import { PublishButton } from './PublishButton';
@@ -16,7 +19,9 @@ export function MenuScreen(): ReactElement {
   const isOwner = useAppSelector(selectIsOwner);
   const dishesQuery = useListDishesQuery();
   const { data: publication, isSuccess } = useGetMenuPublicationQuery();
-  const visibleDishes = (dishesQuery.data ?? []).filter(dish => dish.visible && !dish.archived);
+  const visibleDishes = (dishesQuery.data ?? []).filter(
+    dish => dish.visible && !dish.archived,
+  );
   const isUnpublished = isSuccess && !publication?.menuPublished;
 
   return (
@@ -25,12 +30,25 @@ export function MenuScreen(): ReactElement {
       isScrollable={false}
       headerAction={
         isOwner && (
-          <IconButton icon="add-circle" label={t('menu.add')} color="primary" onPress={() => navigation.navigate('DishEdit')} />
+          <IconButton
+            icon="add-circle"
+            label={t('menu.add')}
+            color="primary"
+            onPress={() => navigation.navigate('DishEdit')}
+          />
         )
       }
-      footer={isOwner && isUnpublished && visibleDishes.length > 0 && <PublishButton visibleDishes={visibleDishes} />}
+      footer={
+        isOwner &&
+        isUnpublished &&
+        visibleDishes.length > 0 && (
+          <PublishButton visibleDishes={visibleDishes} />
+        )
+      }
     >
-      <QueryContent query={dishesQuery}>{dishes => <DishList dishes={dishes} />}</QueryContent>
+      <QueryContent query={dishesQuery}>
+        {dishes => <DishList dishes={dishes} />}
+      </QueryContent>
     </Screen>
   );
 }

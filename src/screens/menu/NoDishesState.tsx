@@ -13,8 +13,18 @@ export function NoDishesState(): ReactElement {
     <EmptyState
       icon="restaurant-outline"
       title={t('menu.empty.title')}
-      message={t(isOwner ? 'menu.empty.ownerMessage' : 'menu.empty.staffMessage')}
-      action={isOwner ? { label: t('menu.empty.action'), icon: 'add', onPress: () => navigation.navigate('DishEdit') } : undefined}
+      message={t(
+        isOwner ? 'menu.empty.ownerMessage' : 'menu.empty.staffMessage',
+      )}
+      action={
+        isOwner
+          ? {
+              label: t('menu.empty.action'),
+              icon: 'add',
+              onPress: () => navigation.navigate('DishEdit'),
+            }
+          : undefined
+      }
     />
   );
 }

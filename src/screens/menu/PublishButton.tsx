@@ -10,13 +10,19 @@ import { useStackNavigation } from '../../navigation/stack';
 import { useSetMenuPublishedMutation } from '../../store/menuApi';
 
 /** Publishes the menu and opens its QR code, after pointing out the dishes that declare no allergen. */
-export function PublishButton({ visibleDishes }: { visibleDishes: Dish[] }): ReactElement {
+export function PublishButton({
+  visibleDishes,
+}: {
+  visibleDishes: Dish[];
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const showToast = useToast();
   const [setMenuPublished, { isLoading }] = useSetMenuPublishedMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const undeclaredDishes = visibleDishes.filter(dish => dish.allergens.length === 0);
+  const undeclaredDishes = visibleDishes.filter(
+    dish => dish.allergens.length === 0,
+  );
 
   async function publishMenu(): Promise<void> {
     setIsConfirming(false);
@@ -39,11 +45,17 @@ export function PublishButton({ visibleDishes }: { visibleDishes: Dish[] }): Rea
         label={t('menu.publication.publish')}
         icon="qr-code-outline"
         isLoading={isLoading}
-        onPress={undeclaredDishes.length > 0 ? () => setIsConfirming(true) : publishMenu}
+        onPress={
+          undeclaredDishes.length > 0
+            ? () => setIsConfirming(true)
+            : publishMenu
+        }
       />
       <Dialog
         isVisible={isConfirming}
-        title={t('menu.publication.warningTitle', { count: undeclaredDishes.length })}
+        title={t('menu.publication.warningTitle', {
+          count: undeclaredDishes.length,
+        })}
         message={t('menu.publication.warningMessage')}
         confirmLabel={t('menu.publication.publishAnyway')}
         onConfirm={publishMenu}
@@ -51,7 +63,13 @@ export function PublishButton({ visibleDishes }: { visibleDishes: Dish[] }): Rea
       >
         <RowGroup>
           {undeclaredDishes.map(dish => (
-            <SettingsRow key={dish.id} icon="help-circle-outline" tone="warning" label={dish.name} onPress={() => openDish(dish.id)} />
+            <SettingsRow
+              key={dish.id}
+              icon="help-circle-outline"
+              tone="warning"
+              label={dish.name}
+              onPress={() => openDish(dish.id)}
+            />
           ))}
         </RowGroup>
       </Dialog>

@@ -5,7 +5,11 @@ import { Dialog } from '../../components/Dialog';
 import { useToast } from '../../components/Toast';
 import { useSetMenuPublishedMutation } from '../../store/menuApi';
 
-export function UnpublishButton({ onUnpublished }: { onUnpublished: () => void }): ReactElement {
+export function UnpublishButton({
+  onUnpublished,
+}: {
+  onUnpublished: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const [setMenuPublished] = useSetMenuPublishedMutation();
@@ -23,7 +27,13 @@ export function UnpublishButton({ onUnpublished }: { onUnpublished: () => void }
 
   return (
     <>
-      <Button label={t('menu.publication.unpublish')} variant="dangerTint" icon="eye-off-outline" isCompact onPress={() => setIsConfirming(true)} />
+      <Button
+        label={t('menu.publication.unpublish')}
+        variant="dangerTint"
+        icon="eye-off-outline"
+        isCompact
+        onPress={() => setIsConfirming(true)}
+      />
       <Dialog
         isVisible={isConfirming}
         isDestructive

@@ -6,8 +6,12 @@ export type DishRow =
   | { kind: 'archivedTitle' | 'empty' };
 
 export function listDishRows(dishes: LocalRecord<'dish'>[]): DishRow[] {
-  const activeRows = dishes.filter(dish => !dish.archived).map((dish): DishRow => ({ kind: 'dish', dish }));
-  const archivedRows = dishes.filter(dish => dish.archived).map((dish): DishRow => ({ kind: 'archivedDish', dish }));
+  const activeRows = dishes
+    .filter(dish => !dish.archived)
+    .map((dish): DishRow => ({ kind: 'dish', dish }));
+  const archivedRows = dishes
+    .filter(dish => dish.archived)
+    .map((dish): DishRow => ({ kind: 'archivedDish', dish }));
   const rows: DishRow[] = [];
   if (activeRows.length > 0) {
     rows.push({ kind: 'title', dishCount: activeRows.length }, ...activeRows);

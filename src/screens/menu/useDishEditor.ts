@@ -1,5 +1,9 @@
 import {
-  dishContentSchema, EMPTY_DISH_CONTENT, getDishContent, isAllergenConfirmationRequired, type DishContent,
+  dishContentSchema,
+  EMPTY_DISH_CONTENT,
+  getDishContent,
+  isAllergenConfirmationRequired,
+  type DishContent,
 } from '@frimas/domain/menu/dishContent';
 import { mergeDishContent } from '@frimas/domain/menu/mergeDishContent';
 import type { Dish } from '@frimas/domain/records/dish';
@@ -13,7 +17,11 @@ import type { Failure } from '../../store/failure';
 import { useSaveDishMutation } from '../../store/menuApi';
 import { useAsyncAction } from '../../store/useAsyncAction';
 
-export type DishFormApi = UseFormReturn<z.input<typeof dishContentSchema>, unknown, DishContent>;
+export type DishFormApi = UseFormReturn<
+  z.input<typeof dishContentSchema>,
+  unknown,
+  DishContent
+>;
 
 export interface Confirmation {
   content: DishContent;
@@ -33,9 +41,14 @@ export interface DishEditor {
 }
 
 /** Runs a dish's save sequence: validation, allergen confirmation, and a merge if the stored dish has changed. */
-export function useDishEditor(dish: Dish | undefined, onSaved: (content: DishContent) => void): DishEditor {
+export function useDishEditor(
+  dish: Dish | undefined,
+  onSaved: (content: DishContent) => void,
+): DishEditor {
   const [dishId] = useState(() => dish?.id ?? createUuid());
-  const [baseContent, setBaseContent] = useState(() => (dish ? getDishContent(dish) : null));
+  const [baseContent, setBaseContent] = useState(() =>
+    dish ? getDishContent(dish) : null,
+  );
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const form = useZodForm(dishContentSchema, baseContent ?? EMPTY_DISH_CONTENT);
   const [saveDish] = useSaveDishMutation();
@@ -75,7 +88,10 @@ export function useDishEditor(dish: Dish | undefined, onSaved: (content: DishCon
     isSaving: save.isPending,
     failure: save.failure,
     submitForm: form.handleSubmit(confirmOrSave),
-    acceptConfirmation: form.handleSubmit(content => save.run(content), closeConfirmation),
+    acceptConfirmation: form.handleSubmit(
+      content => save.run(content),
+      closeConfirmation,
+    ),
     closeConfirmation,
   };
 }
