@@ -1,10 +1,9 @@
-import { formatDate } from '@frimas/domain/format/dateTime';
+import { formatDate, formatTitleDate } from '@frimas/domain/format/dateTime';
 import { LOGBOOK_LABEL } from '@frimas/domain/labels/regulatoryReferences';
 import { LANGUAGE_TAGS, type Locale } from '@frimas/domain/locale';
 import { EXPORT_LABELS, formatLabelledValue } from '../exportLabels';
 import type { ExportSource } from '../exportSource';
 import { listEntryColumns, listEntryRows } from './entryRows';
-import { formatTitleDate } from './headingText';
 import { createPageFrameDrawer, drawTitleBlock } from './frontMatter';
 import { drawGridPages } from './gridPages';
 import { PdfCanvas } from './PdfCanvas';

@@ -1,6 +1,9 @@
 /** Each month's grid, followed by its out-of-range readings. */
 
-import { formatDateTime } from '@frimas/domain/format/dateTime';
+import {
+  formatDateTime,
+  formatTitleDate,
+} from '@frimas/domain/format/dateTime';
 import {
   formatSafeRange,
   formatTemperature,
@@ -25,7 +28,6 @@ import { getLocalDate } from '@frimas/domain/time/zonedTime';
 import { EXPORT_LABELS } from '../exportLabels';
 import type { ExportSource } from '../exportSource';
 import { drawMonthGrid } from './drawMonthGrid';
-import { formatTitleDate } from './headingText';
 import type { PdfCanvas } from './PdfCanvas';
 import { PdfTable, type TableRow } from './PdfTable';
 import { SECTION_GAP, TEXT_STYLES } from './theme';
