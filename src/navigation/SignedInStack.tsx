@@ -3,6 +3,7 @@ import { ApplianceDetailScreen } from '../screens/appliance-detail/ApplianceDeta
 import { ApplianceEditScreen } from '../screens/appliances/ApplianceEditScreen';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { DeliveryScreen } from '../screens/deliveries/DeliveryScreen';
 import { HistoryEntryScreen } from '../screens/history/HistoryEntryScreen';
 import { CorrectionScreen } from '../screens/corrections/CorrectionScreen';
 import { CorrectionReasonScreen } from '../screens/corrections/CorrectionReasonScreen';
@@ -16,6 +17,7 @@ import { DishEditScreen } from '../screens/menu/DishEditScreen';
 import { DishOrderScreen } from '../screens/menu/DishOrderScreen';
 import { MenuQrCodeScreen } from '../screens/menu/MenuQrCodeScreen';
 import { LogReadingScreen } from '../screens/readings/LogReadingScreen';
+import { RecallScreen } from '../screens/recall/RecallScreen';
 import { ReferencesScreen } from '../screens/references/ReferencesScreen';
 import { RemindersScreen } from '../screens/reminders/RemindersScreen';
 import { useReminderNavigation } from '../screens/reminders/useReminderNavigation';
@@ -62,6 +64,8 @@ export function SignedInStack(): ReactElement {
       />
       <Stack.Screen name="TaskCheckOff" component={TaskCheckOffScreen} />
       <Stack.Screen name="References" component={ReferencesScreen} />
+      <Stack.Screen name="Delivery" component={DeliveryScreen} />
+      <Stack.Screen name="Recall" component={RecallScreen} />
       {isOwner && (
         <>
           <Stack.Screen name="ApplianceEdit" component={ApplianceEditScreen} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
@@ -6,7 +6,9 @@ import { useStackNavigation } from '../../navigation/stack';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOwner } from '../../store/sessionSlice';
 
-export function NoAppliancesState(): ReactElement {
+export function NoAppliancesState({
+  children,
+}: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const isOwner = useAppSelector(selectIsOwner);
@@ -24,7 +26,9 @@ export function NoAppliancesState(): ReactElement {
           isOwner ? 'today.empty.ownerMessage' : 'today.empty.staffMessage',
         )}
         action={isOwner ? addAction : undefined}
-      />
+      >
+        {children}
+      </EmptyState>
     </ScrollView>
   );
 }

@@ -9,6 +9,7 @@ import { CardList } from '../../components/CardList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { NoAppliancesState } from '../appliances/NoAppliancesState';
+import { DeliveryActions } from '../deliveries/DeliveryActions';
 import { MaintenanceRow } from '../maintenance/MaintenanceRow';
 import { TaskRow } from '../tasks/TaskRow';
 import { TasksLink } from '../tasks/TasksLink';
@@ -76,7 +77,11 @@ export function AgendaList(props: TodayProps): ReactElement {
   }
 
   if (!hasAppliances && agenda.items.length === 0) {
-    return <NoAppliancesState />;
+    return (
+      <NoAppliancesState>
+        <DeliveryActions />
+      </NoAppliancesState>
+    );
   }
   return (
     <CardList

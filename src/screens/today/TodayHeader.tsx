@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DeliveryActions } from '../deliveries/DeliveryActions';
 import { HoursPrompt } from '../hours/HoursPrompt';
 import { RemindersBanner } from '../reminders/RemindersBanner';
 import { AlertCard } from './AlertCard';
@@ -13,6 +14,7 @@ export function TodayHeader(props: TodayProps): ReactElement {
       {props.agenda.alerts.map(alert => (
         <AlertCard key={alert.appliance.id} alert={alert} {...props} />
       ))}
+      <DeliveryActions />
       <RemindersBanner />
       <HoursPrompt {...props} />
     </>
