@@ -2,11 +2,17 @@ import { emailSchema } from '@frimas/domain/api/auth';
 import fastify from 'fastify';
 import { z } from 'zod';
 import type { EnvironmentState } from '../preview/controlApi';
+import { generateCameraPicture } from './cameraPicture';
 import { LOOPBACK_ADDRESS } from './ports';
 import type { Backend } from './startBackend';
 
 const clockRequestSchema = z.object({ durationMs: z.int().positive() });
 const sessionRequestSchema = z.object({ email: emailSchema });
+const pictureRequestSchema = z.object({
+  text: z.string(),
+  unit: z.enum(['C', 'F']).nullable(),
+  seed: z.int(),
+});
 
 export interface ControlServer {
   url: string;
@@ -44,6 +50,12 @@ export async function startControlServer(
   server.post('/sessions', request =>
     api.signIn(sessionRequestSchema.parse(request.body).email),
   );
+  server.post('/camera-picture', async (request, reply) => {
+    const picture = await generateCameraPicture(
+      pictureRequestSchema.parse(request.body),
+    );
+    return reply.type('image/jpeg').send(picture);
+  });
 
   return {
     url: await server.listen({ host: LOOPBACK_ADDRESS, port: 0 }),

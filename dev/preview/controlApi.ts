@@ -18,6 +18,11 @@ export interface EnvironmentState {
   messages: MailMessage[];
 }
 
+export interface PicturedDisplay {
+  text: string;
+  unit: 'C' | 'F' | null;
+}
+
 const client = axios.create({ baseURL: CONTROL_PATH });
 
 export async function fetchEnvironmentState(): Promise<EnvironmentState> {
@@ -34,4 +39,17 @@ export async function createTestSession(
   email: string,
 ): Promise<SessionResponse> {
   return (await client.post<SessionResponse>('/sessions', { email })).data;
+}
+
+/** `seed` decides the device that shows `display`. */
+export async function fetchCameraPicture(
+  display: PicturedDisplay,
+  seed: number,
+): Promise<Blob> {
+  const response = await client.post<Blob>(
+    '/camera-picture',
+    { ...display, seed },
+    { responseType: 'blob' },
+  );
+  return response.data;
 }

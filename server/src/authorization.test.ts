@@ -119,6 +119,10 @@ const ROUTE_CASES: Record<string, { expected: Outcomes; body?: object }> = {
     body: createUploadForm(MEDIA_ID, SMALL_PNG),
   },
   'GET /media/{id}': { expected: { ...MEMBER, otherOwner: 'not_found' } },
+  'POST /readings/photo-read': {
+    expected: { ...MEMBER, otherOwner: 'not_found' },
+    body: { mediaId: MEDIA_ID },
+  },
   'POST /exports/pdf': { expected: OWNER, body: EXPORT_REQUEST },
   'POST /exports/csv': { expected: OWNER, body: EXPORT_REQUEST },
 };

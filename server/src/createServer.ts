@@ -17,6 +17,7 @@ import { registerHealthRoute } from './http/healthRoute';
 import { createLoggerOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerMediaRoutes } from './media/mediaRoutes';
+import { registerPhotoReadRoute } from './media/photoReadRoute';
 import { registerAccountRoutes } from './members/accountRoutes';
 import { registerMemberRoutes } from './members/memberRoutes';
 import { registerRestaurantRoutes } from './members/restaurantRoutes';
@@ -65,6 +66,7 @@ export async function createServer(
     registerEventsRoute(api, dependencies);
     registerDeviceRoutes(api, dependencies);
     registerMediaRoutes(api, dependencies);
+    registerPhotoReadRoute(api, dependencies);
     registerExportRoutes(api, dependencies);
     registerMenuPageRoute(api, dependencies);
     registerTableCardRoute(api, dependencies);

@@ -42,6 +42,8 @@ export const photoEn: typeof photoFr = {
     editValue: 'Edit the value',
     check:
       'Compare with the display, especially the sign and the decimal point.',
+    checkUnit:
+      'No unit was read: check that the display is in °C, then the sign and the decimal point.',
     converted:
       'The display is in °F: {{displayValue}} °F was converted to {{value}}.',
     confirmAndNext: 'Confirm and next',

@@ -41,6 +41,8 @@ export const photoFr = {
     retake: 'Reprendre',
     editValue: 'Modifier la valeur',
     check: 'Comparez avec l’afficheur, surtout le signe et la virgule.',
+    checkUnit:
+      'Aucune unité lue : vérifiez que l’afficheur est en °C, ainsi que le signe et la virgule.',
     converted:
       'L’afficheur est en °F : {{displayValue}} °F a été converti en {{value}}.',
     confirmAndNext: 'Confirmer et suivant',

@@ -61,7 +61,7 @@ interface ProposalViewProps {
 }
 
 function ProposalView({
-  proposal: { valueC, valueF },
+  proposal: { valueC, displayUnit, displayValue },
   appliance,
 }: ProposalViewProps): ReactElement {
   const { t } = useTranslation();
@@ -69,16 +69,16 @@ function ProposalView({
   return (
     <>
       <ValuePanel valueText={String(valueC)} appliance={appliance} />
-      {valueF === null ? (
+      {displayUnit !== 'F' ? (
         <Text variant="detail" color="textSecondary" align="center">
-          {t('photo.read.check')}
+          {t(displayUnit === 'C' ? 'photo.read.check' : 'photo.read.checkUnit')}
         </Text>
       ) : (
         <Banner
           tone="primary"
           icon="swap-horizontal"
           message={t('photo.read.converted', {
-            displayValue: localizeNumber(String(valueF), locale),
+            displayValue: localizeNumber(String(displayValue), locale),
             value: formatTemperature(valueC, locale),
           })}
         />

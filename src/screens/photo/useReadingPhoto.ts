@@ -10,11 +10,7 @@ import { useDraftCleanup } from './useDraftCleanup';
 
 export type ReadFailureReason = 'unreadable' | 'offline' | 'slow' | 'refused';
 
-export interface Proposal {
-  valueC: number;
-  /** The displayed number, when it was converted. */
-  valueF: number | null;
-}
+export type Proposal = PhotoReadResponse & { valueC: number };
 
 export type ReadState =
   | { status: 'inProgress' }
@@ -42,11 +38,10 @@ function getReadState(
   isOnline: boolean,
 ): ReadState {
   if (response) {
-    const { valueC, displayUnit, displayValue } = response;
-    const valueF = displayUnit === 'F' ? displayValue : null;
+    const { valueC } = response;
     return valueC === null
       ? { status: 'failed', reason: 'unreadable' }
-      : { status: 'proposed', proposal: { valueC, valueF } };
+      : { status: 'proposed', proposal: { ...response, valueC } };
   }
   if (!error) {
     // The request is still sent, and its proposal shown, in case the connectivity flag is wrong.
