@@ -158,6 +158,18 @@ test('reboot: app start restores a lost schedule', async () => {
   await waitUntil(async () => expect(await getFirstFireTime()).toBe(DUE_AT));
 });
 
+test('reboot: app start shows a reminder whose alarm never fired', async () => {
+  const scheduled = await gateway.listScheduled();
+  await cancelAllNotifications(gateway);
+  jest.spyOn(gateway, 'listScheduled').mockResolvedValueOnce(scheduled);
+  device.clock.advanceTime(2 * HOUR_MS);
+
+  await device.restartApp();
+  await device.runtime.reconcileReminders();
+
+  expect(await listDisplayedTitles()).toEqual(['Walk-in']);
+});
+
 test("clock skew: a reading from a phone one day ahead leaves this phone's reminders on time", async () => {
   device.clock.advanceTime(10 * MINUTE_MS);
   const clock = createFakeClock(device.clock.getNowMs() + DAY_MS);
