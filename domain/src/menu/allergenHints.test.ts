@@ -1,3 +1,5 @@
+import { createDish } from '../testing/factories';
+import { createIngredient } from '../testing/ingredients';
 import { listAllergenHints, listSuggestedAllergens } from './allergenHints';
 
 test.each([
@@ -68,11 +70,18 @@ test.each([
 });
 
 test('a hint lists every name that suggests its allergen', () => {
-  expect(listAllergenHints(['Beurre', 'Sel', 'Crème'], [])).toEqual([
-    { allergen: 'milk', names: ['Beurre', 'Crème'] },
+  const dish = createDish({
+    name: 'Poutine',
+    ingredients: ['Beurre', 'Sel'].map(name => createIngredient({ name })),
+  });
+
+  expect(listAllergenHints(dish)).toEqual([
+    { allergen: 'milk', names: ['Beurre', 'Poutine'] },
   ]);
 });
 
 test('a declared allergen gets no hint', () => {
-  expect(listAllergenHints(['Beurre'], ['milk'])).toEqual([]);
+  expect(
+    listAllergenHints(createDish({ name: 'Poutine', allergens: ['milk'] })),
+  ).toEqual([]);
 });

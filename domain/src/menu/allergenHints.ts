@@ -1,4 +1,4 @@
-import { ALLERGENS, type Allergen } from '../records/dish';
+import { ALLERGENS, type Allergen, type Dish } from '../records/dish';
 import { normalizeAllergens } from './allergens';
 import {
   ABSENCE_CLAIMS,
@@ -87,12 +87,12 @@ export function listSuggestedAllergens(name: string): Allergen[] {
   return ALLERGENS.filter(allergen => suggested.includes(allergen));
 }
 
-/** Lists each undeclared allergen that one of `names` suggests. */
+/** Lists each undeclared allergen that the name of `dish`, or of one of its ingredients, suggests. */
 export function listAllergenHints(
-  names: readonly string[],
-  declaredAllergens: readonly Allergen[],
+  dish: Pick<Dish, 'name' | 'ingredients' | 'allergens'>,
 ): AllergenHint[] {
-  const declared = normalizeAllergens(declaredAllergens);
+  const declared = normalizeAllergens(dish.allergens);
+  const names = [...dish.ingredients, dish].map(({ name }) => name);
   const suggestions = [...new Set(names)].map(name => ({
     name,
     allergens: listSuggestedAllergens(name),

@@ -12,24 +12,27 @@ export const menuEn: typeof menuFr = {
   ingredientList: 'Ingredients: {{names}}',
   empty: {
     title: 'No dishes on the menu',
-    ownerMessage: 'Add your dishes and their allergens, then publish the menu to get its QR code.',
+    ownerMessage:
+      'Add your dishes and their allergens, then publish the menu to get its QR code.',
     staffMessage: 'Dishes that the owner adds will appear here.',
     action: 'Add your first dish',
   },
   noResult: {
     title: 'No dish found',
-    message: 'Try another word. Ingredient lists may be incomplete: check with the kitchen.',
+    message:
+      'Try another word. Ingredient lists may be incomplete: check with the kitchen.',
   },
   filter: {
     title: 'Allergy: {{allergens}}',
     warning: 'Cross-contact is possible in every dish. Tell the kitchen.',
     contains: 'Contains: {{allergens}}',
+    suggested: 'Possible in: {{names}}. Check with the kitchen.',
     undeclared: 'Not declared: check with the kitchen',
   },
   unsynced: {
     title: 'Diners do not see your changes yet',
     unpublishTitle: 'Diners still see the menu',
-    pending: 'Changes are sent as soon as the server can be reached.',
+    pending: 'Waiting to sync.',
     failed: 'The server refused a change.',
     action: 'See the problem',
   },
@@ -40,7 +43,8 @@ export const menuEn: typeof menuFr = {
     namePlaceholder: 'In French, e.g. Soupe aux pois',
     description: 'Description',
     allergens: 'Allergens',
-    allergensHint: 'Remember sauces, garnishes and frying oil. Wheat also ticks gluten.',
+    allergensHint:
+      'Remember sauces, garnishes and frying oil. Wheat also ticks gluten.',
     english: 'English version',
     nameEn: 'English name',
     descriptionEn: 'English description',
@@ -71,16 +75,19 @@ export const menuEn: typeof menuFr = {
     hintsMessage: 'Check the label, then tick it if it applies.',
     hint: 'Possible in: {{names}}',
     declared: 'For “{{name}}”, diners will read:',
-    reminder: 'Frimas does not know your recipes: rely on your products’ labels.',
+    reminder:
+      'Frimas does not know your recipes: rely on your products’ labels.',
     confirm: 'Confirm and save',
     mergedTitle: 'This dish was just changed elsewhere',
-    mergedMessage: 'Those changes were added to yours. Close this sheet to review them.',
+    mergedMessage:
+      'Those changes were added to yours. Close this sheet to review them.',
     overridden: 'What you typed will replace: {{texts}}',
   },
   archive: {
     action: 'Archive this dish',
     title: 'Archive “{{name}}”?',
-    message: 'It leaves the menu. Its lots stay in the recall search, and you can restore it.',
+    message:
+      'It leaves the menu. Its lots stay in the recall search, and you can restore it.',
     confirm: 'Archive',
     archived: 'Dish archived: {{name}}',
     restore: 'Restore',
@@ -93,7 +100,8 @@ export const menuEn: typeof menuFr = {
     moveUp: 'Move up: {{name}}',
     moveDown: 'Move down: {{name}}',
     moveToTop: 'Move to the top: {{name}}',
-    offline: 'Changing the order needs a connection, so that it cannot undo an allergen change made elsewhere.',
+    offline:
+      'Changing the order needs a connection, so that it cannot undo an allergen change made elsewhere.',
     saved: 'Order saved',
   },
   publication: {
@@ -106,17 +114,19 @@ export const menuEn: typeof menuFr = {
     publish: 'Publish',
     warningTitle_one: '{{count}} dish declares no allergen',
     warningTitle_other: '{{count}} dishes declare no allergen',
-    warningMessage: 'Diners will read “No allergen declared”. Tap a dish to check it.',
+    warningMessage:
+      'Diners will read “No allergen declared”. Tap a dish to check it.',
     publishAnyway: 'Publish anyway',
     unpublish: 'Unpublish',
     unpublishTitle: 'Unpublish the menu?',
-    unpublishMessage: 'The QR code will show “Menu unavailable”. Your printed codes will work again when you next publish.',
+    unpublishMessage:
+      'The QR code will show “Menu unavailable”. Your printed codes will work again when you next publish.',
     unpublishConfirm: 'Unpublish',
   },
   qrCode: {
     title: 'QR code',
     label: 'Menu QR code',
-    help: 'This code never changes: print it once and it follows your menu.',
+    help: 'Print it once: this code always opens your current menu.',
     shareLink: 'Share link',
     print: 'Print',
     tableCards: 'Table cards',

@@ -10,24 +10,28 @@ export const menuFr = {
   ingredientList: 'Ingrédients : {{names}}',
   empty: {
     title: 'Aucun plat au menu',
-    ownerMessage: 'Ajoutez vos plats et leurs allergènes, puis publiez le menu pour obtenir son code QR.',
+    ownerMessage:
+      'Ajoutez vos plats et leurs allergènes, puis publiez le menu pour obtenir son code QR.',
     staffMessage: 'Les plats ajoutés par l’exploitant paraîtront ici.',
     action: 'Ajouter un premier plat',
   },
   noResult: {
     title: 'Aucun plat trouvé',
-    message: 'Essayez un autre mot. La liste des ingrédients peut être incomplète : vérifiez en cuisine.',
+    message:
+      'Essayez un autre mot. La liste des ingrédients peut être incomplète : vérifiez en cuisine.',
   },
   filter: {
     title: 'Allergie : {{allergens}}',
-    warning: 'Un contact croisé est possible dans tous les plats. Avertissez la cuisine.',
+    warning:
+      'Un contact croisé est possible dans tous les plats. Avertissez la cuisine.',
     contains: 'Contient : {{allergens}}',
+    suggested: 'Possible dans : {{names}}. Vérifiez en cuisine.',
     undeclared: 'Non déclaré : vérifiez en cuisine',
   },
   unsynced: {
     title: 'Les clients ne voient pas encore vos changements',
     unpublishTitle: 'Les clients voient encore le menu',
-    pending: 'L’envoi se fera dès que le serveur sera joignable.',
+    pending: 'En attente de synchronisation.',
     failed: 'Le serveur a refusé un changement.',
     action: 'Voir le problème',
   },
@@ -38,7 +42,8 @@ export const menuFr = {
     namePlaceholder: 'Ex. : Soupe aux pois',
     description: 'Description',
     allergens: 'Allergènes',
-    allergensHint: 'Pensez aux sauces, aux garnitures et à l’huile de friture. Le blé coche aussi le gluten.',
+    allergensHint:
+      'Pensez aux sauces, aux garnitures et à l’huile de friture. Le blé coche aussi le gluten.',
     english: 'Version anglaise',
     nameEn: 'Nom en anglais',
     descriptionEn: 'Description en anglais',
@@ -69,16 +74,19 @@ export const menuFr = {
     hintsMessage: 'Vérifiez l’étiquette, puis cochez s’il y a lieu.',
     hint: 'Possible dans : {{names}}',
     declared: 'Pour « {{name}} », les clients liront :',
-    reminder: 'Frimas ne connaît pas vos recettes : fiez-vous aux étiquettes de vos produits.',
+    reminder:
+      'Frimas ne connaît pas vos recettes : fiez-vous aux étiquettes de vos produits.',
     confirm: 'Confirmer et enregistrer',
     mergedTitle: 'Ce plat vient d’être modifié ailleurs',
-    mergedMessage: 'Ces changements ont été ajoutés aux vôtres. Fermez ce volet pour les relire.',
+    mergedMessage:
+      'Ces changements ont été ajoutés aux vôtres. Fermez ce volet pour les relire.',
     overridden: 'Votre saisie remplacera : {{texts}}',
   },
   archive: {
     action: 'Archiver ce plat',
     title: 'Archiver « {{name}} »?',
-    message: 'Il quitte le menu. Ses lots restent dans la recherche de rappel, et vous pourrez le restaurer.',
+    message:
+      'Il quitte le menu. Ses lots restent dans la recherche de rappel, et vous pourrez le restaurer.',
     confirm: 'Archiver',
     archived: 'Plat archivé : {{name}}',
     restore: 'Restaurer',
@@ -91,7 +99,8 @@ export const menuFr = {
     moveUp: 'Monter : {{name}}',
     moveDown: 'Descendre : {{name}}',
     moveToTop: 'Placer en premier : {{name}}',
-    offline: 'Il faut une connexion pour changer l’ordre, afin de ne pas annuler un changement d’allergène fait ailleurs.',
+    offline:
+      'Il faut une connexion pour changer l’ordre, afin de ne pas annuler un changement d’allergène fait ailleurs.',
     saved: 'Ordre enregistré',
   },
   publication: {
@@ -104,17 +113,19 @@ export const menuFr = {
     publish: 'Publier le menu',
     warningTitle_one: '{{count}} plat ne déclare aucun allergène',
     warningTitle_other: '{{count}} plats ne déclarent aucun allergène',
-    warningMessage: 'Les clients liront « Aucun allergène déclaré ». Touchez un plat pour le vérifier.',
+    warningMessage:
+      'Les clients liront « Aucun allergène déclaré ». Touchez un plat pour le vérifier.',
     publishAnyway: 'Publier quand même',
     unpublish: 'Retirer le menu public',
     unpublishTitle: 'Retirer le menu public?',
-    unpublishMessage: 'Le code QR affichera « Menu non disponible ». Vos codes imprimés fonctionneront de nouveau à la prochaine publication.',
+    unpublishMessage:
+      'Le code QR affichera « Menu non disponible ». Vos codes imprimés fonctionneront de nouveau à la prochaine publication.',
     unpublishConfirm: 'Retirer',
   },
   qrCode: {
     title: 'Code QR',
     label: 'Code QR du menu',
-    help: 'Ce code ne change jamais : imprimez-le une fois, il suit votre menu.',
+    help: 'Imprimez-le une seule fois : ce code mène toujours à votre menu à jour.',
     shareLink: 'Partager le lien',
     print: 'Imprimer',
     tableCards: 'Cartons de table',

@@ -21,12 +21,13 @@ export function AllergenChips({
     <ChipRow isScrollable={isScrollable}>
       {ALLERGENS.map(allergen => {
         const isSelected = selectedAllergens.includes(allergen);
+        // Wrapping chips keep an icon in both states, so that a tap never reflows them.
+        const icon = isSelected ? 'checkbox' : 'square-outline';
         return (
           <Chip
             key={allergen}
             role="checkbox"
-            // Both states have an icon, so a tap never reflows the chips under the finger.
-            icon={isSelected ? 'checkbox' : 'square-outline'}
+            icon={isScrollable && !isSelected ? undefined : icon}
             label={ALLERGEN_LABELS[allergen][locale]}
             isSelected={isSelected}
             onPress={() => onToggle(allergen)}

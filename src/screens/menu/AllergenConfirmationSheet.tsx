@@ -29,10 +29,7 @@ export function AllergenConfirmationSheet({
   const { t } = useTranslation();
   const locale = useLocale();
   // `content` is fixed while the sheet is open, so a ticked hint keeps its row.
-  const hints = listAllergenHints(
-    [...content.ingredients.map(({ name }) => name), content.name],
-    content.allergens,
-  );
+  const hints = listAllergenHints(content);
 
   return (
     <BottomSheet

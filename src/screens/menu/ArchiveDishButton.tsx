@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { useToast } from '../../components/Toast';
+import { useSaveAction } from '../../components/form/useSaveAction';
 import { useSetDishArchivedMutation } from '../../store/menuApi';
 
 interface ArchiveDishButtonProps {
@@ -16,22 +16,17 @@ export function ArchiveDishButton({
   onArchived,
 }: ArchiveDishButtonProps): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const runSave = useSaveAction();
   const [setDishArchived] = useSetDishArchivedMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function archiveDish(): Promise<void> {
     setIsConfirming(false);
-    const { error } = await setDishArchived({
-      dishId: dish.id,
-      archived: true,
+    await runSave({
+      save: () => setDishArchived({ dishId: dish.id, archived: true }),
+      successMessage: t('menu.archive.archived', { name: dish.name }),
+      onSaved: onArchived,
     });
-    if (error) {
-      showToast(t('common.saveFailed'), 'danger');
-    } else {
-      showToast(t('menu.archive.archived', { name: dish.name }));
-      onArchived();
-    }
   }
 
   return (

@@ -17,6 +17,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import { AllergenBadges } from './AllergenBadges';
+import { UndeclaredAllergenNote } from './UndeclaredAllergenNote';
 
 interface DishCardProps {
   dish: LocalRecord<'dish'>;
@@ -50,10 +51,7 @@ export function DishCard({
         />
       )}
       {!hasMatch && dinerAllergens.length > 0 && (
-        <IconText
-          icon="help-circle-outline"
-          text={t('menu.filter.undeclared')}
-        />
+        <UndeclaredAllergenNote dish={dish} dinerAllergens={dinerAllergens} />
       )}
       <View style={styles.heading}>
         <View style={styles.titleRow}>

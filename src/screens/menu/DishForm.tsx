@@ -12,6 +12,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
+import { useServices } from '../../context/ServicesContext';
 import { useStackNavigation } from '../../navigation/stack';
 import { AllergenChips } from './AllergenChips';
 import { AllergenConfirmationSheet } from './AllergenConfirmationSheet';
@@ -24,7 +25,9 @@ export function DishForm({ dish }: { dish?: Dish }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const showToast = useToast();
+  const { haptics } = useServices();
   const editor = useDishEditor(dish, ({ name }) => {
+    haptics.triggerFeedback('success');
     showToast(t('menu.edit.saved', { name }));
     closeScreen();
   });

@@ -2,13 +2,14 @@ import { listRecentIngredients } from '@frimas/domain/menu/suggestions';
 import type { Ingredient, ingredientSchema } from '@frimas/domain/records/dish';
 import { DEFAULT_TIMEZONE } from '@frimas/domain/records/restaurant';
 import { getLocalDate } from '@frimas/domain/time/zonedTime';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { FormDateField, FormTextField } from '../../components/form/FormFields';
 import { SuggestionChips } from '../../components/SuggestionChips';
 import { useNowMs } from '../../context/useNowMs';
+import { useGetDeliverySuggestionsQuery } from '../../store/deliveriesApi';
 import { useListDishesQuery } from '../../store/menuApi';
 import { useGetRestaurantQuery } from '../../store/recordsApi';
 
@@ -32,10 +33,7 @@ export function IngredientFields({
     restaurant?.timezone ?? DEFAULT_TIMEZONE,
   );
   const { data: dishes } = useListDishesQuery();
-  const recentIngredients = useMemo(
-    () => listRecentIngredients(dishes ?? []),
-    [dishes],
-  );
+  const { data: knownNames } = useGetDeliverySuggestionsQuery();
   const {
     name = '',
     supplier = '',
@@ -50,7 +48,7 @@ export function IngredientFields({
   /** Also copies the ingredient's latest lot, unless part of another lot is already entered. */
   function selectName(selectedName: string): void {
     setValue('name', selectedName, USER_EDIT_OPTIONS);
-    const latest = recentIngredients.find(
+    const latest = listRecentIngredients(dishes ?? []).find(
       ingredient => ingredient.name === selectedName,
     );
     if (latest && !supplier && !lotOrOrigin && !receivedOn) {
@@ -72,7 +70,7 @@ export function IngredientFields({
       />
       {suggestedField === 'name' && (
         <SuggestionChips
-          candidates={recentIngredients.map(ingredient => ingredient.name)}
+          candidates={knownNames?.products ?? []}
           text={name}
           onSelect={selectName}
         />
@@ -88,7 +86,7 @@ export function IngredientFields({
       />
       {suggestedField === 'supplier' && (
         <SuggestionChips
-          candidates={recentIngredients.map(ingredient => ingredient.supplier)}
+          candidates={knownNames?.suppliers ?? []}
           text={supplier}
           onSelect={selected =>
             setValue('supplier', selected, USER_EDIT_OPTIONS)

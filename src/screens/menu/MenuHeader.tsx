@@ -3,6 +3,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { useAppSelector } from '../../store/hooks';
 import { useGetMenuPublicationQuery } from '../../store/menuApi';
 import { selectIsOwner } from '../../store/sessionSlice';
+import { RecallSearchRow } from '../recall/RecallSearchRow';
 import { PublicationRow } from './PublicationRow';
 import { UnsyncedMenuNotice } from './UnsyncedMenuNotice';
 
@@ -12,11 +13,10 @@ export function MenuHeader(): ReactElement {
   return (
     <>
       <UnsyncedMenuNotice />
-      {isOwner && publication && (
-        <RowGroup>
-          <PublicationRow publication={publication} />
-        </RowGroup>
-      )}
+      <RowGroup>
+        {isOwner && publication && <PublicationRow publication={publication} />}
+        <RecallSearchRow />
+      </RowGroup>
     </>
   );
 }

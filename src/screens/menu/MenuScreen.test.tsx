@@ -97,7 +97,11 @@ describe('for staff', () => {
 
   beforeEach(async () => {
     await saveDish(device);
-    await saveDish(device, { id: randomUUID(), name: 'Soupe', allergens: [] });
+    await saveDish(device, {
+      id: randomUUID(),
+      name: 'Soupe à l’orge',
+      allergens: [],
+    });
     await device.sync();
     user = await openMenuTab(await createStaffDevice(backend, device));
   });
@@ -118,6 +122,14 @@ describe('for staff', () => {
     await user.press(screen.getByLabelText('Arachides'));
 
     expect(screen.getByText('Non déclaré : vérifiez en cuisine')).toBeVisible();
+  });
+
+  test('the filter points out a name that suggests an undeclared allergen', async () => {
+    await user.press(screen.getByLabelText('Gluten'));
+
+    expect(
+      screen.getByText('Possible dans : Soupe à l’orge. Vérifiez en cuisine.'),
+    ).toBeVisible();
   });
 
   test('a search narrows the list', async () => {

@@ -7,7 +7,7 @@ import {
 } from '@frimas/domain/menu/dishContent';
 import { mergeDishContent } from '@frimas/domain/menu/mergeDishContent';
 import type { Dish } from '@frimas/domain/records/dish';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { v4 as createUuid } from 'uuid';
@@ -52,10 +52,16 @@ export function useDishEditor(
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const form = useZodForm(dishContentSchema, baseContent ?? EMPTY_DISH_CONTENT);
   const [saveDish] = useSaveDishMutation();
+  const isSaved = useRef(false);
 
   const save = useAsyncAction(async (content: DishContent) => {
+    // The form still takes taps during the closing transition.
+    if (isSaved.current) {
+      return;
+    }
     const result = await saveDish({ dishId, baseContent, content }).unwrap();
     if (result.outcome === 'saved') {
+      isSaved.current = true;
       setConfirmation(null);
       onSaved(content);
       return;

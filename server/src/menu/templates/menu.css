@@ -25,8 +25,9 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    1rem/1.5 system-ui,
-    -apple-system,
+    1rem/1.5 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
     Roboto,
     sans-serif;
   overflow-wrap: anywhere;
@@ -179,12 +180,13 @@ header a:active,
 }
 .chips label {
   display: flex;
+  flex-grow: 1;
   align-items: center;
   gap: 6px;
   min-height: 44px;
-  padding: 0 12px;
+  padding: 0 8px;
   border: 1px solid var(--border);
-  border-radius: 30px;
+  border-radius: 12px;
   font-size: 0.875rem;
   font-weight: 600;
   cursor: pointer;
@@ -323,6 +325,13 @@ footer {
   .menu {
     grid-template-columns: 360px minmax(0, 1fr);
     align-items: start;
+  }
+  .ingredients li {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: baseline;
+    justify-content: space-between;
+    gap: 0 12px;
   }
 }
 @media (min-width: 900px) and (min-height: 680px) {
