@@ -16,6 +16,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
 import { contentColumn, sizes, spacing } from '../theme/layout';
+import { DefaultHeaderActionContext } from './DefaultHeaderActionContext';
 import { FormScrollView } from './FormScrollView';
 import { Header } from './Header';
 
@@ -51,6 +52,7 @@ export function Screen({
   // Undefined on the start-up screens, which render outside the navigator.
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const defaultHeaderAction = useContext(DefaultHeaderActionContext);
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTabScreen ? 0 : insets.bottom;
   const isFirstRoute = navigation?.getState().routes[0]?.key === route?.key;
@@ -71,7 +73,11 @@ export function Screen({
       ]}
     >
       {title !== undefined && (
-        <Header title={title} onBack={onBack} action={headerAction} />
+        <Header
+          title={title}
+          onBack={onBack}
+          action={headerAction ?? defaultHeaderAction}
+        />
       )}
       <View
         style={[

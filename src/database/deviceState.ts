@@ -47,6 +47,7 @@ export interface Preferences {
   areRemindersMuted: boolean;
   isExactAlarmBannerDismissed: boolean;
   isHoursPromptDismissed: boolean;
+  isSharedDevice: boolean;
 }
 
 export interface DeviceState {
@@ -72,6 +73,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
     areRemindersMuted: false,
     isExactAlarmBannerDismissed: false,
     isHoursPromptDismissed: false,
+    isSharedDevice: false,
   },
   reminders: { fireTimes: {} },
 };

@@ -1,3 +1,4 @@
+import { accountEn } from './en/account';
 import { applianceDetailEn } from './en/applianceDetail';
 import { authEn } from './en/auth';
 import { commonEn } from './en/common';
@@ -19,8 +20,10 @@ import { syncEn } from './en/sync';
 import { appliancesEn } from './en/appliances';
 import { readingsEn } from './en/readings';
 import { tasksEn } from './en/tasks';
+import { teamEn } from './en/team';
 import { todayEn } from './en/today';
 import { validationEn } from './en/validation';
+import { accountFr } from './fr/account';
 import { applianceDetailFr } from './fr/applianceDetail';
 import { authFr } from './fr/auth';
 import { commonFr } from './fr/common';
@@ -42,10 +45,12 @@ import { syncFr } from './fr/sync';
 import { appliancesFr } from './fr/appliances';
 import { readingsFr } from './fr/readings';
 import { tasksFr } from './fr/tasks';
+import { teamFr } from './fr/team';
 import { todayFr } from './fr/today';
 import { validationFr } from './fr/validation';
 
 export const frenchCatalog = {
+  account: accountFr,
   auth: authFr,
   common: commonFr,
   deliveries: deliveriesFr,
@@ -67,11 +72,13 @@ export const frenchCatalog = {
   maintenance: maintenanceFr,
   references: referencesFr,
   tasks: tasksFr,
+  team: teamFr,
   today: todayFr,
   validation: validationFr,
 };
 
 export const englishCatalog: typeof frenchCatalog = {
+  account: accountEn,
   auth: authEn,
   common: commonEn,
   deliveries: deliveriesEn,
@@ -93,6 +100,7 @@ export const englishCatalog: typeof frenchCatalog = {
   maintenance: maintenanceEn,
   references: referencesEn,
   tasks: tasksEn,
+  team: teamEn,
   today: todayEn,
   validation: validationEn,
 };

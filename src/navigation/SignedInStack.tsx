@@ -26,6 +26,7 @@ import { SyncScreen } from '../screens/sync/SyncScreen';
 import { TaskCheckOffScreen } from '../screens/tasks/TaskCheckOffScreen';
 import { TaskEditScreen } from '../screens/tasks/TaskEditScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
+import { AuthorGate } from '../screens/team/AuthorGate';
 import { useAppSelector } from '../store/hooks';
 import { selectIsOwner, selectSessionStatus } from '../store/sessionSlice';
 import { selectIsInitialPullComplete } from '../store/syncSlice';
@@ -39,6 +40,14 @@ function TabsScreen(): ReactElement {
   return isInitialPullComplete ? <MainTabs /> : <InitialPullScreen />;
 }
 
+function renderAuthorGate({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return <AuthorGate>{children}</AuthorGate>;
+}
+
 export function SignedInStack(): ReactElement {
   const isOwner = useAppSelector(selectIsOwner);
   const status = useAppSelector(selectSessionStatus);
@@ -48,24 +57,27 @@ export function SignedInStack(): ReactElement {
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
-      <Stack.Screen name="Correction" component={CorrectionScreen} />
-      <Stack.Screen
-        name="CorrectionReason"
-        component={CorrectionReasonScreen}
-      />
       <Stack.Screen name="Inspection" component={InspectionScreen} />
       {isOwner && <Stack.Screen name="Export" component={ExportScreen} />}
       <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
-      <Stack.Screen name="LogReading" component={LogReadingScreen} />
       <Stack.Screen name="ApplianceDetail" component={ApplianceDetailScreen} />
-      <Stack.Screen
-        name="MaintenanceEntry"
-        component={MaintenanceEntryScreen}
-      />
-      <Stack.Screen name="TaskCheckOff" component={TaskCheckOffScreen} />
       <Stack.Screen name="References" component={ReferencesScreen} />
-      <Stack.Screen name="Delivery" component={DeliveryScreen} />
       <Stack.Screen name="Recall" component={RecallScreen} />
+      {/* Every screen on which staff write a record belongs in this group. */}
+      <Stack.Group screenLayout={renderAuthorGate}>
+        <Stack.Screen name="LogReading" component={LogReadingScreen} />
+        <Stack.Screen name="TaskCheckOff" component={TaskCheckOffScreen} />
+        <Stack.Screen
+          name="MaintenanceEntry"
+          component={MaintenanceEntryScreen}
+        />
+        <Stack.Screen name="Delivery" component={DeliveryScreen} />
+        <Stack.Screen name="Correction" component={CorrectionScreen} />
+        <Stack.Screen
+          name="CorrectionReason"
+          component={CorrectionReasonScreen}
+        />
+      </Stack.Group>
       {isOwner && (
         <>
           <Stack.Screen name="ApplianceEdit" component={ApplianceEditScreen} />

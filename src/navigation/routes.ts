@@ -13,6 +13,9 @@ export type TabParamList = {
   Settings: undefined;
 };
 
+/** On a shared device, a screen that continues another screen's record receives its author. */
+export type AuthorParams = { authorId?: string | null };
+
 export type StackParamList = {
   SignIn: undefined;
   CodeEntry: { email: string };
@@ -23,7 +26,10 @@ export type StackParamList = {
   Reminders: undefined;
   HistoryEntry: EntryKey;
   Correction: EntryKey;
-  CorrectionReason: { entryKey: EntryKey; fields: CorrectedFields };
+  CorrectionReason: {
+    entryKey: EntryKey;
+    fields: CorrectedFields;
+  } & AuthorParams;
   Inspection: undefined;
   Export: { range: DateRange | null };
   PdfPreview: { path: string; title: string };

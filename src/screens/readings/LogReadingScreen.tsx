@@ -2,10 +2,9 @@ import { findNextDueReading } from '@frimas/domain/schedule/nextDueReading';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useAppSelector } from '../../store/hooks';
 import { useGetScheduleSnapshotQuery } from '../../store/scheduleApi';
-import { selectUser } from '../../store/sessionSlice';
 import { ApplianceFallbackScreen } from '../appliances/ApplianceFallbackScreen';
+import { useAuthorId } from '../team/useAuthorId';
 import { useAgenda } from '../today/useAgenda';
 import { LogReadingForm } from './LogReadingForm';
 
@@ -15,12 +14,12 @@ export function LogReadingScreen({
 }: StackScreenProps<'LogReading'>): ReactElement {
   const { t } = useTranslation();
   const { applianceId } = route.params;
-  const user = useAppSelector(selectUser);
+  const authorId = useAuthorId();
   const { data: snapshot } = useGetScheduleSnapshotQuery();
   const agenda = useAgenda(snapshot);
   const appliance = snapshot?.appliances.find(({ id }) => id === applianceId);
 
-  if (!appliance || !agenda || !user) {
+  if (!appliance || !agenda || !authorId) {
     return <ApplianceFallbackScreen title={t('readings.title')} />;
   }
   const nextItem = findNextDueReading(agenda.items, applianceId);
@@ -28,7 +27,7 @@ export function LogReadingScreen({
     <LogReadingForm
       key={applianceId}
       appliance={appliance}
-      authorId={user.id}
+      authorId={authorId}
       onNext={
         nextItem &&
         (() => navigation.setParams({ applianceId: nextItem.appliance.id }))
