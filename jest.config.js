@@ -24,7 +24,7 @@ const nodeProject = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/**/*.test.ts'],
   transform: {
-    '\\.[jt]s$': [
+    '\\.(m?js|ts)$': [
       'babel-jest',
       {
         configFile: false,
