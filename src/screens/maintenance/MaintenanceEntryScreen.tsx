@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useAppSelector } from '../../store/hooks';
 import { useGetScheduleSnapshotQuery } from '../../store/scheduleApi';
-import { selectUser } from '../../store/sessionSlice';
 import { ApplianceFallbackScreen } from '../appliances/ApplianceFallbackScreen';
+import { useAuthorId } from '../team/useAuthorId';
 import { MaintenanceForm } from './MaintenanceForm';
 
 export function MaintenanceEntryScreen({
@@ -12,11 +11,11 @@ export function MaintenanceEntryScreen({
 }: StackScreenProps<'MaintenanceEntry'>): ReactElement {
   const { t } = useTranslation();
   const { applianceId, kind } = route.params;
-  const user = useAppSelector(selectUser);
+  const authorId = useAuthorId();
   const { data: snapshot } = useGetScheduleSnapshotQuery();
   const appliance = snapshot?.appliances.find(({ id }) => id === applianceId);
 
-  if (!snapshot || !appliance || !user) {
+  if (!snapshot || !appliance || !authorId) {
     return <ApplianceFallbackScreen title={t('maintenance.title')} />;
   }
   return (
@@ -24,7 +23,7 @@ export function MaintenanceEntryScreen({
       appliance={appliance}
       kind={kind}
       timezone={snapshot.restaurant.timezone}
-      authorId={user.id}
+      authorId={authorId}
     />
   );
 }

@@ -3,9 +3,8 @@ import { getTaskState } from '@frimas/domain/schedule/snapshot';
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useAppSelector } from '../../store/hooks';
 import { useGetScheduleSnapshotQuery } from '../../store/scheduleApi';
-import { selectUser } from '../../store/sessionSlice';
+import { useAuthorId } from '../team/useAuthorId';
 import { useAgenda } from '../today/useAgenda';
 import { TaskCheckOffForm } from './TaskCheckOffForm';
 import { TaskFallbackScreen } from './TaskFallbackScreen';
@@ -19,7 +18,7 @@ export function TaskCheckOffScreen({
 }: StackScreenProps<'TaskCheckOff'>): ReactElement {
   const { taskId } = route.params;
   const { clock } = useServices();
-  const user = useAppSelector(selectUser);
+  const authorId = useAuthorId();
   const { data: snapshot } = useGetScheduleSnapshotQuery();
   const agenda = useAgenda(snapshot);
   const task = snapshot?.tasks.find(({ id }) => id === taskId);
@@ -31,7 +30,7 @@ export function TaskCheckOffScreen({
     navigation.setParams({ taskId: nextTaskId });
   }
 
-  if (!snapshot || !task || !agenda || !user) {
+  if (!snapshot || !task || !agenda || !authorId) {
     return <TaskFallbackScreen />;
   }
   const nextItem = findNextDueTask(agenda.items, taskId);
@@ -41,7 +40,7 @@ export function TaskCheckOffScreen({
       snapshot={snapshot}
       agenda={agenda}
       state={getTaskState(snapshot, task)}
-      authorId={user.id}
+      authorId={authorId}
       isDisabled={isDisabled}
       onNext={nextItem && (() => openTask(nextItem.task.id))}
     />
