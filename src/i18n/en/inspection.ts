@@ -11,6 +11,8 @@ export const inspectionEn: typeof inspectionFr = {
   notSynced: 'Not synced',
   staleWarning:
     'Anything logged since then on other phones or tablets is not shown here.',
+  showOutOfRange_one: 'See the out-of-range reading',
+  showOutOfRange_other: 'See the {{count}} out-of-range readings',
   emptyGrid: 'The logbook has no appliance or task for this month.',
   noMaintenance: 'No maintenance is recorded for this month.',
 };

@@ -9,6 +9,8 @@ export const inspectionFr = {
   notSynced: 'Non synchronisé',
   staleWarning:
     'Ce qui a été inscrit depuis sur d’autres téléphones ou tablettes ne figure pas ici.',
+  showOutOfRange_one: 'Voir le relevé hors limites',
+  showOutOfRange_other: 'Voir les {{count}} relevés hors limites',
   emptyGrid: 'Aucun appareil ni aucune tâche au registre pour ce mois.',
   noMaintenance: 'Aucun entretien inscrit pour ce mois.',
 };

@@ -89,7 +89,7 @@ export function GridRow({
             {detail}
           </Text>
         </View>
-        {page.dayCount < row.cells.length && (
+        {page.columnCount < row.cells.length && (
           <MonthStrip
             statuses={row.cells.map(cell => getViewStatus(cell, lastSyncDate))}
             page={page}

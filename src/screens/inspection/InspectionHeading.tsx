@@ -4,16 +4,23 @@ import type { Restaurant } from '@frimas/domain/records/restaurant';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n/useLocale';
 import { spacing } from '../../theme/layout';
 import { SyncNotice } from './SyncNotice';
 
+interface InspectionHeadingProps {
+  restaurant: Restaurant;
+  outOfRangeCount: number;
+  onShowOutOfRange: () => void;
+}
+
 export function InspectionHeading({
   restaurant,
-}: {
-  restaurant: Restaurant;
-}): ReactElement {
+  outOfRangeCount,
+  onShowOutOfRange,
+}: InspectionHeadingProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   return (
@@ -33,6 +40,15 @@ export function InspectionHeading({
         </Text>
       </View>
       <SyncNotice timezone={restaurant.timezone} />
+      {outOfRangeCount > 0 && (
+        <Button
+          isCompact
+          variant="neutral"
+          icon="arrow-down"
+          label={t('inspection.showOutOfRange', { count: outOfRangeCount })}
+          onPress={onShowOutOfRange}
+        />
+      )}
     </View>
   );
 }

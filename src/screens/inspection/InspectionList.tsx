@@ -1,9 +1,8 @@
 import { getLocalDate } from '@frimas/domain/time/zonedTime';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import type { InspectionMonth } from '../../database/inspectionMonth';
@@ -14,13 +13,13 @@ import { sizes, spacing } from '../../theme/layout';
 import { EntryCard } from '../history/EntryCard';
 import type { EntryContext } from '../history/useEntryContext';
 import { DayHeader } from './DayHeader';
-import { getDayPage } from './dayPages';
 import { GridLegend } from './GridLegend';
 import { GridRow } from './GridRow';
 import { InspectionHeading } from './InspectionHeading';
 import { listInspectionRows, type InspectionRow } from './inspectionRows';
 import { RecordsSheet, type RecordSelection } from './RecordsSheet';
 import { ReferenceList } from './ReferenceList';
+import { useDayPages } from './useDayPages';
 
 interface InspectionListProps {
   month: InspectionMonth;
@@ -34,18 +33,13 @@ export function InspectionList({
   const { t } = useTranslation();
   const { currentDate, locale, timezone } = context;
   const { dates } = month.grid;
-  const { width, fontScale } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const paging = useDayPages(dates, currentDate);
+  const listRef = useRef<FlashListRef<InspectionRow>>(null);
   const lastSyncedAt = useAppSelector(
     state => selectSyncStatus(state).lastSyncedAt,
   );
-  const [dayIndex, setDayIndex] = useState(
-    Math.max(0, dates.indexOf(currentDate)),
-  );
   const [selection, setSelection] = useState<RecordSelection | null>(null);
 
-  const gridWidth = width - insets.left - insets.right - 2 * sizes.gutter;
-  const page = getDayPage(dayIndex, gridWidth, fontScale);
   const lastSyncDate =
     lastSyncedAt && getLocalDate(Date.parse(lastSyncedAt), timezone);
   const rows = useMemo(
@@ -60,18 +54,24 @@ export function InspectionList({
     [rows],
   );
 
+  function scrollToOutOfRange(): void {
+    const index = rows.findIndex(({ kind }) => kind === 'sectionTitle');
+    listRef.current?.scrollToIndex({ index, animated: true });
+  }
+
   function renderRow(row: InspectionRow): ReactElement {
     switch (row.kind) {
       case 'heading':
-        return <InspectionHeading restaurant={month.restaurant} />;
+        return (
+          <InspectionHeading
+            restaurant={month.restaurant}
+            outOfRangeCount={month.outOfRangeEntries.length}
+            onShowOutOfRange={scrollToOutOfRange}
+          />
+        );
       case 'days':
         return (
-          <DayHeader
-            dates={dates}
-            page={page}
-            currentDate={currentDate}
-            onPageSelect={setDayIndex}
-          />
+          <DayHeader dates={dates} paging={paging} currentDate={currentDate} />
         );
       case 'gridTitle':
       case 'sectionTitle':
@@ -80,7 +80,7 @@ export function InspectionList({
         return (
           <GridRow
             row={row.gridRow}
-            page={page}
+            page={paging.page}
             context={context}
             lastSyncDate={lastSyncDate}
             onSelect={setSelection}
@@ -109,12 +109,14 @@ export function InspectionList({
   return (
     <>
       <FlashList
+        ref={listRef}
         data={rows}
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
         renderItem={({ item }) => (
           <View style={styles.row}>{renderRow(item)}</View>
         )}
+        maintainVisibleContentPosition={{ disabled: true }}
         stickyHeaderIndices={stickyIndexes}
         contentContainerStyle={styles.content}
       />

@@ -55,7 +55,7 @@ export function MonthStrip({ statuses, page }: MonthStripProps): ReactElement {
         <Path
           stroke={colors.controlOutline}
           strokeWidth={2}
-          d={`M${page.startIndex * DAY_WIDTH} ${UNDERLINE_Y}h${page.dayCount * DAY_WIDTH - 1}`}
+          d={`M${page.startIndex * DAY_WIDTH} ${UNDERLINE_Y}h${(page.endIndex - page.startIndex) * DAY_WIDTH - 1}`}
         />
       </Svg>
     </View>

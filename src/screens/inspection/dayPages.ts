@@ -1,35 +1,56 @@
 const MIN_CELL_WIDTH = 44;
-/** A month, half a month and a week. */
-const PAGE_DAY_COUNTS = [31, 16, 7];
-const MIN_PAGE_DAY_COUNT = 4;
 
 /** The days of the month that the grid shows side by side. */
 export interface DayPage {
-  /** The index in the month of the first visible day. */
+  /** Indexes in the month. `endIndex` is exclusive. */
   startIndex: number;
-  dayCount: number;
+  endIndex: number;
+  columnCount: number;
 }
 
-/** Returns the widest page that fits in `gridWidth` and contains the day at `dayIndex`. */
-export function getDayPage(
-  dayIndex: number,
+export function getColumnCount(
   gridWidth: number,
   fontScale: number,
-): DayPage {
-  const dayCount =
-    PAGE_DAY_COUNTS.find(
-      count => count * MIN_CELL_WIDTH * Math.max(1, fontScale) <= gridWidth,
-    ) ?? MIN_PAGE_DAY_COUNT;
-  return { startIndex: dayIndex - (dayIndex % dayCount), dayCount };
+  monthDayCount: number,
+): number {
+  const fittingCount = Math.floor(
+    gridWidth / (MIN_CELL_WIDTH * Math.max(1, fontScale)),
+  );
+  return Math.max(1, Math.min(fittingCount, monthDayCount));
 }
 
-/** Returns one slot per column. The slots after the end of the month are `undefined`. */
+/** Splits the first `elapsedDayCount` days into pages, oldest first. Only the oldest can be partial, so the latest days fill the grid. */
+export function listDayPages(
+  elapsedDayCount: number,
+  columnCount: number,
+): [DayPage, ...DayPage[]] {
+  if (elapsedDayCount <= columnCount) {
+    return [{ startIndex: 0, endIndex: columnCount, columnCount }];
+  }
+  const firstEndIndex = elapsedDayCount % columnCount || columnCount;
+  const laterPages: DayPage[] = [];
+  for (
+    let startIndex = firstEndIndex;
+    startIndex < elapsedDayCount;
+    startIndex += columnCount
+  ) {
+    laterPages.push({
+      startIndex,
+      endIndex: startIndex + columnCount,
+      columnCount,
+    });
+  }
+  return [
+    { startIndex: 0, endIndex: firstEndIndex, columnCount },
+    ...laterPages,
+  ];
+}
+
+/** Returns one slot per column. The slots after the end of a partial page are `undefined`. */
 export function listPageSlots<Item>(
   items: readonly Item[],
-  { startIndex, dayCount }: DayPage,
+  { startIndex, endIndex, columnCount }: DayPage,
 ): (Item | undefined)[] {
-  return Array.from(
-    { length: dayCount },
-    (_, index) => items[startIndex + index],
-  );
+  const pageItems = items.slice(startIndex, endIndex);
+  return Array.from({ length: columnCount }, (_, index) => pageItems[index]);
 }
