@@ -89,7 +89,7 @@ test.describe('with a fridge', () => {
     await expect(row).toContainText(/3,5\s°C.*En attente/);
   });
 
-  test('acceptance check 4: saving 7 °C is blocked until a corrective action is chosen', async ({
+  test('acceptance check 4: 7 °C needs a corrective action before History lists it as out of range', async ({
     openDevice,
     owner,
   }) => {
@@ -102,10 +102,14 @@ test.describe('with a fridge', () => {
     await sheet.getByRole('radio', { name: 'Aliments déplacés' }).click();
     await sheet.getByRole('button', { name: 'Enregistrer' }).click();
 
-    await expect(getTodayRow(page, 'Walk-in')).toContainText('Hors limites');
+    await page.getByRole('tab', { name: 'Historique' }).click();
+    await page.getByRole('button', { name: 'Période' }).waitFor();
+    await expect(page.getByRole('button', { name: 'Walk-in' })).toContainText(
+      /7,0\s°C.*Aliments déplacés.*Hors limites/,
+    );
   });
 
-  test('acceptance check 11: staff have no Add button in Appliances', async ({
+  test('acceptance check 11: staff have neither Add in Appliances nor Export in History', async ({
     openDevice,
     staff,
   }) => {
@@ -115,5 +119,10 @@ test.describe('with a fridge', () => {
 
     await expect(page.getByText('Aucun relevé')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Ajouter' })).toHaveCount(0);
+
+    await page.getByRole('tab', { name: 'Historique' }).click();
+
+    await expect(page.getByText('Le registre est vide')).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Exporter' })).toHaveCount(0);
   });
 });

@@ -15,6 +15,7 @@ import { useStackNavigation } from '../../navigation/stack';
 import { useAppSelector } from '../../store/hooks';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { selectUser } from '../../store/sessionSlice';
+import { useAuthorId } from '../team/useAuthorId';
 
 interface Correction {
   needsReason: (fields: CorrectedFields, nowMs: number) => boolean;
@@ -35,7 +36,7 @@ export function useCorrection(entry: HistoryEntry): Correction {
   const showToast = useToast();
   const user = useAppSelector(selectUser);
   const [saveRecords] = useSaveRecordsMutation();
-  const authorId = user?.id ?? '';
+  const authorId = useAuthorId();
 
   function needsReason(
     { isVoid = false }: CorrectedFields,
@@ -45,6 +46,7 @@ export function useCorrection(entry: HistoryEntry): Correction {
     const isAmended = entry.status === 'amended' || entry.status === 'voided';
     return (
       isAmended ||
+      authorId === null ||
       isReasonRequired(getEntryVersion(entry, entry.original), {
         authorId,
         role: user?.role ?? 'staff',
@@ -59,9 +61,11 @@ export function useCorrection(entry: HistoryEntry): Correction {
     amendmentReason?: string,
   ): Promise<'saved' | 'deferred'> {
     const nowMs = clock.getNowMs();
-    if (amendmentReason === undefined && needsReason(fields, nowMs)) {
+    const isReasonMissing =
+      amendmentReason === undefined && needsReason(fields, nowMs);
+    if (authorId === null || isReasonMissing) {
       const entryKey = { entityType: entry.entityType, id: entry.id };
-      navigation.navigate('CorrectionReason', { entryKey, fields });
+      navigation.navigate('CorrectionReason', { entryKey, fields, authorId });
       return 'deferred';
     }
     const correction = buildCorrection(
