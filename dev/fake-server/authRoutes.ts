@@ -1,4 +1,5 @@
 import {
+  accountUpdateSchema,
   codeRequestSchema,
   refreshRequestSchema,
   verifyRequestSchema,
@@ -135,6 +136,11 @@ export function createAuthRoutes(state: ServerState): Routes {
       const { sessionId, user } = findSession(refreshToken);
       return issueTokens(sessionId, user, [refreshToken]);
     },
+    'PATCH /account': request =>
+      Object.assign(
+        authenticateUser(state, request).user,
+        accountUpdateSchema.parse(request.body),
+      ),
     'POST /auth/sign-out': ({ body }) => {
       const { refreshToken } = refreshRequestSchema.parse(body);
       state.sessionsById.delete(findSession(refreshToken).sessionId);

@@ -2,6 +2,10 @@ import {
   sessionResponseSchema,
   type SessionResponse,
 } from '@frimas/domain/api/auth';
+import {
+  inviteCodeResponseSchema,
+  type InviteCodeResponse,
+} from '@frimas/domain/api/members';
 import type {
   CreateRestaurantRequest,
   JoinRestaurantRequest,
@@ -34,4 +38,17 @@ export function postJoinRequest(
     data,
     responseSchema: membershipSchema,
   });
+}
+
+export function postInviteCode(client: ApiClient): Promise<InviteCodeResponse> {
+  return client.sendRequest({
+    method: 'POST',
+    url: '/restaurants/invite-code',
+    data: {},
+    responseSchema: inviteCodeResponseSchema,
+  });
+}
+
+export function requestRestaurantDeletion(client: ApiClient): Promise<void> {
+  return client.sendRequest({ method: 'DELETE', url: '/restaurant' });
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { MembershipRevokedScreen } from '../screens/auth/MembershipRevokedScreen';
 import { RestaurantSetupScreen } from '../screens/auth/RestaurantSetupScreen';
 import { useAppSelector } from '../store/hooks';
@@ -16,6 +17,7 @@ export function NoRestaurantStack(): ReactElement {
         />
       )}
       <Stack.Screen name="RestaurantSetup" component={RestaurantSetupScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,8 @@
 import type { ReactElement } from 'react';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { DeleteRestaurantScreen } from '../screens/account/DeleteRestaurantScreen';
+import { ProfileScreen } from '../screens/account/ProfileScreen';
+import { RestaurantDetailsScreen } from '../screens/account/RestaurantDetailsScreen';
 import { ApplianceDetailScreen } from '../screens/appliance-detail/ApplianceDetailScreen';
 import { ApplianceEditScreen } from '../screens/appliances/ApplianceEditScreen';
 import { CodeEntryScreen } from '../screens/auth/CodeEntryScreen';
@@ -27,6 +31,9 @@ import { TaskCheckOffScreen } from '../screens/tasks/TaskCheckOffScreen';
 import { TaskEditScreen } from '../screens/tasks/TaskEditScreen';
 import { TasksScreen } from '../screens/tasks/TasksScreen';
 import { AuthorGate } from '../screens/team/AuthorGate';
+import { MemberScreen } from '../screens/team/MemberScreen';
+import { SharedDeviceGuideScreen } from '../screens/team/SharedDeviceGuideScreen';
+import { TeamScreen } from '../screens/team/TeamScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectIsOwner, selectSessionStatus } from '../store/sessionSlice';
 import { selectIsInitialPullComplete } from '../store/syncSlice';
@@ -55,11 +62,11 @@ export function SignedInStack(): ReactElement {
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabsScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Reminders" component={RemindersScreen} />
       <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
       <Stack.Screen name="Inspection" component={InspectionScreen} />
-      {isOwner && <Stack.Screen name="Export" component={ExportScreen} />}
-      <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
       <Stack.Screen name="ApplianceDetail" component={ApplianceDetailScreen} />
       <Stack.Screen name="References" component={ReferencesScreen} />
       <Stack.Screen name="Recall" component={RecallScreen} />
@@ -88,6 +95,22 @@ export function SignedInStack(): ReactElement {
           <Stack.Screen name="TaskEdit" component={TaskEditScreen} />
           <Stack.Screen name="OpeningHours" component={OpeningHoursScreen} />
           <Stack.Screen name="ClosedDates" component={ClosedDatesScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="PdfPreview" component={PdfPreviewScreen} />
+          <Stack.Screen
+            name="RestaurantDetails"
+            component={RestaurantDetailsScreen}
+          />
+          <Stack.Screen
+            name="DeleteRestaurant"
+            component={DeleteRestaurantScreen}
+          />
+          <Stack.Screen name="Team" component={TeamScreen} />
+          <Stack.Screen name="Member" component={MemberScreen} />
+          <Stack.Screen
+            name="SharedDeviceGuide"
+            component={SharedDeviceGuideScreen}
+          />
         </>
       )}
       {status === 'sessionExpired' && (

@@ -23,6 +23,13 @@ export type StackParamList = {
   RestaurantSetup: { mode: 'create' | 'join' } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Sync: undefined;
+  Profile: undefined;
+  DeleteAccount: undefined;
+  RestaurantDetails: undefined;
+  DeleteRestaurant: undefined;
+  Team: undefined;
+  Member: { memberId: string };
+  SharedDeviceGuide: undefined;
   Reminders: undefined;
   HistoryEntry: EntryKey;
   Correction: EntryKey;

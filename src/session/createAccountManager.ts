@@ -45,6 +45,8 @@ export interface AccountManager {
   confirmSignIn(): Promise<void>;
   cancelSignIn(): void;
   updateProfile(update: ProfileUpdate): Promise<void>;
+  /** Deletes the restaurant's data from the device. The user stays signed in, with no restaurant. */
+  clearRestaurant(): Promise<void>;
   signOut(): Promise<void>;
 }
 
@@ -202,6 +204,13 @@ export function createAccountManager({
         await updateAccount({ user: { ...account.user, ...update } });
       }
     },
+
+    clearRestaurant: () =>
+      replaceSession(() =>
+        resetData(
+          account.user && { ...account.user, restaurantId: null, role: null },
+        ),
+      ),
 
     signOut: () =>
       replaceSession(async () => {

@@ -47,8 +47,16 @@ export const { selectPreferences, selectLocale } = preferencesSlice.selectors;
 
 export const updatePreferences = createAppThunk(
   'preferences/update',
-  async ({ database }, update: Partial<Preferences>, { dispatch }) => {
+  async (
+    { database, syncScheduler },
+    update: Partial<Preferences>,
+    { dispatch },
+  ) => {
     await updateDeviceState(database, 'preferences', update);
     dispatch(preferencesChanged(update));
+    if (update.locale) {
+      // A sync sends the language to the account.
+      syncScheduler.requestSync();
+    }
   },
 );

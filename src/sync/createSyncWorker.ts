@@ -1,10 +1,10 @@
 import { throwIfAborted } from '../api/RequestError';
 import { getActor } from '../database/deviceState';
-import { findRecord } from '../database/records';
 import type { AccountManager } from '../session/createAccountManager';
+import { syncProfile } from '../session/syncProfile';
 import { convertToFailure } from '../store/failure';
 import { runSync } from './runSync';
-import type { SyncContext, SyncDependencies } from './SyncContext';
+import type { SyncDependencies } from './SyncContext';
 
 /** Runs one sync at a time, and reports its status. */
 export interface SyncWorker {
@@ -17,31 +17,13 @@ export function createSyncWorker(
   dependencies: SyncDependencies,
   accountManager: AccountManager,
 ): SyncWorker {
-  const { services, database, onStatusChange } = dependencies;
+  const { services, onStatusChange } = dependencies;
   let abortController = new AbortController();
   let lastSyncPromise = Promise.resolve();
   let queuedSyncPromise: Promise<void> | null = null;
 
   function abortSync(): void {
     abortController.abort();
-  }
-
-  async function applyPulledProfile({
-    actor,
-    signal,
-  }: SyncContext): Promise<void> {
-    const member = await findRecord(database, 'member', actor.userId);
-    throwIfAborted(signal);
-    const { user } = accountManager.getAccount();
-    if (
-      member &&
-      (member.role !== user?.role || member.displayName !== user.displayName)
-    ) {
-      await accountManager.updateProfile({
-        role: member.role,
-        displayName: member.displayName,
-      });
-    }
   }
 
   async function syncCurrentAccount(): Promise<void> {
@@ -64,7 +46,7 @@ export function createSyncWorker(
     onStatusChange({ isSyncing: true });
     try {
       await runSync(context);
-      await applyPulledProfile(context);
+      await syncProfile(context, accountManager);
       onStatusChange({ failure: null, isOnline: true });
     } catch (error) {
       if (!signal.aborted) {

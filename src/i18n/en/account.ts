@@ -17,7 +17,7 @@ export const accountEn: typeof accountFr = {
     timezone: 'Time zone',
     timezoneHint:
       'Times in the logbook and reminders follow this zone, wherever the phone is.',
-    currentTime: 'It is {{time}} there.',
+    timezoneDetail: '{{region}}\nCurrent time: {{time}}',
     timezones: {
       eastern: {
         name: 'Eastern Time',
@@ -38,6 +38,9 @@ export const accountEn: typeof accountFr = {
     deletedTitle: 'What goes',
     keptTitle: 'What stays',
     offline: 'You need the Internet for this deletion.',
+    unsynced_one: '{{count}} record is not synced. It will be lost for good.',
+    unsynced_other:
+      '{{count}} records are not synced. They will be lost for good.',
     confirm: 'Delete for good',
   },
   deleteAccount: {
@@ -47,9 +50,6 @@ export const accountEn: typeof accountFr = {
       access: 'Your access to Frimas, on all your phones',
     },
     kept: 'Your synced records, with your name: they are part of the restaurant’s logbook.',
-    unsynced_one: '{{count}} record is not synced. It will be lost for good.',
-    unsynced_other:
-      '{{count}} records are not synced. They will be lost for good.',
     question: 'Delete your account?',
     irreversible: 'This cannot be undone.',
     lastOwner: {
@@ -70,8 +70,7 @@ export const accountEn: typeof accountFr = {
     },
     kept: 'Your account and the team’s accounts, with no restaurant',
     export: {
-      title: 'Keep a copy',
-      detail: 'An inspector may still ask for your records.',
+      message: 'Keep a copy: an inspector may still ask for your records.',
       action: 'Export the logbook',
     },
     confirmationLabel: 'To confirm, type “{{name}}”',

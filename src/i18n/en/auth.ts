@@ -47,7 +47,7 @@ export const authEn: typeof authFr = {
   revoked: {
     title: 'You’re no longer part of this restaurant',
     message:
-      'Your access was removed. If that’s a mistake, ask the owner for a new invite code.',
+      'Your access was removed, or the restaurant was deleted. If that’s a mistake, ask the owner for a new invite code.',
     queued_one:
       '{{count}} unsynced record stays on this phone. It will be sent if you rejoin the team.',
     queued_other:

@@ -2,7 +2,8 @@ import type { teamFr } from '../fr/team';
 
 export const teamEn: typeof teamFr = {
   title: 'Team',
-  settingsDetail: 'Members and invite code',
+  settingsLabel: 'Members',
+  settingsDetail: 'Invites, roles and removals',
   offline:
     'You need the Internet to change a role, remove a member or change the code.',
   accountMembers: 'With an account',
@@ -26,7 +27,7 @@ export const teamEn: typeof teamFr = {
   member: {
     title: 'Member',
     nameOnly: 'Name on the tablet, no account',
-    lastSync: 'Last sync',
+    lastSync: 'Last sync: {{time}}',
     neverSynced: 'never',
     unknownSync: 'unknown for now',
     lastOwner:
@@ -56,7 +57,6 @@ export const teamEn: typeof teamFr = {
       'Their access ends at once and the invite code changes. Their records stay in the logbook, under their name.',
     nameOnlyMessage:
       'The tablet will no longer offer this name. Their records stay in the logbook.',
-    lastSync: 'Last sync: {{time}}',
     unsent:
       'Anything logged since then will stay on their phone, out of the logbook. If needed, first ask them to open Frimas while online.',
     confirm: 'Remove',

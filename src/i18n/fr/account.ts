@@ -15,7 +15,7 @@ export const accountFr = {
     timezone: 'Fuseau horaire',
     timezoneHint:
       'Les heures du registre et des rappels suivent ce fuseau, où que soit le téléphone.',
-    currentTime: 'Il y est {{time}}.',
+    timezoneDetail: '{{region}}\nHeure actuelle : {{time}}',
     timezones: {
       eastern: {
         name: 'Heure de l’Est',
@@ -36,6 +36,10 @@ export const accountFr = {
     deletedTitle: 'Ce qui est effacé',
     keptTitle: 'Ce qui reste',
     offline: 'Il faut Internet pour faire cette suppression.',
+    unsynced_one:
+      '{{count}} inscription n’est pas synchronisée. Elle sera perdue pour de bon.',
+    unsynced_other:
+      '{{count}} inscriptions ne sont pas synchronisées. Elles seront perdues pour de bon.',
     confirm: 'Supprimer pour de bon',
   },
   deleteAccount: {
@@ -45,10 +49,6 @@ export const accountFr = {
       access: 'Votre accès à Frimas, sur tous vos téléphones',
     },
     kept: 'Vos inscriptions synchronisées, avec votre nom : elles font partie du registre du restaurant.',
-    unsynced_one:
-      '{{count}} inscription n’est pas synchronisée. Elle sera perdue pour de bon.',
-    unsynced_other:
-      '{{count}} inscriptions ne sont pas synchronisées. Elles seront perdues pour de bon.',
     question: 'Supprimer votre compte?',
     irreversible: 'Cette action ne peut pas être annulée.',
     lastOwner: {
@@ -69,8 +69,8 @@ export const accountFr = {
     },
     kept: 'Votre compte et ceux de l’équipe, sans restaurant',
     export: {
-      title: 'Gardez une copie',
-      detail: 'Un inspecteur peut encore demander vos registres.',
+      message:
+        'Gardez une copie : un inspecteur peut encore demander vos registres.',
       action: 'Exporter le registre',
     },
     confirmationLabel: 'Pour confirmer, tapez « {{name}} »',

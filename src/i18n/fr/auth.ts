@@ -45,7 +45,7 @@ export const authFr = {
   revoked: {
     title: 'Vous ne faites plus partie de ce restaurant',
     message:
-      'Votre accès a été retiré. Si c’est une erreur, demandez un nouveau code d’invitation à l’exploitant.',
+      'Votre accès a été retiré, ou le restaurant a été supprimé. Si c’est une erreur, demandez un nouveau code d’invitation à l’exploitant.',
     queued_one:
       '{{count}} inscription non synchronisée reste sur ce téléphone. Elle sera envoyée si vous réintégrez l’équipe.',
     queued_other:

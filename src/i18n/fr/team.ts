@@ -1,6 +1,7 @@
 export const teamFr = {
   title: 'Équipe',
-  settingsDetail: 'Membres et code d’invitation',
+  settingsLabel: 'Membres',
+  settingsDetail: 'Invitations, rôles et départs',
   offline:
     'Il faut Internet pour changer un rôle, retirer un membre ou changer le code.',
   accountMembers: 'Avec un compte',
@@ -24,7 +25,7 @@ export const teamFr = {
   member: {
     title: 'Membre',
     nameOnly: 'Nom sur la tablette, sans compte',
-    lastSync: 'Dernière synchronisation',
+    lastSync: 'Dernière synchronisation : {{time}}',
     neverSynced: 'jamais',
     unknownSync: 'inconnue pour le moment',
     lastOwner:
@@ -54,7 +55,6 @@ export const teamFr = {
       'Son accès prend fin tout de suite et le code d’invitation change. Ses inscriptions restent au registre, à son nom.',
     nameOnlyMessage:
       'Ce nom ne sera plus proposé sur la tablette. Ses inscriptions restent au registre.',
-    lastSync: 'Dernière synchronisation : {{time}}',
     unsent:
       'Ce qui a été saisi depuis restera sur son téléphone, hors du registre. Au besoin, demandez-lui d’abord d’ouvrir Frimas avec Internet.',
     confirm: 'Retirer',

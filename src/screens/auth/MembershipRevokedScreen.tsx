@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import type { StackScreenProps } from '../../navigation/routes';
+import { DeleteAccountButton } from '../account/DeleteAccountButton';
 import { useQueuedCount } from '../sync/useQueuedCount';
 import { SignOutButton } from './SignOutButton';
 
@@ -25,6 +26,7 @@ export function MembershipRevokedScreen({
             }
           />
           <SignOutButton variant="text" />
+          <DeleteAccountButton variant="text" />
         </>
       }
     >

@@ -19,6 +19,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { createRestaurant, joinRestaurant } from '../../store/sessionActions';
 import { selectUser } from '../../store/sessionSlice';
 import { useAsyncAction } from '../../store/useAsyncAction';
+import { DeleteAccountButton } from '../account/DeleteAccountButton';
 import { SignOutButton } from './SignOutButton';
 import { useSignInConfirmation } from './useSignInConfirmation';
 
@@ -139,6 +140,7 @@ export function RestaurantSetupScreen({
           {t('auth.setup.account', { email: user?.email })}
         </Text>
         <SignOutButton variant="text" />
+        <DeleteAccountButton variant="text" />
       </View>
       {confirmationDialog}
     </Screen>

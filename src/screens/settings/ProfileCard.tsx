@@ -1,34 +1,38 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ChipRow } from '../../components/ChipRow';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/Icon';
+import { useStackNavigation } from '../../navigation/stack';
 import { useAppSelector } from '../../store/hooks';
 import { useGetRestaurantQuery } from '../../store/recordsApi';
 import { selectUser } from '../../store/sessionSlice';
-import { radii, shadows, spacing } from '../../theme/layout';
+import { radii, shadows } from '../../theme/layout';
+import { PersonHeading } from '../account/PersonHeading';
 
 export function ProfileCard(): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const user = useAppSelector(selectUser);
   const { data: restaurant } = useGetRestaurantQuery();
   if (!user) {
     return null;
   }
   return (
-    <Card style={styles.card}>
-      <View style={styles.row}>
-        <Avatar name={user.displayName} isLarge />
-        <View style={styles.labels}>
-          <Text variant="title">{user.displayName}</Text>
-          <Text variant="detail" color="textSecondary">
-            {user.email}
-          </Text>
-        </View>
-      </View>
+    <Card
+      style={styles.card}
+      accessibilityLabel={t('account.profile.edit', { name: user.displayName })}
+      onPress={() => navigation.navigate('Profile')}
+    >
+      <PersonHeading
+        name={user.displayName}
+        detail={user.email}
+        trailing={
+          <Icon name="chevron-forward" size={20} color="controlOutline" />
+        }
+      />
       <ChipRow>
         {user.role && (
           <Badge
@@ -47,6 +51,4 @@ export function ProfileCard(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: { ...shadows.raised, borderRadius: radii.xl },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  labels: { flex: 1 },
 });

@@ -8,42 +8,32 @@ import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { useStackNavigation } from '../../navigation/stack';
 import { useAppSelector } from '../../store/hooks';
-import { useGetRestaurantQuery } from '../../store/recordsApi';
 import { selectIsOwner } from '../../store/sessionSlice';
 import { SignOutButton } from '../auth/SignOutButton';
 import { RemindersSettingsRow } from '../reminders/RemindersSettingsRow';
 import { useSyncSummary } from '../sync/useSyncSummary';
-import { InviteCodeCard } from './InviteCodeCard';
-import { KitchenSettings } from './KitchenSettings';
+import { SharedDeviceSwitch } from '../team/SharedDeviceSwitch';
 import { LanguageSelector } from './LanguageSelector';
 import { ProfileCard } from './ProfileCard';
+import { RestaurantSettings } from './RestaurantSettings';
+import { TeamSettings } from './TeamSettings';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { deviceInfo } = useServices();
   const isOwner = useAppSelector(selectIsOwner);
-  const { data: restaurant } = useGetRestaurantQuery();
   const syncSummary = useSyncSummary();
 
   return (
     <Screen title={t('common.tabs.settings')}>
       <ProfileCard />
-      {isOwner && <KitchenSettings />}
-      {isOwner && restaurant?.inviteCode ? (
-        <>
-          <SectionTitle title={t('settings.team')} />
-          <InviteCodeCard
-            restaurantName={restaurant.name}
-            inviteCode={restaurant.inviteCode}
-          />
-        </>
-      ) : null}
-      <SectionTitle title={t('settings.language')} />
-      <LanguageSelector />
+      {isOwner && <RestaurantSettings />}
+      {isOwner && <TeamSettings />}
       <SectionTitle title={t('settings.application')} />
       <RowGroup>
         <RemindersSettingsRow />
+        {!isOwner && <SharedDeviceSwitch />}
         <SettingsRow
           icon={syncSummary.icon}
           tone={syncSummary.tone}
@@ -58,6 +48,8 @@ export function SettingsScreen(): ReactElement {
           onPress={() => navigation.navigate('References')}
         />
       </RowGroup>
+      <SectionTitle title={t('settings.language')} />
+      <LanguageSelector />
       <SignOutButton variant="dangerTint" />
       <Text variant="caption" color="textSecondary" align="center">
         {t('settings.version', { version: deviceInfo.appVersion })}

@@ -10,6 +10,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
+import { RotateCodeButton } from './RotateCodeButton';
 
 interface InviteCodeCardProps {
   restaurantName: string;
@@ -23,17 +24,15 @@ export function InviteCodeCard({
   const { t } = useTranslation();
   const { sharing } = useServices();
   const shareAction = useAsyncAction(() =>
-    sharing.shareText(
-      t('settings.invite.message', { restaurantName, inviteCode }),
-    ),
+    sharing.shareText(t('team.invite.message', { restaurantName, inviteCode })),
   );
 
   return (
     <Card>
       <CardHeader
         icon="key-outline"
-        title={t('settings.invite.title')}
-        detail={t('settings.invite.detail')}
+        title={t('team.invite.title')}
+        detail={t('team.invite.detail')}
       />
       <View style={styles.codeRow}>
         <Text
@@ -48,13 +47,14 @@ export function InviteCodeCard({
         </Text>
         <IconButton
           icon="share-outline"
-          label={t('settings.invite.share')}
+          label={t('team.invite.share')}
           color="primary"
           backgroundColor="surface"
           onPress={shareAction.run}
         />
       </View>
       <FailureBanner failure={shareAction.failure} />
+      <RotateCodeButton />
     </Card>
   );
 }

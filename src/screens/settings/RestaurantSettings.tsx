@@ -6,16 +6,22 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { useStackNavigation } from '../../navigation/stack';
 import { useGetRestaurantQuery } from '../../store/recordsApi';
 
-/** The owner's section for cleaning tasks, opening hours and closed dates. */
-export function KitchenSettings(): ReactElement {
+/** The owner's section for the restaurant's details, cleaning tasks, opening hours and closed dates. */
+export function RestaurantSettings(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const openingHours = useGetRestaurantQuery().data?.openingHours;
 
   return (
     <>
-      <SectionTitle title={t('hours.settingsSection')} />
+      <SectionTitle title={t('account.restaurant.title')} />
       <RowGroup>
+        <SettingsRow
+          icon="storefront-outline"
+          label={t('account.restaurant.settingsLabel')}
+          detail={t('account.restaurant.settingsDetail')}
+          onPress={() => navigation.navigate('RestaurantDetails')}
+        />
         <SettingsRow
           icon="sparkles-outline"
           label={t('tasks.title')}

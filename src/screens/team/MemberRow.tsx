@@ -1,0 +1,51 @@
+import type { Member } from '@frimas/domain/records/member';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useStackNavigation } from '../../navigation/stack';
+import { useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/sessionSlice';
+import { spacing } from '../../theme/layout';
+
+export function MemberRow({ member }: { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const isCurrentUser = useAppSelector(selectUser)?.id === member.id;
+  const name = isCurrentUser
+    ? t('team.currentUser', { name: member.displayName })
+    : member.displayName;
+  const role = member.isNameOnly ? null : t(`settings.roles.${member.role}`);
+
+  return (
+    <Touchable
+      aria-label={role ? `${name}, ${role}` : name}
+      onPress={() => navigation.navigate('Member', { memberId: member.id })}
+      style={styles.row}
+    >
+      <Avatar name={member.displayName} />
+      <View style={styles.labels}>
+        <Text variant="bodyStrong">{name}</Text>
+        {role !== null && (
+          <Text variant="detail" color="textSecondary">
+            {role}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-forward" size={20} color="controlOutline" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  labels: { flex: 1 },
+});
