@@ -5,7 +5,7 @@ import type { StoreContext } from '../store/StoreContext';
 import { getPhotoUploadPart } from './photoFiles';
 
 /** Covers the token refresh, the upload and the read together. */
-export const PHOTO_READ_TIMEOUT_MS = 10_000;
+const PHOTO_READ_TIMEOUT_MS = 10_000;
 
 async function requestProposal(
   { services, accountManager }: StoreContext,

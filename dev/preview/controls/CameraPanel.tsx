@@ -10,6 +10,9 @@ const GENERATED_DISPLAYS: PicturedDisplay[] = [
   { text: 'dEF', unit: null },
 ];
 
+/** Draws a plain red LED panel. */
+const FIRST_SEED = 8;
+
 interface CameraPanelProps {
   settings: DeviceSettings;
   sendCommand: (command: DeviceCommand) => void;
@@ -19,7 +22,7 @@ export function CameraPanel({
   settings,
   sendCommand,
 }: CameraPanelProps): ReactElement {
-  const pictureCount = useRef(0);
+  const nextSeed = useRef(FIRST_SEED);
 
   function sendPicture(picture: Blob): void {
     const reader = new FileReader();
@@ -36,8 +39,7 @@ export function CameraPanel({
   }
 
   async function sendGeneratedDisplay(display: PicturedDisplay): Promise<void> {
-    pictureCount.current += 1;
-    sendPicture(await fetchCameraPicture(display, pictureCount.current));
+    sendPicture(await fetchCameraPicture(display, nextSeed.current++));
   }
 
   return (

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { DisplayContent } from '../../../training/generator/displayContent';
-import { generateDisplayPhoto } from '../../../training/generator/generateDisplayPhoto';
+import {
+  generateDisplayPhoto,
+  type DisplayPhotoOptions,
+} from '../../../training/generator/generateDisplayPhoto';
 import { signUpOwner, type TestMember } from '../testing/accounts';
 import { uploadMedia } from '../testing/media';
 import {
@@ -26,19 +28,19 @@ async function requestRead(mediaId: string) {
   ).json();
 }
 
-async function uploadDisplay(content: DisplayContent): Promise<string> {
-  const { jpeg } = await generateDisplayPhoto({ ...content, seed: 1 });
+async function uploadDisplay(options: DisplayPhotoOptions): Promise<string> {
+  const { jpeg } = await generateDisplayPhoto(options);
   return (await uploadMedia(testServer, owner, jpeg)).json().id;
 }
 
 test('an uploaded display is read', async () => {
-  const mediaId = await uploadDisplay({ text: '2.8', unit: 'C' });
+  const mediaId = await uploadDisplay({ text: '2.8', unit: 'C', seed: 8 });
 
   expect(await requestRead(mediaId)).toMatchObject({ valueC: 2.8 });
 });
 
 test('the response for a °F display includes the displayed number', async () => {
-  const mediaId = await uploadDisplay({ text: '38', unit: 'F' });
+  const mediaId = await uploadDisplay({ text: '38', unit: 'F', seed: 4 });
 
   expect(await requestRead(mediaId)).toMatchObject({
     valueC: 3.3,
@@ -48,7 +50,7 @@ test('the response for a °F display includes the displayed number', async () =>
 });
 
 test('valueC is null for a photo with no display', async () => {
-  const mediaId = await uploadDisplay({ text: null, unit: null });
+  const mediaId = await uploadDisplay({ text: null, unit: null, seed: 1 });
 
   expect(await requestRead(mediaId)).toMatchObject({ valueC: null });
 });

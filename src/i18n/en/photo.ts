@@ -40,8 +40,7 @@ export const photoEn: typeof photoFr = {
     inProgress: 'Reading the display…',
     retake: 'Retake',
     editValue: 'Edit the value',
-    check:
-      'Compare with the display, especially the sign and the decimal point.',
+    check: 'Check the sign and the decimal in the photo.',
     checkUnit:
       'No unit was read: check that the display is in °C, then the sign and the decimal point.',
     converted:

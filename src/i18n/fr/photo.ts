@@ -40,7 +40,7 @@ export const photoFr = {
     inProgress: 'Lecture de l’afficheur…',
     retake: 'Reprendre',
     editValue: 'Modifier la valeur',
-    check: 'Comparez avec l’afficheur, surtout le signe et la virgule.',
+    check: 'Vérifiez le signe et la virgule sur la photo.',
     checkUnit:
       'Aucune unité lue : vérifiez que l’afficheur est en °C, ainsi que le signe et la virgule.',
     converted:

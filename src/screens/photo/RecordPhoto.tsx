@@ -12,7 +12,7 @@ import { FullScreenModal } from './FullScreenModal';
 import { PhotoPlaceholder } from './PhotoPlaceholder';
 import { ZoomableImage } from './ZoomableImage';
 
-export const PHOTO_RETRY_DELAY_MS = 5000;
+const PHOTO_RETRY_DELAY_MS = 5000;
 
 interface RecordPhotoProps {
   mediaId: string;
@@ -66,7 +66,7 @@ export function RecordPhoto({
       <Touchable
         aria-label={t('photo.enlarge', { title: label })}
         onPress={() => setIsEnlarged(true)}
-        style={styles.frame}
+        style={[styles.frame, styles.loadedFrame]}
       >
         <Image source={{ uri }} resizeMode="contain" style={{ height }} />
         <View style={styles.enlargeBadge}>
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.divider,
   },
+  loadedFrame: { backgroundColor: colors.text },
   enlargeBadge: {
     position: 'absolute',
     right: spacing.sm,

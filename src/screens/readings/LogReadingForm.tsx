@@ -12,6 +12,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { useStackNavigation } from '../../navigation/stack';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { spacing } from '../../theme/layout';
+import { DoubleTapGuard } from '../photo/DoubleTapGuard';
 import { PhotoReadButton } from '../photo/PhotoReadButton';
 import { PhotoReadScreen } from '../photo/PhotoReadScreen';
 import { useReadingPhoto } from '../photo/useReadingPhoto';
@@ -92,18 +93,21 @@ export function LogReadingForm({
     return <PhotoReadScreen photo={photo} {...saveProps} />;
   }
   return (
-    <Screen
-      title={t('readings.title')}
-      backgroundColor="surface"
-      contentStyle={styles.content}
-      footer={<SaveButtons {...saveProps} />}
-    >
-      <ReadingEntryView
-        entry={entry}
-        extraAction={<PhotoReadButton photo={photo} />}
-      />
-      {discardDialog}
-    </Screen>
+    <>
+      <Screen
+        title={t('readings.title')}
+        backgroundColor="surface"
+        contentStyle={styles.content}
+        footer={<SaveButtons {...saveProps} />}
+      >
+        <ReadingEntryView
+          entry={entry}
+          extraAction={<PhotoReadButton photo={photo} />}
+        />
+        {discardDialog}
+      </Screen>
+      {photo.mediaId !== null && <DoubleTapGuard />}
+    </>
   );
 }
 
