@@ -18,6 +18,8 @@ export interface DeliverySuggestions {
   suppliers: string[];
   /** The menu's ingredients, then the products of recent deliveries. */
   products: string[];
+  /** The same names in the same order, each with its supplier. A pair may repeat. */
+  suppliedProducts: { supplier: string; product: string }[];
 }
 
 /** Returns the original and all corrections of each delivery that has a row selected by `clauses`. */
@@ -88,13 +90,17 @@ export async function loadDeliverySuggestions(
   const ingredients = dishes.flatMap(dish =>
     dish.archived ? [] : dish.ingredients,
   );
+  const suppliedProducts = [
+    ...ingredients.map(({ supplier, name }) => ({ supplier, product: name })),
+    ...deliveries.flatMap(({ supplier, lines }) =>
+      lines.map(({ product }) => ({ supplier, product })),
+    ),
+  ];
   return {
     suppliers: listDistinctNames(
       [...deliveries, ...ingredients].map(({ supplier }) => supplier),
     ),
-    products: listDistinctNames([
-      ...ingredients.map(({ name }) => name),
-      ...deliveries.flatMap(({ lines }) => lines.map(line => line.product)),
-    ]),
+    products: listDistinctNames(suppliedProducts.map(({ product }) => product)),
+    suppliedProducts,
   };
 }

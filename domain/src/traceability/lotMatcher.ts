@@ -15,7 +15,10 @@ export interface LotMatcher {
 
 export function createLotMatcher(query: string): LotMatcher {
   const queryKey = getSearchKey(query);
-  const stems = listWordStems(query);
+  // The longest stem excludes the most rows, so it is compared first.
+  const stems = listWordStems(query).sort(
+    (first, second) => second.length - first.length,
+  );
   return {
     isMatch: keys => keys.some(key => key.includes(queryKey)),
     isSimilar: keys =>

@@ -70,7 +70,7 @@ export function buildRecallIndex(
         formerLines: [original, ...corrections]
           .slice(0, -1)
           .flatMap(indexLines),
-        hasMissingLot: !current.isVoid && !lines.every(hasLotNumber),
+        hasMissingLot: !lines.every(hasLotNumber),
       };
     });
   return {

@@ -131,6 +131,10 @@ describe('deliveries', () => {
 
   test.each([
     ['only a photo', createPhotoDelivery('TEST SUPPLIER inc.')],
+    [
+      'a photo where only another product was typed',
+      { ...createLotDelivery('R-1000', 'Rice'), mediaId: randomUUID() },
+    ],
     ['a blank lot', createLotDelivery('')],
     ['only an origin', createLotDelivery('Québec')],
   ])(

@@ -55,6 +55,21 @@ function matchDelivery(
   return lines.length > 0 ? { delivery, reason: 'corrected', lines } : null;
 }
 
+/** An invoice may list more products than were typed. */
+function mayOmitProduct(
+  { current, lines }: IndexedDelivery,
+  isFoundProduct: (name: string) => boolean,
+): boolean {
+  return (
+    current.mediaId !== null &&
+    !lines.some(({ product }) => isFoundProduct(product))
+  );
+}
+
+function createMissingLotResult(delivery: IndexedDelivery): DeliveryResult {
+  return { delivery, reason: 'missingLot', lines: delivery.lines };
+}
+
 /** Returns a predicate for uses applied from a matching line. Their own lot differs if the line was corrected since. */
 function createSourceMatcher(
   results: DeliveryResult[],
@@ -120,13 +135,18 @@ export function searchRecall<StoredDish extends Dish>(
   const isFoundSupplier = createNameMatcher(foundLots.map(lot => lot.supplier));
 
   const foundIds = new Set(foundDeliveries.map(({ delivery }) => delivery.id));
-  const missingLotResults = index.deliveries
-    .filter(({ id, hasMissingLot }) => hasMissingLot && !foundIds.has(id))
-    .map((delivery): DeliveryResult => ({
-      delivery,
-      reason: 'missingLot',
-      lines: delivery.lines,
-    }));
+  const otherDeliveries = index.deliveries.filter(
+    ({ id, current }) => !foundIds.has(id) && !current.isVoid,
+  );
+  const suspectedDeliveries = otherDeliveries.filter(
+    delivery =>
+      isFoundSupplier(delivery.current.supplier) &&
+      (delivery.hasMissingLot || mayOmitProduct(delivery, isFoundProduct)),
+  );
+  const unverifiedDeliveries = otherDeliveries.filter(
+    ({ current, hasMissingLot }) =>
+      hasMissingLot && !isFoundSupplier(current.supplier),
+  );
 
   return {
     dishes: searchedDishes.flatMap(({ dish, allUses, found }) => {
@@ -138,12 +158,8 @@ export function searchRecall<StoredDish extends Dish>(
     }),
     deliveries: [
       ...foundDeliveries,
-      ...missingLotResults.filter(({ delivery }) =>
-        isFoundSupplier(delivery.current.supplier),
-      ),
+      ...suspectedDeliveries.map(createMissingLotResult),
     ],
-    unverifiedDeliveries: missingLotResults.filter(
-      ({ delivery }) => !isFoundSupplier(delivery.current.supplier),
-    ),
+    unverifiedDeliveries: unverifiedDeliveries.map(createMissingLotResult),
   };
 }

@@ -7,10 +7,10 @@ export const recallEn: typeof recallFr = {
   intro: {
     title: 'What does the recall notice name?',
     message:
-      'Type a lot, a product or a supplier to see the affected deliveries and dishes, past and present.',
+      'Type a lot, a product or a supplier to see the affected deliveries and dishes, former lots included.',
   },
   noMatch: {
-    title: 'Nothing typed in the logbook matches “{{query}}”',
+    title: 'No exact match for “{{query}}”',
     message:
       'You may still have received this product. Search for its name and its supplier too, then check your invoices and the labels in the kitchen.',
   },

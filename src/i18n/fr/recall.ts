@@ -5,10 +5,10 @@ export const recallFr = {
   intro: {
     title: 'Que vise l’avis de rappel?',
     message:
-      'Tapez un lot, un produit ou un fournisseur pour voir les livraisons et les plats touchés, d’hier à aujourd’hui.',
+      'Tapez un lot, un produit ou un fournisseur pour voir les livraisons et les plats touchés, anciens lots compris.',
   },
   noMatch: {
-    title: 'Rien de saisi ne correspond à « {{query}} »',
+    title: 'Aucune correspondance exacte pour « {{query}} »',
     message:
       'Vous pouvez tout de même avoir reçu ce produit. Cherchez aussi son nom et son fournisseur, puis vérifiez vos factures et les étiquettes en cuisine.',
   },

@@ -72,7 +72,7 @@ export function DeliveryFields({
           </Field>
         )}
       />
-      <LineFields form={form} knownProducts={suggestions?.products ?? []} />
+      <LineFields form={form} suggestions={suggestions} />
       <FormTemperatureField
         control={control}
         name="temperatureC"

@@ -5,18 +5,17 @@ import { LoadingState } from '../../components/LoadingState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useNowMs } from '../../context/useNowMs';
-import { useAppSelector } from '../../store/hooks';
 import { useGetRestaurantQuery } from '../../store/recordsApi';
-import { selectUser } from '../../store/sessionSlice';
+import { useAuthorId } from '../team/useAuthorId';
 import { NewDeliveryForm } from './NewDeliveryForm';
 
 export function DeliveryScreen(): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNowMs();
-  const user = useAppSelector(selectUser);
+  const authorId = useAuthorId();
   const query = useGetRestaurantQuery();
 
-  if (!query.data || !user) {
+  if (!query.data || authorId === null) {
     return (
       <Screen title={t('deliveries.title')} isScrollable={false}>
         <QueryContent query={query}>{() => <LoadingState />}</QueryContent>
@@ -25,7 +24,7 @@ export function DeliveryScreen(): ReactElement {
   }
   return (
     <NewDeliveryForm
-      authorId={user.id}
+      authorId={authorId}
       currentDate={getLocalDate(nowMs, query.data.timezone)}
     />
   );

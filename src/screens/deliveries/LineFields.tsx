@@ -1,7 +1,7 @@
 import { MAX_DELIVERY_LINE_COUNT } from '@frimas/domain/limits';
 import { BLANK_DELIVERY_LINE } from '@frimas/domain/records/delivery';
 import type { ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -9,22 +9,38 @@ import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/form/FormFields';
 import { IconButton } from '../../components/IconButton';
+import type { DeliverySuggestions } from '../../database/deliveries';
 import { fieldRowStyles } from '../appliances/fieldRowStyles';
 import type { DeliveryForm } from './deliveryFormSchema';
 import { NameField } from './NameField';
 
 interface LineFieldsProps {
   form: DeliveryForm;
-  knownProducts: string[];
+  suggestions: DeliverySuggestions | undefined;
+}
+
+/** Lists the products of `supplier` before the others. */
+function listKnownProducts(
+  { suppliedProducts, products }: DeliverySuggestions,
+  supplier: string,
+): string[] {
+  const usualProducts = suppliedProducts
+    .filter(pair => pair.supplier === supplier.trim())
+    .map(({ product }) => product);
+  return [...usualProducts, ...products];
 }
 
 export function LineFields({
   form,
-  knownProducts,
+  suggestions,
 }: LineFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
+  const supplier = useWatch({ control, name: 'supplier' });
+  const knownProducts = suggestions
+    ? listKnownProducts(suggestions, supplier)
+    : [];
 
   function addLine(): void {
     append(BLANK_DELIVERY_LINE);

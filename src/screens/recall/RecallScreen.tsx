@@ -1,57 +1,53 @@
-import { searchRecall } from '@frimas/domain/traceability/searchRecall';
-import {
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useAppSelector } from '../../store/hooks';
-import { useListDishesQuery } from '../../store/menuApi';
-import { useGetRecallIndexQuery } from '../../store/recallApi';
 import { selectIsOwner } from '../../store/sessionSlice';
-import { useSyncNowMutation } from '../../store/syncApi';
+import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
 import { HideDishesButton } from './HideDishesButton';
 import { ResultList } from './ResultList';
+import { useDishStatusGetter } from './useDishStatusGetter';
+import { useRecallSearch } from './useRecallSearch';
 
 export function RecallScreen(): ReactElement {
   const { t } = useTranslation();
   const isOwner = useAppSelector(selectIsOwner);
   const [queryText, setQueryText] = useState('');
   const searchedText = useDeferredValue(queryText);
-  const indexQuery = useGetRecallIndexQuery();
-  const dishesQuery = useListDishesQuery();
-  const { data: index } = indexQuery;
-  const { data: dishes } = dishesQuery;
-  const results = useMemo(
-    () => index && dishes && searchRecall(index, dishes, searchedText),
-    [index, dishes, searchedText],
-  );
+  const search = useRecallSearch(searchedText);
   const visibleResults =
-    results?.dishes.filter(({ dish }) => dish.visible && !dish.archived) ?? [];
-  const [syncNow] = useSyncNowMutation();
+    search.data?.dishes.filter(({ dish }) => dish.visible && !dish.archived) ??
+    [];
+  const canHide = isOwner && visibleResults.length > 0;
+  const getDishStatus = useDishStatusGetter();
+  const hidePendingCount =
+    dishes?.filter(dish => getDishStatus(dish) === 'hidePending').length ?? 0;
 
-  useEffect(() => {
-    syncNow();
-  }, [syncNow]);
+  const footer = (
+    <>
+      {hidePendingCount > 0 && (
+        <Banner
+          tone="danger"
+          icon="eye-outline"
+          title={t('recall.hide.pendingTitle', { count: hidePendingCount })}
+          message={t('recall.hide.pendingMessage')}
+        />
+      )}
+      {canHide && <HideDishesButton results={visibleResults} />}
+    </>
+  );
 
   return (
     <Screen
       title={t('recall.title')}
       isScrollable={false}
-      footer={
-        isOwner &&
-        visibleResults.length > 0 && (
-          <HideDishesButton results={visibleResults} />
-        )
-      }
+      footer={(canHide || hidePendingCount > 0) && footer}
     >
       <View style={styles.search}>
         <SearchField
@@ -61,20 +57,13 @@ export function RecallScreen(): ReactElement {
           onChangeText={setQueryText}
         />
       </View>
-      <QueryContent
-        query={{
-          data: results,
-          isError: indexQuery.isError || dishesQuery.isError,
-          refetch: () =>
-            Promise.all([indexQuery.refetch(), dishesQuery.refetch()]),
-        }}
-      >
-        {loadedResults =>
-          loadedResults ? (
+      <QueryContent query={search}>
+        {results =>
+          results ? (
             <ResultList
               key={searchedText}
               query={searchedText}
-              results={loadedResults}
+              results={results}
             />
           ) : (
             <ScrollView>
@@ -94,7 +83,8 @@ export function RecallScreen(): ReactElement {
 const styles = StyleSheet.create({
   search: {
     paddingHorizontal: sizes.gutter,
-    paddingTop: sizes.gutter,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
   },
 });

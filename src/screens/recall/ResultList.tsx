@@ -20,9 +20,6 @@ interface ResultListProps {
 export function ResultList({ query, results }: ResultListProps): ReactElement {
   const { t } = useTranslation();
   const getDishStatus = useDishStatusGetter();
-  const hidePendingCount = results.dishes.filter(
-    ({ dish }) => getDishStatus(dish) === 'hidePending',
-  ).length;
 
   function renderRow(row: ResultRow): ReactElement {
     switch (row.kind) {
@@ -64,19 +61,7 @@ export function ResultList({ query, results }: ResultListProps): ReactElement {
       rows={listResultRows(results)}
       getRowKey={row => row.key}
       renderRow={renderRow}
-      header={
-        <>
-          {hidePendingCount > 0 && (
-            <Banner
-              tone="danger"
-              icon="eye-outline"
-              title={t('recall.hide.pendingTitle', { count: hidePendingCount })}
-              message={t('recall.hide.pendingMessage')}
-            />
-          )}
-          <StaleDataBanner />
-        </>
-      }
+      header={<StaleDataBanner />}
     />
   );
 }
