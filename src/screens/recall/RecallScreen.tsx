@@ -7,6 +7,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useAppSelector } from '../../store/hooks';
+import { useListDishesQuery } from '../../store/menuApi';
 import { selectIsOwner } from '../../store/sessionSlice';
 import { colors } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/layout';
@@ -25,6 +26,7 @@ export function RecallScreen(): ReactElement {
     search.data?.dishes.filter(({ dish }) => dish.visible && !dish.archived) ??
     [];
   const canHide = isOwner && visibleResults.length > 0;
+  const { data: dishes } = useListDishesQuery();
   const getDishStatus = useDishStatusGetter();
   const hidePendingCount =
     dishes?.filter(dish => getDishStatus(dish) === 'hidePending').length ?? 0;
