@@ -14,5 +14,7 @@ export const inspectionEn: typeof inspectionFr = {
   showOutOfRange_one: 'See the out-of-range reading',
   showOutOfRange_other: 'See the {{count}} out-of-range readings',
   emptyGrid: 'The logbook has no appliance or task for this month.',
+  noKnownOutOfRange:
+    'This phone has no out-of-range reading, but some days are not synced.',
   noMaintenance: 'No maintenance is recorded for this month.',
 };

@@ -12,5 +12,7 @@ export const inspectionFr = {
   showOutOfRange_one: 'Voir le relevé hors limites',
   showOutOfRange_other: 'Voir les {{count}} relevés hors limites',
   emptyGrid: 'Aucun appareil ni aucune tâche au registre pour ce mois.',
+  noKnownOutOfRange:
+    'Aucun relevé hors limites sur ce téléphone, mais certains jours ne sont pas synchronisés.',
   noMaintenance: 'Aucun entretien inscrit pour ce mois.',
 };

@@ -42,9 +42,13 @@ export function InspectionList({
 
   const lastSyncDate =
     lastSyncedAt && getLocalDate(Date.parse(lastSyncedAt), timezone);
+  const hasUnsyncedDays = dates.some(
+    date =>
+      date <= currentDate && (lastSyncDate === null || date > lastSyncDate),
+  );
   const rows = useMemo(
-    () => listInspectionRows(month, locale, t),
-    [locale, month, t],
+    () => listInspectionRows(month, hasUnsyncedDays, locale, t),
+    [hasUnsyncedDays, locale, month, t],
   );
   const stickyIndexes = useMemo(
     () =>

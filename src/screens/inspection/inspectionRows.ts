@@ -52,6 +52,7 @@ function listSectionRows(
 
 export function listInspectionRows(
   month: InspectionMonth,
+  hasUnsyncedDays: boolean,
   locale: Locale,
   t: TFunction,
 ): InspectionRow[] {
@@ -86,7 +87,9 @@ export function listInspectionRows(
     ...listSectionRows(
       INSPECTION_LABELS.outOfRangeReadings[locale],
       month.outOfRangeEntries,
-      INSPECTION_LABELS.noOutOfRangeReading[locale],
+      hasUnsyncedDays
+        ? t('inspection.noKnownOutOfRange')
+        : INSPECTION_LABELS.noOutOfRangeReading[locale],
     ),
     ...listSectionRows(
       ENTRY_TYPE_LABELS.maintenanceEvent[locale],

@@ -1,0 +1,87 @@
+import { DAY_MS } from '@frimas/domain/time/calendar';
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '../../testing/renderApp';
+import { createOwnerDevice } from '../../testing/testDevice';
+import { saveAppliance, saveReading } from '../../testing/testRecords';
+
+let device;
+
+// The only reading, and the last sync, are on Monday, March 2. The tests run on Thursday.
+beforeEach(async () => {
+  device = await createOwnerDevice();
+  await saveAppliance(device);
+  await saveReading(device, { valueC: 7, correctiveAction: 'foodMoved' });
+  await device.sync();
+  device.clock.advanceTime(3 * DAY_MS);
+});
+
+async function openInspection() {
+  const user = await renderApp(device);
+  await user.press(await screen.findByLabelText('Vue d’inspection'));
+  return user;
+}
+
+test('a synced device shows a missed day as having no record', async () => {
+  await openInspection();
+
+  expect(
+    await screen.findByLabelText('Walk-in, mardi 3 mars, Aucune inscription'),
+  ).toBeOnTheScreen();
+});
+
+test('an offline device marks the days since its last sync as not synced', async () => {
+  device.setOnline(false);
+
+  await openInspection();
+
+  expect(
+    await screen.findByLabelText('Walk-in, mardi 3 mars, Non synchronisé'),
+  ).toBeOnTheScreen();
+});
+
+test('an offline device says when it last synced', async () => {
+  device.setOnline(false);
+
+  await openInspection();
+
+  await screen.findByText(/ne figure pas ici/);
+  expect(
+    screen.getByText('Synchronisé le 2 mars 2026, 9 h 00'),
+  ).toBeOnTheScreen();
+});
+
+test('an out-of-range reading is listed with its corrective action', async () => {
+  await openInspection();
+
+  expect(await screen.findByText('Aliments déplacés')).toBeOnTheScreen();
+});
+
+test('a month before the first appliance has no grid', async () => {
+  const user = await openInspection();
+
+  await user.press(await screen.findByLabelText('Mois précédent'));
+
+  expect(
+    await screen.findByText(/Aucun appareil ni aucune tâche/),
+  ).toBeOnTheScreen();
+});
+
+test('switching the view to English leaves the app in French', async () => {
+  const user = await openInspection();
+
+  await user.press(await screen.findByLabelText('English'));
+  await user.press(await screen.findByLabelText('Back'));
+
+  expect(await screen.findByLabelText('Historique')).toBeOnTheScreen();
+});
+
+test('a month with unsynced days is not reported as free of out-of-range readings', async () => {
+  device.setOnline(false);
+  device.clock.advanceTime(30 * DAY_MS);
+
+  await openInspection();
+
+  expect(
+    await screen.findByText(/certains jours ne sont pas synchronisés/),
+  ).toBeOnTheScreen();
+});
