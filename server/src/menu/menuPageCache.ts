@@ -1,5 +1,6 @@
 import type { Locale } from '@frimas/domain/locale';
 import { LRUCache } from 'lru-cache';
+import { setImmediate } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import type { Database } from '../database/createDatabase';
 import { findMenuVersion, findPublicMenu } from './publicMenu';
@@ -27,25 +28,44 @@ export function createMenuPageCache(database: Database): MenuPageCache {
     sizeCalculation: ({ page }) => page.identity.length + page.gzip.length,
   });
 
+  const queuedLookups = new Map<string, Promise<EncodedPage | null>>();
+
+  async function loadPage(
+    key: string,
+    menuSlug: string,
+    locale: Locale,
+  ): Promise<EncodedPage | null> {
+    // The version is read before the menu, so an entry is never older than its version.
+    const version = await findMenuVersion(database, menuSlug);
+    if (version === null) {
+      return null;
+    }
+    const entry = entries.get(key);
+    if (entry?.version === version) {
+      return entry.page;
+    }
+    const menu = await findPublicMenu(database, menuSlug);
+    if (menu === null) {
+      return null;
+    }
+    const page = encodePage(renderMenuPage(menu, locale));
+    entries.set(key, { version, page });
+    return page;
+  }
+
   return {
-    async findPage(menuSlug, locale) {
-      // The version is read before the menu, so an entry is never older than its version.
-      const version = await findMenuVersion(database, menuSlug);
-      if (version === null) {
-        return null;
-      }
+    // Requests from one event loop iteration share a lookup. None joins a started lookup, which may predate a write.
+    findPage(menuSlug, locale) {
       const key = `${menuSlug} ${locale}`;
-      const entry = entries.get(key);
-      if (entry?.version === version) {
-        return entry.page;
+      let lookup = queuedLookups.get(key);
+      if (!lookup) {
+        lookup = setImmediate().then(() => {
+          queuedLookups.delete(key);
+          return loadPage(key, menuSlug, locale);
+        });
+        queuedLookups.set(key, lookup);
       }
-      const menu = await findPublicMenu(database, menuSlug);
-      if (menu === null) {
-        return null;
-      }
-      const page = encodePage(renderMenuPage(menu, locale));
-      entries.set(key, { version, page });
-      return page;
+      return lookup;
     },
   };
 }

@@ -257,6 +257,17 @@ describe('response', () => {
     },
   );
 
+  test('simultaneous requests each get their own language', async () => {
+    const responses = await Promise.all([
+      requestPage(),
+      requestPage('?lang=en'),
+    ]);
+
+    expect(
+      responses.map(({ body }) => body.match(/<html lang="(\w+)"/)[1]),
+    ).toEqual(['fr', 'en']);
+  });
+
   test('a slug typed in upper case opens the menu', async () => {
     const route = `GET /m/${owner.restaurant.menuSlug.toUpperCase()}`;
 
