@@ -13,7 +13,8 @@ export const TERMS_BY_ALLERGEN: Record<Allergen, string> = {
     amaretti, amaretto, baklava, macaron, dukkah, nut, almond, cashew, hazelnut, filbert, pistachio, walnut, marzipan`,
   sesame: `sésame, tahini, tahin, tahina, tahiné, houmous, hoummos, hummus, halva, gomasio, zaatar, za'atar,
     baba ganoush, baba ghanouj, dukkah, furikake, bagel`,
-  milk: `lait, laitier, beurre, beurre noisette, babeurre, crème, crème d'amande, crème anglaise, crème brûlée,
+  milk: `lait, laitier, beurre, beurre noisette, noisette de beurre, babeurre,
+    crème, crème d'amande, crème anglaise, crème brûlée,
     crème pâtissière, fromage, yogourt, yaourt, yoghourt, kéfir, labneh, ghee, lactosérum, lactose, caséine, caséinate,
     chantilly, béchamel, alfredo, hollandaise, béarnaise, gratin, gratiné, gratinée, poutine, ganache, caramel,
     chocolat blanc, dulce de leche, gelato, tzatziki, pesto, césar, ranch, brioche, croissant, crêpe, gaufre, quiche,
@@ -60,6 +61,7 @@ export const TERMS_BY_ALLERGEN: Record<Allergen, string> = {
 
 /** Phrases that contain an allergen term and suggest nothing. */
 export const NEUTRAL_TERMS = `blé d'Inde, blé noir, cochon de lait, veau de lait, agneau de lait, haricot beurre,
+  pomme noisette, pomme de terre noisette, noisette d'agneau, noisette de veau, noisette de cerf, pain de sucre,
   laitue beurre, sans lactose, pâté chinois, pâté de foie, pâté de campagne, pâte ferme, pâte semi-ferme, pâte molle,
   pâte dure, pâte persillée, croûte fleurie, croûte lavée, courge spaghetti, sucre roux, sauce à pizza,
   sauce à spaghetti, bière de gingembre, bière d'épinette, lactose free, butter bean, butter lettuce, cream of tartar,

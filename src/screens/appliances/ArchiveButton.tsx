@@ -1,8 +1,8 @@
 import type { Appliance } from '@frimas/domain/records/appliance';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { DestructiveButton } from '../../components/DestructiveButton';
 
 interface ArchiveButtonProps {
   appliance: Appliance;
@@ -15,7 +15,6 @@ export function ArchiveButton({
   onChange,
 }: ArchiveButtonProps): ReactElement {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   if (appliance.archived) {
     return (
@@ -28,26 +27,15 @@ export function ArchiveButton({
     );
   }
   return (
-    <>
-      <Button
-        label={t('appliances.archive.action')}
-        variant="dangerTint"
-        icon="archive-outline"
-        onPress={() => setIsConfirming(true)}
-      />
-      <Dialog
-        isVisible={isConfirming}
-        isDestructive
-        icon="archive-outline"
-        title={t('appliances.archive.title', { name: appliance.name })}
-        message={t('appliances.archive.message')}
-        confirmLabel={t('appliances.archive.confirm')}
-        onConfirm={() => {
-          setIsConfirming(false);
-          onChange(true);
-        }}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <DestructiveButton
+      label={t('appliances.archive.action')}
+      icon="archive-outline"
+      dialog={{
+        title: t('appliances.archive.title', { name: appliance.name }),
+        message: t('appliances.archive.message'),
+        confirmLabel: t('appliances.archive.confirm'),
+      }}
+      onConfirm={() => onChange(true)}
+    />
   );
 }

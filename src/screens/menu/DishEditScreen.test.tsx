@@ -91,6 +91,13 @@ describe('a new dish', () => {
     ]);
   });
 
+  test('ignores an ingredient left blank', async () => {
+    await pressButton('Ajouter un ingrédient');
+    await pressButton('Terminé');
+
+    expect(screen.queryByText('Nouvel ingrédient')).toBeNull();
+  });
+
   test('is refused with an overlong name', async () => {
     await fillField('Nom du plat', 'x'.repeat(101));
     await pressButton('Enregistrer');

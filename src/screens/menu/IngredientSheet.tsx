@@ -59,7 +59,10 @@ export function IngredientSheet({
               onPress={saveAndAddAnother}
             />
           )}
-          <Button label={t('common.done')} onPress={saveAndClose} />
+          <Button
+            label={t('common.done')}
+            onPress={isDirty ? saveAndClose : onClose}
+          />
         </ButtonRow>
       }
     >

@@ -1,7 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { DestructiveButton } from '../../components/DestructiveButton';
 import { useToast } from '../../components/Toast';
 import { useSetMenuPublishedMutation } from '../../store/menuApi';
 
@@ -13,10 +12,8 @@ export function UnpublishButton({
   const { t } = useTranslation();
   const showToast = useToast();
   const [setMenuPublished] = useSetMenuPublishedMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
 
   async function unpublishMenu(): Promise<void> {
-    setIsConfirming(false);
     const { error } = await setMenuPublished(false);
     if (error) {
       showToast(t('common.saveFailed'), 'danger');
@@ -26,24 +23,15 @@ export function UnpublishButton({
   }
 
   return (
-    <>
-      <Button
-        label={t('menu.publication.unpublish')}
-        variant="dangerTint"
-        icon="eye-off-outline"
-        isCompact
-        onPress={() => setIsConfirming(true)}
-      />
-      <Dialog
-        isVisible={isConfirming}
-        isDestructive
-        icon="eye-off-outline"
-        title={t('menu.publication.unpublishTitle')}
-        message={t('menu.publication.unpublishMessage')}
-        confirmLabel={t('menu.publication.unpublishConfirm')}
-        onConfirm={unpublishMenu}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <DestructiveButton
+      label={t('menu.publication.unpublish')}
+      icon="eye-off-outline"
+      dialog={{
+        title: t('menu.publication.unpublishTitle'),
+        message: t('menu.publication.unpublishMessage'),
+        confirmLabel: t('menu.publication.unpublishConfirm'),
+      }}
+      onConfirm={unpublishMenu}
+    />
   );
 }
