@@ -9,8 +9,8 @@ import {
 } from 'react';
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 
-// Room for one line of hint or error under the input.
-const INPUT_BOTTOM_MARGIN_PX = 48;
+// Room for one line of hint or error, or a row of suggestions, under the input.
+const INPUT_BOTTOM_MARGIN_PX = 64;
 
 /** Where an `Input` stores its frame while it has focus. `null` outside a `FormScrollView`. */
 export const FocusedInputContext = createContext<RefObject<View | null> | null>(
