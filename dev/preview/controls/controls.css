@@ -160,6 +160,7 @@ button:hover {
   gap: 6px;
   button {
     flex: auto;
+    padding-inline: 4px;
   }
 }
 [type='file'] {
