@@ -10,7 +10,11 @@ import { ApiError } from '../http/ApiError';
 import { NO_CONTENT_RESPONSE, type ApiServer } from '../http/ApiServer';
 import { signAccessToken } from './accessTokens';
 import { getClientKey } from './clientKey';
-import { enforceRateLimit, type RateLimit } from './rateLimits';
+import {
+  enforceRateLimit,
+  refundRateLimit,
+  type RateLimit,
+} from './rateLimits';
 import { createSession, deleteSession, refreshSession } from './sessions';
 import {
   consumeSignInCode,
@@ -70,6 +74,9 @@ export function registerAuthRoutes(
         await mailer.sendMail(createSignInMail(email, code, locale));
       } catch (error) {
         request.log.error({ err: error }, 'sending a sign-in code failed');
+        // Retries during a mail outage must not lock the user out after it.
+        await refundRateLimit(dependencies, HOURLY_EMAIL_CODE_LIMIT, email);
+        await refundRateLimit(dependencies, DAILY_EMAIL_CODE_LIMIT, email);
         throw new ApiError(
           'mail_unavailable',
           'the mail server did not accept the message',

@@ -10,6 +10,10 @@ export interface RateLimit {
   windowMs: number;
 }
 
+function hashKey(secret: string, limit: RateLimit, subject: string): string {
+  return computeKeyedHash(secret, ['rate limit', limit.name, subject]);
+}
+
 /**
  * Counts one request by `subject` in a fixed window that all instances share, and throws
  * `rate_limited` past `limit.maxCount`.
@@ -23,11 +27,7 @@ export async function enforceRateLimit(
   const { requestCount, expiresAt } = await database
     .insertInto('rateLimits')
     .values({
-      keyHash: computeKeyedHash(configuration.jwtSecret, [
-        'rate limit',
-        limit.name,
-        subject,
-      ]),
+      keyHash: hashKey(configuration.jwtSecret, limit, subject),
       requestCount: 1,
       expiresAt: getInstant(clock, limit.windowMs),
     })
@@ -50,4 +50,17 @@ export async function enforceRateLimit(
       { 'retry-after': String(retryAfterSeconds) },
     );
   }
+}
+
+/** Uncounts a request that failed through no fault of `subject`. */
+export async function refundRateLimit(
+  { database, configuration }: ServerDependencies,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await database
+    .updateTable('rateLimits')
+    .set({ requestCount: sql`greatest(request_count - 1, 0)` })
+    .where('keyHash', '=', hashKey(configuration.jwtSecret, limit, subject))
+    .execute();
 }
