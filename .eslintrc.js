@@ -85,6 +85,7 @@ module.exports = {
         'bench/**',
         'dev/**',
         'e2e/**',
+        'reliability/**',
         'scripts/**',
         'server/**',
         'training/**',

@@ -15,6 +15,7 @@ import { createAuthRoutes } from './authRoutes';
 import { createResponse } from './networkFaults';
 import { createRestaurantRoutes } from './restaurantRoutes';
 import {
+  appendChanges,
   createServerState,
   FakeHttpError,
   listLogEntries,
@@ -105,8 +106,17 @@ export function createFakeServer(
       listLogEntries(state, restaurantId)
         .filter(({ change }) => change.entityType === entityType)
         .map(({ change }) => change.record as RecordByType[typeof entityType]),
-    setRole: (userId, role) =>
-      updateMembership(state, getUser(userId), { role }),
+    setRole(userId, role) {
+      const user = getUser(userId);
+      updateMembership(state, user, { role });
+      // The member's devices must pull the restaurant again, with or without `inviteCode`.
+      appendChanges(
+        state,
+        listLogEntries(state, user.restaurantId!)
+          .map(({ change }) => change)
+          .filter(({ entityType }) => entityType === 'restaurant'),
+      );
+    },
     removeMember: userId =>
       updateMembership(state, getUser(userId), {
         restaurantId: null,

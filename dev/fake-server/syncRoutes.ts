@@ -11,6 +11,7 @@ import {
 import type { Change } from '@frimas/domain/records/entities';
 import { decidePush } from '@frimas/domain/sync/decidePush';
 import { parseChange } from '@frimas/domain/sync/parseChange';
+import { parseReceipt } from '@frimas/domain/sync/parseReceipt';
 import type { Actor } from '@frimas/domain/sync/pushContext';
 import { authenticateMember } from './authRoutes';
 import {
@@ -44,16 +45,23 @@ export function createSyncRoutes(state: ServerState, pageSize: number): Routes {
   return {
     'POST /sync/push': (request): PushResponse => {
       const actor = authenticateMember(state, request);
-      const { sentAt, changes, writeCursor } = pushRequestSchema.parse(
-        request.body,
-      );
+      const {
+        sentAt,
+        changes,
+        writeCursor,
+        lostCursors = [],
+      } = pushRequestSchema.parse(request.body);
       getCursorIndex(state, writeCursor);
+      const isAfterRestore = lostCursors.some(cursor =>
+        state.changeLog.every(entry => entry.cursor !== cursor),
+      );
       const receivedAt = getServerTime(state);
       const { results, writes } = decidePush({
         parseResults: changes.map(parseChange),
         storedChanges: listLogEntries(state, actor.restaurantId).map(
           ({ change }) => redactChange(change, actor),
         ),
+        receipts: isAfterRestore ? changes.map(parseReceipt) : [],
         actor,
         sentAt,
         receivedAt,

@@ -45,13 +45,14 @@ interface PushParameters {
   deviceId: string;
   changes: Change[];
   writeCursor: string | null;
+  lostCursors?: string[];
   /** Called for each attempt, because the server reads any age of `sentAt` as clock skew. */
   getSentAt: () => string;
 }
 
 export function postChanges(
   client: ApiClient,
-  { deviceId, changes, writeCursor, getSentAt }: PushParameters,
+  { deviceId, changes, writeCursor, lostCursors, getSentAt }: PushParameters,
   signal?: AbortSignal,
 ): Promise<PushResponse> {
   return client.sendRequest({
@@ -62,6 +63,7 @@ export function postChanges(
       sentAt: getSentAt(),
       changes,
       writeCursor: writeCursor ?? undefined,
+      lostCursors,
     }),
     responseSchema: pushResponseSchema.refine(
       ({ results }) =>

@@ -23,6 +23,10 @@ export interface SyncProgress {
   cursor: string | null;
   /** From the last push. It lets the server detect a restore that lost records which were pushed but not yet pulled. */
   writeCursor: string | null;
+  /** The cursors held at the last `cursor_unknown`, which prove the restore to the server. */
+  lostCursors: string[];
+  /** Set by a failed push, until the queue is sent. */
+  reducedPushBytes: number | null;
   isInitialPullComplete: boolean;
   lastSyncedAt: string | null;
   /** Device time minus server time at the last push, or `null` when within `MAX_CLOCK_SKEW_MS`. */
@@ -62,6 +66,8 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   sync: {
     cursor: null,
     writeCursor: null,
+    lostCursors: [],
+    reducedPushBytes: null,
     isInitialPullComplete: false,
     lastSyncedAt: null,
     clockSkewMs: null,

@@ -2,9 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SyncProgress } from '../database/deviceState';
 import type { Failure } from './failure';
 
-export interface SyncStatus extends Omit<
+export interface SyncStatus extends Pick<
   SyncProgress,
-  'cursor' | 'writeCursor'
+  'isInitialPullComplete' | 'lastSyncedAt' | 'clockSkewMs'
 > {
   /** The connectivity flag, corrected to `true` by a successful sync. */
   isOnline: boolean;

@@ -18,6 +18,8 @@ export interface SyncContext extends SyncDependencies {
   actor: Actor;
   client: ApiClient;
   signal: AbortSignal;
+  /** Called when part of the work is done for good, so that a flaky link is not treated as a dead one. */
+  onProgress: () => void;
 }
 
 /** Runs `callback` in a transaction unless the sync was aborted, so that one account's response never reaches the next one's tables. */

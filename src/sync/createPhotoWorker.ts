@@ -14,6 +14,7 @@ export interface PhotoWorker {
 export function createPhotoWorker(
   dependencies: SyncDependencies,
   accountManager: AccountManager,
+  onProgress: () => void,
 ): PhotoWorker {
   let abortController = new AbortController();
   let lastPassPromise = Promise.resolve(true);
@@ -36,7 +37,13 @@ export function createPhotoWorker(
 
     session.signal.addEventListener('abort', abortUpload);
     try {
-      await uploadPhotos({ ...dependencies, actor, client, signal });
+      await uploadPhotos({
+        ...dependencies,
+        actor,
+        client,
+        signal,
+        onProgress,
+      });
       return true;
     } catch (error) {
       if (!signal.aborted && !(error instanceof RequestError)) {

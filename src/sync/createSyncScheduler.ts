@@ -29,11 +29,19 @@ export function createSyncScheduler(
   accountManager: AccountManager,
 ): SyncScheduler {
   const { clock, connectivity, lifecycle } = dependencies.services;
-  const worker = createSyncWorker(dependencies, accountManager);
-  const poller = createEventPoller(dependencies, requestSync);
   const backoff = createBackoff(clock, requestSync);
-  const photoWorker = createPhotoWorker(dependencies, accountManager);
+  const worker = createSyncWorker(
+    dependencies,
+    accountManager,
+    backoff.resetDelay,
+  );
+  const poller = createEventPoller(dependencies, requestSync);
   const photoBackoff = createBackoff(clock, uploadPhotos);
+  const photoWorker = createPhotoWorker(
+    dependencies,
+    accountManager,
+    photoBackoff.resetDelay,
+  );
   // The worker has already put any failure in the sync status.
   const syncThrottled = throttle(
     () => syncNow().catch(() => {}),

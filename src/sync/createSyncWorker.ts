@@ -16,6 +16,7 @@ export interface SyncWorker {
 export function createSyncWorker(
   dependencies: SyncDependencies,
   accountManager: AccountManager,
+  onProgress: () => void,
 ): SyncWorker {
   const { services, onStatusChange } = dependencies;
   let abortController = new AbortController();
@@ -40,6 +41,7 @@ export function createSyncWorker(
       actor,
       client: session.restaurantClient,
       signal,
+      onProgress,
     };
 
     session.signal.addEventListener('abort', abortSync);

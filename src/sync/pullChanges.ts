@@ -91,6 +91,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     // The rejection is thrown by the `await` below, once this page is stored.
     nextPagePromise.catch(() => {});
     await storePage(context, page);
+    context.onProgress();
     pulledCount += page.changes.length;
     context.onStatusChange({
       pullProgress:

@@ -18,17 +18,27 @@ import { runSyncTransaction, type SyncContext } from './SyncContext';
 /** Room for `deviceId`, `sentAt` and the separators. */
 const ENVELOPE_BYTES = 4096;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+/** About 30 readings, which a link of 2 kbit/s sends within the timeout. */
+const MIN_PUSH_BYTES = 64 * 1024;
 
-/** Returns the longest prefix of `entries` that fits in one request body, and at least one entry. */
-function limitBatchBytes(entries: OutboxEntry[]): OutboxEntry[] {
+interface Batch {
+  entries: OutboxEntry[];
+  /** An upper bound on the size of the request body. */
+  byteCount: number;
+}
+
+/** Returns the longest prefix of `entries` that fits in `maxBytes`, and at least one entry. */
+function takeBatch(entries: OutboxEntry[], maxBytes: number): Batch {
   let byteCount = ENVELOPE_BYTES;
   for (const [index, { change }] of entries.entries()) {
-    byteCount += JSON.stringify(change).length * MAX_UTF8_BYTES_PER_CODE_UNIT;
-    if (byteCount > MAX_PUSH_BODY_BYTES && index > 0) {
-      return entries.slice(0, index);
+    const entryBytes =
+      JSON.stringify(change).length * MAX_UTF8_BYTES_PER_CODE_UNIT;
+    if (byteCount + entryBytes > maxBytes && index > 0) {
+      return { entries: entries.slice(0, index), byteCount };
     }
+    byteCount += entryBytes;
   }
-  return entries;
+  return { entries, byteCount };
 }
 
 /** The server accepts only staff members. Recovery pushes owners as staff too, so that their names survive. */
@@ -50,10 +60,18 @@ async function pushBatch(
   }
 
   const deviceId = await services.deviceInfo.getDeviceId();
-  const { writeCursor } = await readDeviceState(database, 'sync');
+  const { writeCursor, lostCursors } = await readDeviceState(database, 'sync');
   const response = await postChanges(
     client,
-    { deviceId, changes: entries.map(getPushedChange), writeCursor, getSentAt },
+    {
+      deviceId,
+      changes: entries.map(getPushedChange),
+      writeCursor,
+      lostCursors: entries.some(entry => entry.isRecovery)
+        ? lostCursors
+        : undefined,
+      getSentAt,
+    },
     signal,
   );
 
@@ -77,11 +95,29 @@ async function pushBatch(
     'supersededEdit',
   ]);
   context.onStatusChange({ clockSkewMs });
+  if (results.some(({ status }) => status !== 'rejected')) {
+    context.onProgress();
+  }
+}
+
+/** A proxy's size limit, a timeout and a dropped connection can all be due to the batch's size, and look alike. */
+async function halveNextBatch(
+  context: SyncContext,
+  { byteCount }: Batch,
+): Promise<void> {
+  if (byteCount > MIN_PUSH_BYTES) {
+    await runSyncTransaction(context, transaction =>
+      updateDeviceState(transaction, 'sync', {
+        reducedPushBytes: Math.max(MIN_PUSH_BYTES, byteCount / 2),
+      }),
+    );
+  }
 }
 
 /** Pushes once each record that is pending now. A record saved meanwhile waits for the next sync. */
 export async function pushChanges(context: SyncContext): Promise<void> {
   const entryIds = await runSyncTransaction(context, listPendingEntryIds);
+  const { reducedPushBytes } = await readDeviceState(context.database, 'sync');
 
   for (let start = 0; start < entryIds.length; start += MAX_PUSH_CHANGE_COUNT) {
     let entries = await runSyncTransaction(context, transaction =>
@@ -91,9 +127,20 @@ export async function pushChanges(context: SyncContext): Promise<void> {
       ),
     );
     while (entries.length > 0) {
-      const batch = limitBatchBytes(entries);
-      await pushBatch(context, batch);
-      entries = entries.slice(batch.length);
+      const batch = takeBatch(entries, reducedPushBytes ?? MAX_PUSH_BODY_BYTES);
+      try {
+        await pushBatch(context, batch.entries);
+      } catch (error) {
+        await halveNextBatch(context, batch);
+        throw error;
+      }
+      entries = entries.slice(batch.entries.length);
     }
+  }
+
+  if (reducedPushBytes !== null) {
+    await runSyncTransaction(context, transaction =>
+      updateDeviceState(transaction, 'sync', { reducedPushBytes: null }),
+    );
   }
 }

@@ -1,3 +1,5 @@
+import { groupCorrections } from '@frimas/domain/corrections/resolveCorrections';
+import { DAY_MS, HOUR_MS } from '@frimas/domain/time/calendar';
 import { countOutboxEntries } from '../database/outbox';
 import { listSupersededEdits } from '../database/supersededEdits';
 import {
@@ -117,4 +119,72 @@ test('a reading that failed for a lost appliance is sent once the appliance is r
   await staffDevice.sync();
 
   expect(backend.listRecords(restaurantId, 'reading')).toHaveLength(1);
+});
+
+test('a restored reading keeps its receivedAt', async () => {
+  await saveReading(ownerDevice);
+  await ownerDevice.sync();
+
+  backend.clock.advanceTime(DAY_MS);
+  restoreBackup();
+  await ownerDevice.sync();
+
+  expect(backend.listRecords(restaurantId, 'reading')).toMatchObject([
+    { receivedAt: '2026-03-02T14:00:00.000Z' },
+  ]);
+});
+
+test('a deletion that synced late stays visible after a restore', async () => {
+  const { id } = await saveReading(ownerDevice);
+  await ownerDevice.sync();
+  await saveReading(ownerDevice, { amendsId: id, isVoid: true });
+  backend.clock.advanceTime(HOUR_MS);
+  await ownerDevice.sync();
+
+  restoreBackup();
+  await ownerDevice.sync();
+
+  expect(
+    groupCorrections(backend.listRecords(restaurantId, 'reading')),
+  ).toMatchObject([{ status: 'voided' }]);
+});
+
+test('the last correction stays current when an earlier one is restored after it', async () => {
+  const { id, takenAt } = await saveReading(ownerDevice);
+  await ownerDevice.sync();
+  await staffDevice.sync();
+  const restoreLaterBackup = backend.createBackup();
+  const amendment = { amendsId: id, takenAt, amendmentReason: 'Input error' };
+  await saveReading(ownerDevice, { ...amendment, valueC: 1 });
+  await ownerDevice.sync();
+  backend.clock.advanceTime(HOUR_MS);
+  await saveReading(staffDevice, { ...amendment, valueC: 2 });
+  await staffDevice.sync();
+
+  restoreLaterBackup();
+  await staffDevice.sync();
+  backend.clock.advanceTime(HOUR_MS);
+  await ownerDevice.sync();
+
+  expect(
+    groupCorrections(backend.listRecords(restaurantId, 'reading')),
+  ).toMatchObject([{ current: { valueC: 2 } }]);
+});
+
+test('a device whose clock is a day ahead restores a lost edit', async () => {
+  const restoreLaterBackup = backend.createBackup();
+  backend.clock.advanceTime(HOUR_MS);
+  await saveAppliance(ownerDevice, { name: 'Edited' });
+  await ownerDevice.sync();
+
+  restoreLaterBackup();
+  ownerDevice.services.clock = {
+    ...backend.clock,
+    getNowMs: () => backend.clock.getNowMs() + DAY_MS,
+  };
+  await ownerDevice.sync();
+
+  expect(backend.listRecords(restaurantId, 'appliance')).toMatchObject([
+    { name: 'Edited' },
+  ]);
 });

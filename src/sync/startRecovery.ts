@@ -8,7 +8,7 @@ import {
 import { checkPermission } from '@frimas/domain/sync/checkPermission';
 import type { Actor } from '@frimas/domain/sync/pushContext';
 import { sql } from 'kysely';
-import { updateDeviceState } from '../database/deviceState';
+import { readDeviceState, updateDeviceState } from '../database/deviceState';
 import { enqueueForRecovery } from '../database/outbox';
 import { requeueUploadedPhotos } from '../database/photos';
 import { bindList, listRecords, selectRecords } from '../database/records';
@@ -83,9 +83,11 @@ export async function startRecovery(context: SyncContext): Promise<void> {
       );
     }
     await requeueUploadedPhotos(transaction);
+    const { cursor, writeCursor } = await readDeviceState(transaction, 'sync');
     await updateDeviceState(transaction, 'sync', {
       cursor: null,
       writeCursor: null,
+      lostCursors: [cursor, writeCursor].filter(value => value !== null),
     });
   });
   context.onTablesChange([...ENTITY_TYPES, 'outbox', 'photo']);

@@ -57,5 +57,6 @@ export async function uploadPhotos(context: SyncContext): Promise<void> {
       recordUploadResult(transaction, mediaId, errorCode),
     );
     context.onTablesChange(['photo']);
+    context.onProgress();
   }
 }

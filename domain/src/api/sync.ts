@@ -11,6 +11,8 @@ export const pushRequestSchema = z.object({
   sentAt: instantSchema,
   changes: z.array(z.unknown()).max(MAX_PUSH_CHANGE_COUNT),
   writeCursor: cursorSchema.optional(),
+  /** The cursors that the client held at `cursor_unknown`. If they prove a restore, records keep their `receivedAt`. */
+  lostCursors: z.array(cursorSchema).max(2).optional(),
 });
 export type PushRequest = z.output<typeof pushRequestSchema>;
 
@@ -36,7 +38,7 @@ export interface PushResult extends Partial<Rejection> {
   status: 'accepted' | 'superseded' | 'rejected';
   /**
    * The server's version. It is omitted when there is none, and for an append-only
-   * record that this push inserted, whose `receivedAt` is `serverTime`.
+   * record that this push inserted with `serverTime` as its `receivedAt`.
    */
   record?: Change['record'];
 }

@@ -8,6 +8,7 @@ import {
 import { getLargeClockSkewMs } from '../time/clockSkew';
 import { decideChange, type Decision } from './decideChange';
 import type { ParseResult } from './parseChange';
+import type { Receipt } from './parseReceipt';
 import type { PushContext } from './pushContext';
 import { formatRecordKey } from './references';
 
@@ -15,6 +16,8 @@ export interface PushInput extends Omit<PushContext, 'findChange'> {
   parseResults: ParseResult[];
   /** The records named by `listReferencedKeys` that exist, as the actor would pull them. */
   storedChanges: Change[];
+  /** One per change. Pass them only with proof that a restore lost records: any other client could backdate with them. */
+  receipts?: (Receipt | undefined)[];
 }
 
 export interface PushDecision {
@@ -32,6 +35,7 @@ function formatChangeKey({ entityType, record }: Change): string {
 export function decidePush({
   parseResults,
   storedChanges,
+  receipts = [],
   actor,
   sentAt,
   receivedAt,
@@ -46,6 +50,8 @@ export function decidePush({
     receivedAt,
     findChange: key => storedByKey.get(formatRecordKey(key)),
   };
+  // A restored record's `updatedAt` is already in server time, so no clock skew applies.
+  const restoreContext = { ...context, sentAt: receivedAt };
   const serverFields = {
     restaurantId: actor.restaurantId,
     submittedBy: actor.userId,
@@ -53,13 +59,18 @@ export function decidePush({
     clockSkewMs: getLargeClockSkewMs(sentAt, receivedAt),
   };
 
-  const results = parseResults.map((parseResult): PushResult => {
+  const results = parseResults.map((parseResult, index): PushResult => {
+    const receipt = receipts[index];
     const id = parseResult.pushedId;
     const stored = parseResult.key
       ? context.findChange(parseResult.key)
       : undefined;
     const decision: Decision = parseResult.isValid
-      ? decideChange(parseResult.change, stored, context)
+      ? decideChange(
+          parseResult.change,
+          stored,
+          receipt ? restoreContext : context,
+        )
       : {
           outcome: 'rejected',
           rejection: {
@@ -83,7 +94,7 @@ export function decidePush({
       case 'write': {
         const write = addServerFields(
           decision.change,
-          serverFields,
+          receipt ? { ...serverFields, ...receipt } : serverFields,
           stored?.record,
         );
         const key = formatChangeKey(write);
@@ -92,9 +103,10 @@ export function decidePush({
         return {
           id,
           status: 'accepted',
-          record: hasEntityType(write, LAST_WRITER_WINS_TYPES)
-            ? write.record
-            : undefined,
+          record:
+            receipt || hasEntityType(write, LAST_WRITER_WINS_TYPES)
+              ? write.record
+              : undefined,
         };
       }
     }

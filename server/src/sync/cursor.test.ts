@@ -1,8 +1,10 @@
 import {
   APPLIANCE_ID,
+  CREATED_AT,
   createAppliance,
   createReading,
 } from '@frimas/domain/testing/factories';
+import { randomUUID } from 'node:crypto';
 import { signUpOwner, type TestMember } from '../testing/accounts';
 import { backUpDatabase, restoreDatabase } from '../testing/backup';
 import {
@@ -93,3 +95,57 @@ describe.each([0, 1, 3])(
     });
   },
 );
+
+describe('a pushed receivedAt', () => {
+  const PUSHED_RECEIVED_AT = '2026-01-01T00:00:00.000Z';
+  let testServer: TestServer;
+  let owner: TestMember;
+  const cursors = {
+    known: '',
+    lost: '',
+    forged: `9.${randomUUID()}.signature`,
+    foreign: '',
+  };
+
+  beforeAll(async () => {
+    testServer = await createTestServer();
+    const { databaseUrl } = testServer.configuration;
+    owner = await signUpOwner(testServer);
+    await pushRecords(testServer, owner, 'appliance', [
+      createAppliance({ id: APPLIANCE_ID }),
+    ]);
+    cursors.known = (await pullPage(testServer, owner)).cursor;
+    const backup = backUpDatabase(databaseUrl);
+    await pushRecords(testServer, owner, 'reading', [createReading()]);
+    cursors.lost = (await pullPage(testServer, owner)).cursor;
+    restoreDatabase(databaseUrl, backup);
+    const otherOwner = await signUpOwner(testServer);
+    cursors.foreign = (await pullPage(testServer, otherOwner)).cursor;
+  });
+  afterAll(() => testServer.close());
+
+  async function pushWithCursor(cursor: string) {
+    const record = createReading({ receivedAt: PUSHED_RECEIVED_AT });
+    await sendRequest(testServer, owner, 'POST /sync/push', {
+      ...createPushRequest(testServer, [{ entityType: 'reading', record }]),
+      lostCursors: [cursor],
+    });
+    const readings = await pullRecords(testServer, owner, 'reading');
+    return readings.find(({ id }) => id === record.id);
+  }
+
+  test('is kept with a cursor that a restore lost', async () => {
+    expect(await pushWithCursor(cursors.lost)).toMatchObject({
+      receivedAt: PUSHED_RECEIVED_AT,
+    });
+  });
+
+  test.each(['known', 'forged', 'foreign'] as const)(
+    'is ignored with a %s cursor',
+    async kind => {
+      expect(await pushWithCursor(cursors[kind])).toMatchObject({
+        receivedAt: CREATED_AT,
+      });
+    },
+  );
+});

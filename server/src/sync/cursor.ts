@@ -1,13 +1,28 @@
 /**
  * A cursor is `<change number>.<id of the batch that holds it>`. Batch ids are random, so
  * a cursor from beyond a restored backup stays unknown after its number is used again.
+ * Clients receive it with a `.<signature>` suffix, which tells a lost cursor from a forged one.
  */
 import { sql, type RawBuilder } from 'kysely';
+import { computeKeyedHash } from '../auth/hashes';
 import type { Database } from '../database/createDatabase';
+import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import { selectLastChangeNumber } from './changeNumbers';
 
-const CURSOR_PATTERN = /^(\d{1,15})\.[\da-f-]{36}$/;
+const CURSOR_PATTERN = /^(\d{1,15})\.[\da-f-]{36}(\.[\w-]+)?$/;
+
+export function signCursor(
+  secret: string,
+  restaurantId: string,
+  cursor: string,
+): string {
+  return `${cursor}.${computeKeyedHash(secret, ['cursor', restaurantId, cursor])}`;
+}
+
+function removeSignature(cursor: string): string {
+  return cursor.split('.', 2).join('.');
+}
 
 export function createUnknownCursorError(): ApiError {
   return new ApiError(
@@ -45,7 +60,7 @@ export function selectIsCursorKnown(
   cursor: string | undefined,
 ): RawBuilder<boolean> {
   return cursor
-    ? sql`(${selectCursor(restaurantId, parseChangeNumber(cursor))} is not distinct from ${cursor})`
+    ? sql`(${selectCursor(restaurantId, parseChangeNumber(cursor))} is not distinct from ${removeSignature(cursor)})`
     : sql`true`;
 }
 
@@ -67,4 +82,33 @@ export async function getLatestCursor(
     throw createUnknownCursorError();
   }
   return latestCursor;
+}
+
+/** Tells whether the server issued one of `cursors` and no longer knows it, which only a restore can cause. */
+export async function hasLostCursor(
+  {
+    database,
+    configuration,
+  }: Pick<ServerDependencies, 'database' | 'configuration'>,
+  restaurantId: string,
+  cursors: string[] = [],
+): Promise<boolean> {
+  const issuedCursors = cursors.filter(
+    cursor =>
+      cursor ===
+      signCursor(
+        configuration.jwtSecret,
+        restaurantId,
+        removeSignature(cursor),
+      ),
+  );
+  for (const cursor of issuedCursors) {
+    const { isKnown } = await database
+      .selectNoFrom(selectIsCursorKnown(restaurantId, cursor).as('isKnown'))
+      .executeTakeFirstOrThrow();
+    if (!isKnown) {
+      return true;
+    }
+  }
+  return false;
 }

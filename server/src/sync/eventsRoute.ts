@@ -10,7 +10,7 @@ import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/ApiServer';
 import { getActor } from '../members/membership';
 import { deliverReminders } from '../reminders/deliverReminders';
-import { getLatestCursor } from './cursor';
+import { getLatestCursor, parseChangeNumber } from './cursor';
 import { startLongPoll, type LongPoll } from './longPoll';
 import { createNotificationListener } from './notifications';
 
@@ -25,7 +25,8 @@ async function readEvents(
     query.since,
   );
   return {
-    hasChanges: latestCursor !== query.since,
+    hasChanges:
+      parseChangeNumber(latestCursor) > parseChangeNumber(query.since),
     reminders: query.deviceToken
       ? await deliverReminders(database, actor, query.deviceToken)
       : [],

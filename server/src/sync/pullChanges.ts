@@ -1,26 +1,28 @@
 import { PULL_PAGE_SIZE } from '@frimas/domain/limits';
 import { ENTITY_TYPES } from '@frimas/domain/records/entities';
+import type { Actor } from '@frimas/domain/sync/pushContext';
 import { sql } from 'kysely';
-import type { Database } from '../database/createDatabase';
+import type { ServerDependencies } from '../dependencies';
 import { selectLastChangeNumber } from './changeNumbers';
 import {
   createUnknownCursorError,
   parseChangeNumber,
   selectCursor,
   selectIsCursorKnown,
+  signCursor,
 } from './cursor';
-import { selectChangeJson, type ReadScope } from './readChanges';
+import { selectChangeJson } from './readChanges';
 
 /**
  * Returns the JSON text of a `PullResponse` that covers the `PULL_PAGE_SIZE` change numbers
  * after `since`. One statement reads the records and the cursor, so they share a snapshot.
  */
 export async function pullChanges(
-  database: Database,
-  scope: ReadScope,
+  { database, configuration }: ServerDependencies,
+  { restaurantId, role }: Actor,
   { since, writeCursor }: { since?: string; writeCursor?: string },
 ): Promise<string> {
-  const { restaurantId } = scope;
+  const scope = { restaurantId, role, publicUrl: configuration.publicUrl };
   const startNumber = parseChangeNumber(since);
   const endNumber = startNumber + PULL_PAGE_SIZE;
   const lastNumber = selectLastChangeNumber(restaurantId);
@@ -52,6 +54,7 @@ export async function pullChanges(
   }
 
   const remainingCount = Math.max(0, page.lastNumber - endNumber);
+  const cursor = signCursor(configuration.jwtSecret, restaurantId, page.cursor);
   // Splicing PostgreSQL's JSON in avoids parsing and serializing a megabyte per page.
-  return `{"changes":[${page.changesJson ?? ''}],"cursor":"${page.cursor}","hasMore":${remainingCount > 0},"remainingCount":${remainingCount}}`;
+  return `{"changes":[${page.changesJson ?? ''}],"cursor":"${cursor}","hasMore":${remainingCount > 0},"remainingCount":${remainingCount}}`;
 }

@@ -1,12 +1,13 @@
 import type { PushRequest, PushResponse } from '@frimas/domain/api/sync';
 import { decidePush } from '@frimas/domain/sync/decidePush';
 import { parseChange } from '@frimas/domain/sync/parseChange';
+import { parseReceipt } from '@frimas/domain/sync/parseReceipt';
 import type { Actor } from '@frimas/domain/sync/pushContext';
 import { listReferencedKeys } from '@frimas/domain/sync/references';
 import { getInstant } from '../clock';
 import type { ServerDependencies } from '../dependencies';
 import { runAsMember } from '../members/membership';
-import { getLatestCursor } from './cursor';
+import { getLatestCursor, hasLostCursor, signCursor } from './cursor';
 import { readChanges } from './readChanges';
 import { writeChanges } from './writeChanges';
 
@@ -24,19 +25,33 @@ export function pushChanges(
       { ...actor, publicUrl: configuration.publicUrl },
       listReferencedKeys(parseResults),
     );
+    const isAfterRestore = await hasLostCursor(
+      { database: transaction, configuration },
+      actor.restaurantId,
+      request.lostCursors,
+    );
     const { results, writes } = decidePush({
       parseResults,
       storedChanges,
+      receipts: isAfterRestore ? request.changes.map(parseReceipt) : [],
       actor,
       sentAt: request.sentAt,
       receivedAt,
     });
     await writeChanges(transaction, actor.restaurantId, writes);
-    const writeCursor = await getLatestCursor(
+    const latestCursor = await getLatestCursor(
       transaction,
       actor.restaurantId,
       request.writeCursor,
     );
-    return { serverTime: receivedAt, results, writeCursor };
+    return {
+      serverTime: receivedAt,
+      results,
+      writeCursor: signCursor(
+        configuration.jwtSecret,
+        actor.restaurantId,
+        latestCursor,
+      ),
+    };
   });
 }

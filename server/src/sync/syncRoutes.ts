@@ -10,8 +10,6 @@ export function registerSyncRoutes(
   server: ApiServer,
   dependencies: ServerDependencies,
 ): void {
-  const { database, configuration } = dependencies;
-
   server.post(
     '/sync/push',
     {
@@ -33,11 +31,7 @@ export function registerSyncRoutes(
     },
     async ({ actor, query }, reply) => {
       const [pageJson] = await Promise.all([
-        pullChanges(
-          database,
-          { ...actor, publicUrl: configuration.publicUrl },
-          query,
-        ),
+        pullChanges(dependencies, actor, query),
         recordSyncTime(dependencies, actor),
       ]);
       return reply.type('application/json').send(pageJson);

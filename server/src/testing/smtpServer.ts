@@ -12,7 +12,7 @@ export interface TestSmtpServer {
 }
 
 /** Starts an SMTP server on loopback. It refuses `REFUSED_EMAIL` with a reply that quotes the address. */
-export async function startSmtpServer(): Promise<TestSmtpServer> {
+export async function startSmtpServer(port = 0): Promise<TestSmtpServer> {
   const messages: string[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -29,7 +29,7 @@ export async function startSmtpServer(): Promise<TestSmtpServer> {
       callback();
     },
   });
-  const socket = smtpServer.listen(0, '127.0.0.1');
+  const socket = smtpServer.listen(port, '127.0.0.1');
   await once(socket, 'listening');
   return {
     url: `smtp://127.0.0.1:${socket.address().port}`,
