@@ -19,8 +19,8 @@ import {
 } from './historyEntries';
 import type { Database } from './schema';
 
-/** A page is the fewest whole days that hold this many matching rows. */
-export const PAGE_ROW_COUNT = 20;
+/** A page is the fewest whole days that hold this many matching rows, about one tablet screen. */
+export const PAGE_ROW_COUNT = 12;
 
 /** Contains every date that a record's schema accepts. */
 const UNBOUNDED_RANGE: DateRange = {

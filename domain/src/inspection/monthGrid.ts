@@ -1,3 +1,4 @@
+import { compareNames } from '../format/compareNames';
 import { isOutOfRangeEntry, type HistoryEntry } from '../history/historyEntry';
 import type { SafeRange } from '../readings/safeRange';
 import type { Appliance } from '../records/appliance';
@@ -59,8 +60,6 @@ export interface MonthGrid {
   outOfRangeEntries: HistoryEntry<'reading'>[];
 }
 
-const nameCollator = new Intl.Collator('fr', { numeric: true });
-
 /** Returns the dates whose completions decide the weekly and monthly tasks in `range`. */
 export function getCompletionRange(range: DateRange): DateRange {
   const month = getMonthRange(range.startDate);
@@ -103,7 +102,7 @@ function compareTasks(first: CleaningTask, second: CleaningTask): number {
   return (
     TASK_FREQUENCIES.indexOf(first.frequency) -
       TASK_FREQUENCIES.indexOf(second.frequency) ||
-    nameCollator.compare(first.name, second.name)
+    compareNames(first.name, second.name)
   );
 }
 
@@ -164,7 +163,7 @@ export function buildMonthGrid({
   return {
     dates,
     applianceRows: [...appliances]
-      .sort((first, second) => nameCollator.compare(first.name, second.name))
+      .sort((first, second) => compareNames(first.name, second.name))
       .map(createApplianceRow)
       .filter(hasActiveCell),
     taskRows: [...tasks]

@@ -1,3 +1,4 @@
+import { compareNames } from '@frimas/domain/format/compareNames';
 import type { HistoryFilter } from '@frimas/domain/history/historyFilter';
 import {
   ENTRY_TYPE_LABELS,
@@ -24,12 +25,10 @@ interface FilterBarProps {
   onChange: (filter: HistoryFilter) => void;
 }
 
-const nameCollator = new Intl.Collator('fr', { numeric: true });
-
 function compareAppliances(first: Appliance, second: Appliance): number {
   return (
     Number(first.archived) - Number(second.archived) ||
-    nameCollator.compare(first.name, second.name)
+    compareNames(first.name, second.name)
   );
 }
 
