@@ -12,6 +12,7 @@ import { jwtDecode } from 'jwt-decode';
 import { v4 as createUuid } from 'uuid';
 import {
   FakeHttpError,
+  updateMembership,
   type FakeRequest,
   type Routes,
   type ServerState,
@@ -136,11 +137,11 @@ export function createAuthRoutes(state: ServerState): Routes {
       const { sessionId, user } = findSession(refreshToken);
       return issueTokens(sessionId, user, [refreshToken]);
     },
-    'PATCH /account': request =>
-      Object.assign(
-        authenticateUser(state, request).user,
-        accountUpdateSchema.parse(request.body),
-      ),
+    'PATCH /account': request => {
+      const { user } = authenticateUser(state, request);
+      updateMembership(state, user, accountUpdateSchema.parse(request.body));
+      return user;
+    },
     'POST /auth/sign-out': ({ body }) => {
       const { refreshToken } = refreshRequestSchema.parse(body);
       state.sessionsById.delete(findSession(refreshToken).sessionId);

@@ -41,6 +41,7 @@ export const accountEn: typeof accountFr = {
     unsynced_one: '{{count}} record is not synced. It will be lost for good.',
     unsynced_other:
       '{{count}} records are not synced. They will be lost for good.',
+    irreversible: 'This cannot be undone.',
     confirm: 'Delete for good',
   },
   deleteAccount: {
@@ -51,7 +52,6 @@ export const accountEn: typeof accountFr = {
     },
     kept: 'Your synced records, with your name: they are part of the restaurant’s logbook.',
     question: 'Delete your account?',
-    irreversible: 'This cannot be undone.',
     lastOwner: {
       title: 'You are the only owner',
       message:
@@ -73,6 +73,7 @@ export const accountEn: typeof accountFr = {
       message: 'Keep a copy: an inspector may still ask for your records.',
       action: 'Export the logbook',
     },
+    question: 'Delete the restaurant?',
     confirmationLabel: 'To confirm, type “{{name}}”',
     nameMismatch: 'This is not the restaurant’s name.',
     otherOwners: {

@@ -1,7 +1,6 @@
 import type { hoursFr } from '../fr/hours';
 
 export const hoursEn: typeof hoursFr = {
-  settingsSection: 'Kitchen',
   title: 'Opening hours',
   message:
     'No reading is due while the kitchen is closed. A change applies from today on.',

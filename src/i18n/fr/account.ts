@@ -40,6 +40,7 @@ export const accountFr = {
       '{{count}} inscription n’est pas synchronisée. Elle sera perdue pour de bon.',
     unsynced_other:
       '{{count}} inscriptions ne sont pas synchronisées. Elles seront perdues pour de bon.',
+    irreversible: 'Cette action ne peut pas être annulée.',
     confirm: 'Supprimer pour de bon',
   },
   deleteAccount: {
@@ -50,7 +51,6 @@ export const accountFr = {
     },
     kept: 'Vos inscriptions synchronisées, avec votre nom : elles font partie du registre du restaurant.',
     question: 'Supprimer votre compte?',
-    irreversible: 'Cette action ne peut pas être annulée.',
     lastOwner: {
       title: 'Vous êtes le seul exploitant',
       message:
@@ -73,6 +73,7 @@ export const accountFr = {
         'Gardez une copie : un inspecteur peut encore demander vos registres.',
       action: 'Exporter le registre',
     },
+    question: 'Supprimer le restaurant?',
     confirmationLabel: 'Pour confirmer, tapez « {{name}} »',
     nameMismatch: 'Ce n’est pas le nom du restaurant.',
     otherOwners: {

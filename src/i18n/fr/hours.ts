@@ -1,5 +1,4 @@
 export const hoursFr = {
-  settingsSection: 'Cuisine',
   title: 'Heures d’ouverture',
   message:
     'Aucun relevé n’est demandé quand la cuisine est fermée. Un changement s’applique à partir d’aujourd’hui.',

@@ -71,7 +71,7 @@ export const teamFr = {
   author: {
     title: 'Qui remplit le registre?',
     addOwnName: 'Ajouter mon nom',
-    change: 'Au nom de {{name}}. Changer de personne',
+    change: '{{name}}, changer de personne',
     emptyTitle: 'Aucun nom pour l’instant',
     emptyMessage: 'Ajoutez le vôtre une seule fois. Aucun compte n’est requis.',
   },

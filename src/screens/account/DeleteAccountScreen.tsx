@@ -59,7 +59,7 @@ export function DeleteAccountScreen(): ReactElement {
       footer={
         <Button
           variant="danger"
-          label={t('account.deletion.confirm')}
+          label={t('common.continue')}
           isDisabled={!isOnline}
           onPress={() => setIsConfirming(true)}
         />
@@ -78,8 +78,8 @@ export function DeleteAccountScreen(): ReactElement {
           isDestructive
           icon="trash-outline"
           title={t('account.deleteAccount.question')}
-          message={t('account.deleteAccount.irreversible')}
-          confirmLabel={t('common.delete')}
+          message={t('account.deletion.irreversible')}
+          confirmLabel={t('account.deletion.confirm')}
           successMessage={t('account.deleteAccount.done')}
           runAction={() => dispatch(deleteAccount()).unwrap()}
           onClose={() => setIsConfirming(false)}

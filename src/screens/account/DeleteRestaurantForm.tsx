@@ -1,22 +1,15 @@
-import { foldText } from '@frimas/domain/menu/foldText';
 import type { Restaurant } from '@frimas/domain/records/restaurant';
 import { getLocalDate } from '@frimas/domain/time/zonedTime';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { FailureBanner } from '../../components/FailureBanner';
-import { FormTextField } from '../../components/form/FormFields';
-import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
-import { useToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
 import { useStackNavigation } from '../../navigation/stack';
-import { deleteRestaurant } from '../../store/accountActions';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/syncSlice';
-import { useAsyncAction } from '../../store/useAsyncAction';
+import { DeleteRestaurantDialog } from './DeleteRestaurantDialog';
 import { DeletionSummary } from './DeletionSummary';
 import { DeletionWarnings } from './DeletionWarnings';
 
@@ -28,25 +21,8 @@ export function DeleteRestaurantForm({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { clock } = useServices();
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
   const isOnline = useAppSelector(selectIsOnline);
-  const formSchema = z.object({
-    typedName: z
-      .string()
-      .refine(
-        typedName => foldText(typedName) === foldText(restaurant.name),
-        'account.deleteRestaurant.nameMismatch',
-      ),
-  });
-  const { control, handleSubmit } = useZodForm(formSchema, { typedName: '' });
-
-  const deletion = useAsyncAction(
-    handleSubmit(async () => {
-      await dispatch(deleteRestaurant()).unwrap();
-      showToast(t('account.deleteRestaurant.done'));
-    }),
-  );
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function openFullExport(): void {
     const { createdAt, timezone } = restaurant;
@@ -59,16 +35,12 @@ export function DeleteRestaurantForm({
     <Screen
       title={t('account.deleteRestaurant.title')}
       footer={
-        <>
-          <FailureBanner failure={deletion.failure} />
-          <Button
-            variant="danger"
-            label={t('account.deletion.confirm')}
-            isDisabled={!isOnline}
-            isLoading={deletion.isPending}
-            onPress={deletion.run}
-          />
-        </>
+        <Button
+          variant="danger"
+          label={t('common.continue')}
+          isDisabled={!isOnline}
+          onPress={() => setIsConfirming(true)}
+        />
       }
     >
       <DeletionWarnings />
@@ -89,14 +61,12 @@ export function DeleteRestaurantForm({
         ]}
         keptItem={t('account.deleteRestaurant.kept')}
       />
-      <FormTextField
-        control={control}
-        name="typedName"
-        label={t('account.deleteRestaurant.confirmationLabel', {
-          name: restaurant.name,
-        })}
-        autoCorrect={false}
-      />
+      {isConfirming && (
+        <DeleteRestaurantDialog
+          restaurantName={restaurant.name}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </Screen>
   );
 }

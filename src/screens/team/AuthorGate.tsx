@@ -40,12 +40,9 @@ function SharedDeviceGate({ children }: AuthorGateProps): ReactElement {
 
   return (
     <>
-      {isSelecting && (
-        <AuthorPicker selectedId={authorId} onSelect={selectAuthor} />
-      )}
       {authorId !== null && (
-        // The form stays mounted during a change of author, so that it keeps its input.
-        <View style={isSelecting ? styles.hiddenForm : styles.form}>
+        // The form stays mounted under the picker, so that it keeps its input.
+        <View aria-hidden={isSelecting} style={styles.form}>
           <SelectedAuthorIdContext value={authorId}>
             <DefaultHeaderActionContext
               value={
@@ -58,6 +55,11 @@ function SharedDeviceGate({ children }: AuthorGateProps): ReactElement {
               {children}
             </DefaultHeaderActionContext>
           </SelectedAuthorIdContext>
+        </View>
+      )}
+      {isSelecting && (
+        <View style={StyleSheet.absoluteFill}>
+          <AuthorPicker selectedId={authorId} onSelect={selectAuthor} />
         </View>
       )}
     </>
@@ -76,5 +78,4 @@ export function AuthorGate({ children }: AuthorGateProps): ReactElement {
 
 const styles = StyleSheet.create({
   form: { flex: 1 },
-  hiddenForm: { display: 'none' },
 });
