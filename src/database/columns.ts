@@ -75,6 +75,7 @@ export const COLUMN_ENCODINGS: {
     maintenanceEveryDays: 'scalar',
     usageHours: 'json',
     archived: 'boolean',
+    previousSchedules: 'json',
   },
   cleaningTask: {
     ...EDITABLE_COLUMNS,
@@ -82,6 +83,7 @@ export const COLUMN_ENCODINGS: {
     area: 'scalar',
     frequency: 'scalar',
     active: 'boolean',
+    previousSchedules: 'json',
   },
   dish: {
     ...EDITABLE_COLUMNS,

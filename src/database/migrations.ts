@@ -51,6 +51,7 @@ const INITIAL_SCHEMA = [
     maintenanceEveryDays INTEGER,
     usageHours TEXT,
     archived INTEGER NOT NULL,
+    previousSchedules TEXT NOT NULL,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL)`,
 
@@ -59,6 +60,7 @@ const INITIAL_SCHEMA = [
     area TEXT NOT NULL,
     frequency TEXT NOT NULL,
     active INTEGER NOT NULL,
+    previousSchedules TEXT NOT NULL,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL)`,
 

@@ -1,15 +1,17 @@
 /** Why a day has no record. */
 
 import type { Appliance } from '../records/appliance';
-import type { CleaningTask } from '../records/cleaningTask';
+import type { CleaningTask, TaskSchedule } from '../records/cleaningTask';
 import {
+  getOpenPeriod,
   isOpenDate,
   listUsagePeriods,
   type RestaurantHours,
 } from '../schedule/openingHours';
+import { findPreviousSchedule } from '../schedule/previousSchedules';
 import { getTaskPeriod } from '../schedule/taskSchedule';
 import { addDays, listDates } from '../time/calendar';
-import { getLocalDate, type TimeRange } from '../time/zonedTime';
+import { getTimeMs, type TimeRange } from '../time/zonedTime';
 import type { CellStatus } from './gridCell';
 
 export interface GridCalendar {
@@ -17,17 +19,19 @@ export interface GridCalendar {
   currentDate: string;
 }
 
-/** Archiving is a record's last edit, so its date is that of `updatedAt`. */
-function isActiveOn(
-  { createdAt, updatedAt }: Appliance | CleaningTask,
-  isArchived: boolean,
+/** Returns the last instant of `date`, or of its hours if they end earlier. The schedule in force then decides the date. */
+function getDayEndMs(restaurant: RestaurantHours, date: string): number {
+  const midnightMs = getTimeMs(addDays(date, 1), '00:00', restaurant.timezone);
+  const closingMs = getOpenPeriod(restaurant, date)?.endMs ?? midnightMs;
+  return Math.min(closingMs, midnightMs) - 1;
+}
+
+export function getTaskScheduleOn(
+  restaurant: RestaurantHours,
+  task: CleaningTask,
   date: string,
-  timezone: string,
-): boolean {
-  if (date < getLocalDate(Date.parse(createdAt), timezone)) {
-    return false;
-  }
-  return !isArchived || date < getLocalDate(Date.parse(updatedAt), timezone);
+): TaskSchedule {
+  return findPreviousSchedule(task, getDayEndMs(restaurant, date)) ?? task;
 }
 
 export function getEmptyApplianceStatus(
@@ -36,7 +40,10 @@ export function getEmptyApplianceStatus(
   outOfServicePeriods: readonly TimeRange[],
   date: string,
 ): CellStatus {
-  if (!isActiveOn(appliance, appliance.archived, date, restaurant.timezone)) {
+  const dayEndMs = getDayEndMs(restaurant, date);
+  const { archived, usageHours } =
+    findPreviousSchedule(appliance, dayEndMs) ?? appliance;
+  if (archived || dayEndMs < Date.parse(appliance.createdAt)) {
     return 'inactive';
   }
   if (date > currentDate) {
@@ -45,11 +52,7 @@ export function getEmptyApplianceStatus(
   if (!isOpenDate(restaurant, date)) {
     return 'closed';
   }
-  const lastUsagePeriod = listUsagePeriods(
-    restaurant,
-    appliance.usageHours,
-    date,
-  ).pop();
+  const lastUsagePeriod = listUsagePeriods(restaurant, usageHours, date).pop();
   if (!lastUsagePeriod) {
     return 'notDue';
   }
@@ -71,7 +74,8 @@ export function getEmptyTaskStatus(
   completionDates: readonly string[],
   date: string,
 ): CellStatus {
-  if (!isActiveOn(task, !task.active, date, restaurant.timezone)) {
+  const { active, frequency } = getTaskScheduleOn(restaurant, task, date);
+  if (!active || getDayEndMs(restaurant, date) < Date.parse(task.createdAt)) {
     return 'inactive';
   }
   if (date > currentDate) {
@@ -80,7 +84,7 @@ export function getEmptyTaskStatus(
   if (!isOpenDate(restaurant, date)) {
     return 'closed';
   }
-  const { startDate, endDate } = getTaskPeriod(task.frequency, date);
+  const { startDate, endDate } = getTaskPeriod(frequency, date);
   if (
     completionDates.some(
       completionDate =>

@@ -5,7 +5,7 @@ import type { Reading } from '../records/reading';
  * - `inRange`, `outOfRange`, `done`: the day has a record that counts. These win over every other status.
  * - `noRecord`: a record was expected. For a weekly or monthly task, only the last open day of a missed period.
  * - `notDue`: any other open day of a weekly or monthly task, or a day outside an appliance's own hours.
- * - `inactive`: before the appliance or task was created, or since it was archived.
+ * - `inactive`: before the appliance or task was created, or while it was archived or inactive.
  * - `future`: a day that has not ended.
  */
 export type CellStatus =

@@ -13,6 +13,7 @@ import { buildMonthGrid, getCompletionRange } from './monthGrid';
 
 // April 1 is a Wednesday.
 const APRIL = { startDate: '2026-04-01', endDate: '2026-04-30' };
+const IN_USE = { archived: false, usageHours: null };
 const APRIL_10 = '2026-04-10T14:00:00.000Z';
 
 function buildAprilGrid({
@@ -70,6 +71,10 @@ function createEvent(kind, date) {
     date,
     createdAt: `${date}T14:00:00.000Z`,
   });
+}
+
+function createPreviousSchedule(endDay, schedule) {
+  return { endedAt: `2026-04-${endDay}T14:00:00.000Z`, schedule };
 }
 
 describe('a day with readings', () => {
@@ -137,12 +142,57 @@ describe('a day without readings', () => {
     [
       'inactive',
       'after the appliance was archived',
-      { appliance: { archived: true, updatedAt: '2026-04-09T14:00:00.000Z' } },
+      {
+        appliance: {
+          archived: true,
+          previousSchedules: [createPreviousSchedule('09', IN_USE)],
+        },
+      },
     ],
     [
       'noRecord',
       'before the appliance was archived',
-      { appliance: { archived: true, updatedAt: '2026-04-11T14:00:00.000Z' } },
+      {
+        appliance: {
+          archived: true,
+          previousSchedules: [createPreviousSchedule('11', IN_USE)],
+        },
+      },
+    ],
+    [
+      'inactive',
+      'while an appliance that is now unarchived was archived',
+      {
+        appliance: {
+          previousSchedules: [
+            createPreviousSchedule('09', IN_USE),
+            createPreviousSchedule('20', { archived: true, usageHours: null }),
+          ],
+        },
+      },
+    ],
+    [
+      'inactive',
+      'when the appliance was created after closing',
+      {
+        restaurant: {
+          openingHours: Array(7).fill({ opensAt: '07:00', closesAt: '15:00' }),
+        },
+        appliance: { createdAt: '2026-04-10T22:00:00.000Z' },
+      },
+    ],
+    [
+      'noRecord',
+      'before the appliance was given hours that exclude it',
+      {
+        restaurant: {
+          openingHours: Array(7).fill({ opensAt: '17:00', closesAt: '22:00' }),
+        },
+        appliance: {
+          usageHours: { opensAt: '11:00', closesAt: '14:00' },
+          previousSchedules: [createPreviousSchedule('11', IN_USE)],
+        },
+      },
     ],
     [
       'outOfService',
@@ -203,6 +253,27 @@ describe('a task', () => {
     };
 
     expect(listTaskDays('noRecord', options)).toEqual([12, 19, 26]);
+  });
+
+  test('that became weekly keeps its missed days', () => {
+    const task = {
+      frequency: 'weekly',
+      previousSchedules: [
+        createPreviousSchedule('03', { active: true, frequency: 'daily' }),
+      ],
+    };
+
+    expect(listTaskDays('noRecord', { task })).toEqual([1, 2, 5, 12, 19, 26]);
+  });
+
+  test('that was reactivated is not missed on its inactive days', () => {
+    const task = {
+      previousSchedules: [
+        createPreviousSchedule('29', { active: false, frequency: 'daily' }),
+      ],
+    };
+
+    expect(listTaskDays('noRecord', { task })).toEqual([29, 30]);
   });
 
   test('that is monthly is missed once', () => {

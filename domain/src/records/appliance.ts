@@ -12,6 +12,7 @@ import {
   temperatureSchema,
   type ServerFields,
 } from './fields';
+import { createPreviousSchedulesSchema } from './previousSchedules';
 
 export const APPLIANCE_TYPES = [
   'fridge',
@@ -21,6 +22,12 @@ export const APPLIANCE_TYPES = [
   'other',
 ] as const;
 export type ApplianceType = (typeof APPLIANCE_TYPES)[number];
+
+const applianceScheduleSchema = z.object({
+  archived: z.boolean(),
+  usageHours: dailyHoursSchema.nullable(),
+});
+export type ApplianceSchedule = z.output<typeof applianceScheduleSchema>;
 
 export const applianceSchema = z
   .object({
@@ -39,6 +46,7 @@ export const applianceSchema = z
     /** The appliance's own daily hours; `null` follows the restaurant's. */
     usageHours: dailyHoursSchema.nullable().default(null),
     archived: z.boolean().default(false),
+    previousSchedules: createPreviousSchedulesSchema(applianceScheduleSchema),
     createdAt: instantSchema,
     updatedAt: instantSchema,
   })

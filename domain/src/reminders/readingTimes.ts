@@ -1,10 +1,10 @@
 import { getOpenAlert } from '../schedule/alert';
 import type { RestaurantHours } from '../schedule/openingHours';
+import { getApplianceStartMs } from '../schedule/previousSchedules';
 import { getReadingSchedule } from '../schedule/readingSchedule';
 import type { ApplianceState } from '../schedule/snapshot';
 import { findNextUsageTimeMs } from '../schedule/usageTime';
 import { HOUR_MS } from '../time/calendar';
-import { getEffectiveInstant } from '../time/clockSkew';
 import { listFollowUpTimes } from './followUpTimes';
 import type { ReminderTime } from './plannedReminder';
 
@@ -14,13 +14,10 @@ function listFirstReadingTimes(
   { appliance }: ApplianceState,
   dueAtMs: number,
 ): ReminderTime[] {
-  const createdAtMs = Date.parse(
-    getEffectiveInstant(appliance.createdAt, appliance.receivedAt),
-  );
   const repeatAtMs = findNextUsageTimeMs(
     restaurant,
     appliance.usageHours,
-    createdAtMs + appliance.readingEveryHours * HOUR_MS,
+    getApplianceStartMs(appliance) + appliance.readingEveryHours * HOUR_MS,
   );
   const times: ReminderTime[] = [{ reason: 'firstReading', dueAtMs }];
   if (repeatAtMs !== null && repeatAtMs > dueAtMs) {
@@ -34,7 +31,7 @@ export function listReadingTimes(
   state: ApplianceState,
   nowMs: number,
 ): ReminderTime[] {
-  const alert = getOpenAlert(state);
+  const alert = getOpenAlert(restaurant, state);
   const recheckTimes: ReminderTime[] = alert
     ? [{ reason: 'recheck', dueAtMs: alert.recheckAtMs }]
     : [];

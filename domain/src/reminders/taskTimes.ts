@@ -1,12 +1,12 @@
 import type { TaskFrequency } from '../records/cleaningTask';
 import type { Restaurant } from '../records/restaurant';
 import { getOpenPeriod, isOpenDate } from '../schedule/openingHours';
+import { getTaskStartMs } from '../schedule/previousSchedules';
 import type { TaskState } from '../schedule/snapshot';
 import { getTaskReminderTimeMs } from '../schedule/taskReminderTime';
 import { getTaskPeriod, getTaskStatus } from '../schedule/taskSchedule';
 import { findNextUsageTimeMs } from '../schedule/usageTime';
 import { addDays, listDates } from '../time/calendar';
-import { getEffectiveInstant } from '../time/clockSkew';
 import { getLocalDate, getTimeRange } from '../time/zonedTime';
 import { FOLLOW_UP_DAY_COUNT, listFollowUpTimes } from './followUpTimes';
 import type { ReminderTime } from './plannedReminder';
@@ -65,11 +65,11 @@ export function listTaskTimes(
   state: TaskState,
   nowMs: number,
 ): ReminderTime[] {
-  const { frequency, createdAt, receivedAt } = state.task;
-  const createdAtMs = Date.parse(getEffectiveInstant(createdAt, receivedAt));
+  const { frequency } = state.task;
+  const taskStartMs = getTaskStartMs(state.task);
   const dueTimes = listLastOpenDates(restaurant, frequency, nowMs)
     .flatMap(date => getTaskReminderTimeMs(restaurant, state, date) ?? [])
-    .filter(dueAtMs => dueAtMs >= createdAtMs)
+    .filter(dueAtMs => dueAtMs >= taskStartMs)
     .map((dueAtMs): ReminderTime => ({ reason: 'due', dueAtMs }));
   if (frequency === 'daily') {
     return dueTimes;

@@ -134,7 +134,9 @@ export function computeAgenda(
     date,
     isOpen,
     nextOpeningMs: isOpen ? null : nextOpenTimeMs,
-    alerts: applianceStates.flatMap(state => getOpenAlert(state) ?? []),
+    alerts: applianceStates.flatMap(
+      state => getOpenAlert(restaurant, state) ?? [],
+    ),
     items,
     doneCount: items.filter(({ status }) => status === 'done').length,
     totalCount: items.filter(item => isExpectedOn(restaurant, item, date))

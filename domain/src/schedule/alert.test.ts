@@ -3,8 +3,9 @@ import {
   createAppliance,
   createMaintenanceEvent,
   createReading,
+  createRestaurant,
 } from '../testing/factories';
-import { createSnapshot } from '../testing/schedule';
+import { createOpeningHours, createSnapshot } from '../testing/schedule';
 import { getOpenAlert } from './alert';
 import { getApplianceState } from './snapshot';
 
@@ -13,15 +14,22 @@ const outOfRange = createReading({
   takenAt: '2026-03-02T14:00:00.000Z',
 });
 
-function getAlert({ readings = [], events = [], archived = false }) {
+function getAlert({
+  readings = [],
+  events = [],
+  appliance = {},
+  restaurant = {},
+}) {
   const snapshot = createSnapshot({
+    restaurant: createRestaurant(restaurant),
     latestReadings: [outOfRange, ...readings],
     maintenanceEvents: events,
   });
   return getOpenAlert(
+    snapshot.restaurant,
     getApplianceState(
       snapshot,
-      createAppliance({ id: APPLIANCE_ID, archived }),
+      createAppliance({ id: APPLIANCE_ID, ...appliance }),
     ),
   );
 }
@@ -58,7 +66,7 @@ test('voiding the in-range recheck reopens the alert', () => {
 });
 
 test('archiving the appliance closes the alert', () => {
-  expect(getAlert({ archived: true })).toBeNull();
+  expect(getAlert({ appliance: { archived: true } })).toBeNull();
 });
 
 test('the alert stays closed after a return to service', () => {
@@ -75,3 +83,32 @@ test('the alert stays closed after a return to service', () => {
 
   expect(getAlert({ events })).toBeNull();
 });
+
+test('the alert stays closed after unarchiving', () => {
+  const previousSchedules = [
+    {
+      endedAt: '2026-03-09T14:00:00.000Z',
+      schedule: { archived: true, usageHours: null },
+    },
+  ];
+
+  expect(getAlert({ appliance: { previousSchedules } })).toBeNull();
+});
+
+test.each([
+  ['fridge', '06:00', '09:10', '2026-03-02T09:30-05:00'],
+  ['hot-holding', '06:00', '09:10', '2026-03-03T06:00-05:00'],
+  ['cooking', '06:00', '09:10', '2026-03-03T06:00-05:00'],
+  ['hot-holding', '06:00', '10:00', '2026-03-02T09:30-05:00'],
+  ['hot-holding', '11:00', '22:00', '2026-03-02T09:30-05:00'],
+])(
+  'a %s reading at 09:00, with hours from %s to %s, is rechecked at %s',
+  (type, opensAt, closesAt, expected) => {
+    const alert = getAlert({
+      appliance: { type },
+      restaurant: { openingHours: createOpeningHours({ opensAt, closesAt }) },
+    });
+
+    expect(alert.recheckAtMs).toBe(Date.parse(expected));
+  },
+);

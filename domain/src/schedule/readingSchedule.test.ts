@@ -225,3 +225,22 @@ test('a voided reading does not count', () => {
     'overdue',
   );
 });
+
+test.each([
+  ['09:00', 'due'],
+  ['09:30', 'overdue'],
+])('at %s, an appliance unarchived at 09:00 is %s', (time, expected) => {
+  const { status } = getSchedule(`2027-03-01T${time}-05:00`, {
+    appliance: {
+      previousSchedules: [
+        {
+          endedAt: toInstant('2027-03-01T09:00-05:00'),
+          schedule: { archived: true, usageHours: null },
+        },
+      ],
+    },
+    readings: [createReadingAt('2027-01-01T09:00-05:00')],
+  });
+
+  expect(status).toBe(expected);
+});

@@ -1,9 +1,9 @@
 import { MINUTE_MS, HOUR_MS } from '../time/calendar';
-import { getEffectiveInstant } from '../time/clockSkew';
 import { getLocalDate } from '../time/zonedTime';
 import type { DueStatus } from './dueStatus';
 import type { RestaurantHours } from './openingHours';
 import { isOutOfService } from './outOfService';
+import { findUnarchivedAtMs, getApplianceStartMs } from './previousSchedules';
 import type { ApplianceState } from './snapshot';
 import { findLastResumeTimeMs, findNextUsageTimeMs } from './usageTime';
 
@@ -22,13 +22,14 @@ function getNominalDueAtMs(
   { appliance, latestReading, outOfServicePeriods }: ApplianceState,
   nowMs: number,
 ): number {
-  const createdAtMs = Date.parse(
-    getEffectiveInstant(appliance.createdAt, appliance.receivedAt),
-  );
   const dueAtMs = latestReading
     ? latestReading.effectiveAtMs + appliance.readingEveryHours * HOUR_MS
-    : Math.min(createdAtMs, nowMs);
-  return Math.max(dueAtMs, ...outOfServicePeriods.map(({ endMs }) => endMs));
+    : Math.min(getApplianceStartMs(appliance), nowMs);
+  return Math.max(
+    dueAtMs,
+    Math.min(findUnarchivedAtMs(appliance) ?? 0, nowMs),
+    ...outOfServicePeriods.map(({ endMs }) => endMs),
+  );
 }
 
 export function getReadingSchedule(
@@ -50,7 +51,7 @@ export function getReadingSchedule(
   if (firstDueAtMs === null || firstDueAtMs > nowMs) {
     const isTakenToday =
       state.latestReading !== null &&
-      getLocalDate(state.latestReading.effectiveAtMs, timezone) ===
+      getLocalDate(state.latestReading.effectiveAtMs, timezone) >=
         getLocalDate(nowMs, timezone);
     return {
       status: isTakenToday ? 'done' : 'upcoming',

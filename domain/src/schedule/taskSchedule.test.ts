@@ -44,6 +44,28 @@ describe('getTaskStatus', () => {
   }
 
   test.each([
+    ['reactivated', '2027-03-02', { active: false, frequency: 'daily' }, 'due'],
+    ['made daily', '2027-03-02', { active: true, frequency: 'monthly' }, 'due'],
+    [
+      'reactivated',
+      '2027-02-27',
+      { active: false, frequency: 'daily' },
+      'overdue',
+    ],
+  ])(
+    'on 2027-03-02, a task %s on %s, after %j, is %s',
+    (_edit, date, schedule, expected) => {
+      const previousSchedules = [
+        { endedAt: toInstant(`${date}T09:00-05:00`), schedule },
+      ];
+
+      expect(
+        getStatus('2027-03-02T10:00-05:00', { task: { previousSchedules } }),
+      ).toBe(expected);
+    },
+  );
+
+  test.each([
     ['2027-11-07T23:45-05:00', 'done'],
     ['2027-11-08T00:00-05:00', 'due'],
   ])(

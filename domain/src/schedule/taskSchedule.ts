@@ -6,7 +6,6 @@ import {
   listDates,
   type DateRange,
 } from '../time/calendar';
-import { getEffectiveInstant } from '../time/clockSkew';
 import { getLocalDate } from '../time/zonedTime';
 import type { DueStatus } from './dueStatus';
 import {
@@ -14,6 +13,7 @@ import {
   isOpenDate,
   type RestaurantHours,
 } from './openingHours';
+import { getTaskStartMs } from './previousSchedules';
 import type { TaskState } from './snapshot';
 import { isOpenAt } from './usageTime';
 
@@ -32,19 +32,17 @@ export function getTaskPeriod(
   }
 }
 
-/** Returns the last period before `period` with an open date, or `null` unless `task` existed at its first opening. */
+/** Returns the last period before `period` with an open date, or `null` unless `task` had its current schedule at its first opening. */
 function findPreviousOpenPeriod(
   restaurant: RestaurantHours,
   task: CleaningTask,
   period: DateRange,
 ): DateRange | null {
-  const createdAtMs = Date.parse(
-    getEffectiveInstant(task.createdAt, task.receivedAt),
-  );
-  const creationDate = getLocalDate(createdAtMs, restaurant.timezone);
+  const taskStartMs = getTaskStartMs(task);
+  const taskStartDate = getLocalDate(taskStartMs, restaurant.timezone);
 
   let candidate = period;
-  while (candidate.startDate > creationDate) {
+  while (candidate.startDate > taskStartDate) {
     candidate = getTaskPeriod(task.frequency, addDays(candidate.startDate, -1));
     const firstOpenDate = listDates(candidate).find(date =>
       isOpenDate(restaurant, date),
@@ -52,7 +50,7 @@ function findPreviousOpenPeriod(
     const firstOpening =
       firstOpenDate && getOpenPeriod(restaurant, firstOpenDate);
     if (firstOpening) {
-      return createdAtMs <= firstOpening.startMs ? candidate : null;
+      return taskStartMs <= firstOpening.startMs ? candidate : null;
     }
   }
   return null;

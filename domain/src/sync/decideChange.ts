@@ -14,6 +14,10 @@ import { checkCorrection } from './checkCorrection';
 import { checkPermission } from './checkPermission';
 import type { PushContext } from './pushContext';
 import { formatRecordKey, getParentKey } from './references';
+import { updatePreviousSchedules } from './updatePreviousSchedules';
+
+/** The fields whose stored value can differ from the pushed one. */
+const ADJUSTED_FIELDS = ['createdAt', 'updatedAt', 'previousSchedules'];
 
 export type Decision =
   | { outcome: 'write'; change: ParsedChange }
@@ -110,14 +114,14 @@ function decideLastWriterWins(
   ) {
     return {
       outcome:
-        stored && hasSameContent(change, stored, ['createdAt', 'updatedAt'])
+        stored && hasSameContent(change, stored, ADJUSTED_FIELDS)
           ? 'replay'
           : 'superseded',
     };
   }
 
   const record = {
-    ...change.record,
+    ...updatePreviousSchedules(change, stored, convertToStoredInstant),
     updatedAt: convertToStoredInstant(change.record.updatedAt),
   };
   if ('createdAt' in record) {

@@ -85,6 +85,7 @@ export const RECORD_TABLES: { [Type in EntityType]: RecordTable<Type> } = {
       maintenanceEveryDays: 'integer',
       usageHours: 'jsonb',
       archived: 'boolean',
+      previousSchedules: 'jsonb',
     },
   },
   cleaningTask: {
@@ -95,6 +96,7 @@ export const RECORD_TABLES: { [Type in EntityType]: RecordTable<Type> } = {
       area: 'text',
       frequency: 'text',
       active: 'boolean',
+      previousSchedules: 'jsonb',
     },
   },
   dish: {
