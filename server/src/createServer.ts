@@ -14,6 +14,7 @@ import type { ApiServer } from './http/ApiServer';
 import { ignoreEmptyBody } from './http/emptyBody';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { registerHealthRoute } from './http/healthRoute';
+import { registerJsonParser } from './http/jsonParser';
 import { createLoggerOptions } from './http/logging';
 import { registerOpenApi } from './http/openApi';
 import { registerMediaRoutes } from './media/mediaRoutes';
@@ -46,6 +47,7 @@ export async function createServer(
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleUnknownRoute);
   server.addHook('onRequest', ignoreEmptyBody);
+  registerJsonParser(server);
 
   await registerOpenApi(server);
   await server.register(helmet);

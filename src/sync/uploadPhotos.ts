@@ -1,5 +1,6 @@
 import { postMedia } from '../api/media';
 import { hasErrorCode } from '../api/RequestError';
+import { countOutboxEntries } from '../database/outbox';
 import {
   findNextUploadId,
   recordUploadAttempt,
@@ -42,11 +43,12 @@ async function uploadPhoto(
   }
 }
 
-/** Uploads the queued photos one at a time, until none is pending or a request fails. */
+/** Uploads the queued photos one at a time, until none is pending or a request fails. Pending records get the link first: their sync resumes the uploads. */
 export async function uploadPhotos(context: SyncContext): Promise<void> {
   while (true) {
+    const { pendingCount } = await countOutboxEntries(context.database);
     const mediaId = await findNextUploadId(context.database);
-    if (!mediaId) {
+    if (pendingCount > 0 || !mediaId) {
       return;
     }
     await runSyncTransaction(context, transaction =>
