@@ -1,6 +1,6 @@
 import type { PushResult } from '@frimas/domain/api/sync';
-import { addServerFields } from '@frimas/domain/records/addServerFields';
 import {
+  APPEND_ONLY_TYPES,
   hasEntityType,
   LAST_WRITER_WINS_TYPES,
   type Change,
@@ -13,9 +13,29 @@ import {
   setServerRecord,
   type OutboxEntry,
 } from '../database/outbox';
-import { upsertChanges } from '../database/records';
+import { bindList, upsertChanges } from '../database/records';
 import type { Database } from '../database/schema';
 import { insertSupersededEdit } from '../database/supersededEdits';
+
+/** Updates the rows in place: replacing them would rewrite every index. */
+async function markRecordsReceived(
+  transaction: Database,
+  entries: OutboxEntry[],
+  serverFields: AppendOnlyServerFields,
+): Promise<void> {
+  for (const entityType of APPEND_ONLY_TYPES) {
+    const ids = entries
+      .filter(entry => entry.entityType === entityType)
+      .map(entry => entry.recordId);
+    if (ids.length > 0) {
+      await transaction
+        .updateTable(entityType)
+        .set({ ...serverFields, syncState: 'synced' })
+        .where('id', 'in', bindList(ids))
+        .execute();
+    }
+  }
+}
 
 /** Applies each of `results` to the entry of `sentEntries` at the same index. `serverFields` completes a record that the response omits. */
 export async function storePushResults(
@@ -29,7 +49,8 @@ export async function storePushResults(
     sentEntries.map(entry => entry.id),
   );
   const syncedEntryIds: number[] = [];
-  const syncedChanges: Change[] = [];
+  const serverChanges: Change[] = [];
+  const receivedEntries: OutboxEntry[] = [];
 
   for (const [index, entry] of sentEntries.entries()) {
     const { status, errorCode, record } = results[index]!;
@@ -55,9 +76,11 @@ export async function storePushResults(
     }
 
     syncedEntryIds.push(entry.id);
-    syncedChanges.push(
-      serverChange ?? addServerFields(entry.change, serverFields),
-    );
+    if (serverChange) {
+      serverChanges.push(serverChange);
+    } else {
+      receivedEntries.push(entry);
+    }
     if (
       status === 'superseded' &&
       !entry.isRecovery &&
@@ -67,6 +90,7 @@ export async function storePushResults(
     }
   }
 
-  await upsertChanges(transaction, syncedChanges, 'synced');
+  await upsertChanges(transaction, serverChanges, 'synced');
+  await markRecordsReceived(transaction, receivedEntries, serverFields);
   await deleteEntries(transaction, syncedEntryIds);
 }

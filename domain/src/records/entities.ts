@@ -89,6 +89,12 @@ export const CORRECTABLE_TYPES = [
 ] as const;
 export type CorrectableType = (typeof CORRECTABLE_TYPES)[number];
 
+/** Records that never change once stored. */
+export const APPEND_ONLY_TYPES = [
+  ...CORRECTABLE_TYPES,
+  'lotAssignment',
+] as const;
+
 /** Narrows a tagged value to the members of its union whose `entityType` is in `entityTypes`. */
 export function hasEntityType<
   Tagged extends { entityType: EntityType },

@@ -1,8 +1,8 @@
 import type { PushResult } from '../api/sync';
 import { addServerFields } from '../records/addServerFields';
 import {
+  APPEND_ONLY_TYPES,
   hasEntityType,
-  LAST_WRITER_WINS_TYPES,
   type Change,
 } from '../records/entities';
 import { getLargeClockSkewMs } from '../time/clockSkew';
@@ -104,7 +104,7 @@ export function decidePush({
           id,
           status: 'accepted',
           record:
-            receipt || hasEntityType(write, LAST_WRITER_WINS_TYPES)
+            receipt || !hasEntityType(write, APPEND_ONLY_TYPES)
               ? write.record
               : undefined,
         };
