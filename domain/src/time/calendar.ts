@@ -1,5 +1,7 @@
 /** Arithmetic on `YYYY-MM-DD` dates, which needs no time zone. */
 
+import { memoize } from './memoize';
+
 export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -14,9 +16,10 @@ function formatUtcDate(timeMs: number): string {
   return new Date(timeMs).toISOString().slice(0, 10);
 }
 
-export function addDays(date: string, dayCount: number): string {
-  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
-}
+// A reminder plan asks for the same few dates once per appliance and task.
+export const addDays = memoize((date: string, dayCount: number): string =>
+  formatUtcDate(Date.parse(date) + dayCount * DAY_MS),
+);
 
 /** Returns `endDate` minus `startDate`, in days. */
 export function getDayDifference(startDate: string, endDate: string): number {

@@ -2,6 +2,7 @@
 
 import moment from 'moment-timezone';
 import { addDays, MINUTE_MS, type DateRange } from './calendar';
+import { memoize } from './memoize';
 
 /** `startMs` is inclusive and `endMs` exclusive. */
 export interface TimeRange {
@@ -36,14 +37,12 @@ export function getLocalTime(timeMs: number, timezone: string): string {
 }
 
 /** A time that daylight saving skips moves forward; one that it repeats is its first occurrence. */
-export function getTimeMs(
-  date: string,
-  timeOfDay: string,
-  timezone: string,
-): number {
-  const wallClockMs = Date.parse(`${date}T${timeOfDay}:00Z`);
-  return wallClockMs + getZone(timezone).parse(wallClockMs) * MINUTE_MS;
-}
+export const getTimeMs = memoize(
+  (date: string, timeOfDay: string, timezone: string): number => {
+    const wallClockMs = Date.parse(`${date}T${timeOfDay}:00Z`);
+    return wallClockMs + getZone(timezone).parse(wallClockMs) * MINUTE_MS;
+  },
+);
 
 export function getTimeRange(
   { startDate, endDate }: DateRange,
