@@ -2,6 +2,7 @@ import jwt from '@fastify/jwt';
 import type { Role } from '@frimas/domain/records/member';
 import type { Actor } from '@frimas/domain/sync/pushContext';
 import type { Database } from '../database/createDatabase';
+import { AS_PREPARED } from '../database/preparedStatements';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import type { ApiServer } from '../http/ApiServer';
@@ -40,6 +41,7 @@ async function getSessionRole(
     )
     .select('role')
     .where('sessions.id', '=', session.id)
+    .modifyEnd(AS_PREPARED)
     .executeTakeFirstOrThrow(
       () =>
         new ApiError('unauthenticated', "the bearer token's session has ended"),

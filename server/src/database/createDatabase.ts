@@ -5,6 +5,7 @@ import {
   type Transaction,
 } from 'kysely';
 import { Pool, TypeOverrides, types, type ClientConfig } from 'pg';
+import { enablePreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 8000;
@@ -54,7 +55,7 @@ export function createDatabase(databaseUrl: string): Database {
   pool.on('connect', client => client.on('error', ignoreConnectionError));
 
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -6,6 +6,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { computeKeyedHash } from '../auth/hashes';
 import type { Database } from '../database/createDatabase';
+import { AS_PREPARED } from '../database/preparedStatements';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import { selectLastChangeNumber } from './changeNumbers';
@@ -77,6 +78,7 @@ export async function getLatestCursor(
       ),
       selectIsCursorKnown(restaurantId, clientCursor).as('isKnown'),
     ])
+    .modifyEnd(AS_PREPARED)
     .executeTakeFirstOrThrow();
   if (!isKnown) {
     throw createUnknownCursorError();

@@ -5,30 +5,57 @@ import {
   type EventsResponse,
 } from '@frimas/domain/api/events';
 import type { Actor } from '@frimas/domain/sync/pushContext';
+import { sql } from 'kysely';
 import type { z } from 'zod';
+import { AS_PREPARED } from '../database/preparedStatements';
 import type { ServerDependencies } from '../dependencies';
 import type { ApiServer } from '../http/ApiServer';
-import { getActor } from '../members/membership';
-import { deliverReminders } from '../reminders/deliverReminders';
-import { getLatestCursor, parseChangeNumber } from './cursor';
+import { createRevokedError } from '../members/membership';
+import {
+  deliverReminders,
+  selectPendingDeliveries,
+} from '../reminders/deliverReminders';
+import { selectLastChangeNumber } from './changeNumbers';
+import {
+  createUnknownCursorError,
+  parseChangeNumber,
+  selectIsCursorKnown,
+} from './cursor';
 import { startLongPoll, type LongPoll } from './longPoll';
 import { createNotificationListener } from './notifications';
 
+/** Every notification runs this for each of the restaurant's polls, so the usual case is one statement. */
 async function readEvents(
   { database }: ServerDependencies,
   actor: Actor,
   query: z.output<typeof eventsQuerySchema>,
 ): Promise<EventsResponse> {
-  const latestCursor = await getLatestCursor(
-    database,
-    actor.restaurantId,
-    query.since,
-  );
+  const { restaurantId, userId } = actor;
+  const { since, deviceToken = null } = query;
+  const { isMember, isCursorKnown, lastChangeNumber, hasReminders } =
+    await database
+      .selectNoFrom([
+        sql<boolean>`exists (select from members where restaurant_id = ${restaurantId} and user_id = ${userId})`.as(
+          'isMember',
+        ),
+        selectIsCursorKnown(restaurantId, since).as('isCursorKnown'),
+        selectLastChangeNumber(restaurantId).as('lastChangeNumber'),
+        sql<boolean>`exists (${selectPendingDeliveries(actor, deviceToken)})`.as(
+          'hasReminders',
+        ),
+      ])
+      .modifyEnd(AS_PREPARED)
+      .executeTakeFirstOrThrow();
+  if (!isMember) {
+    throw createRevokedError(restaurantId);
+  }
+  if (!isCursorKnown) {
+    throw createUnknownCursorError();
+  }
   return {
-    hasChanges:
-      parseChangeNumber(latestCursor) > parseChangeNumber(query.since),
-    reminders: query.deviceToken
-      ? await deliverReminders(database, actor, query.deviceToken)
+    hasChanges: lastChangeNumber > parseChangeNumber(since),
+    reminders: hasReminders
+      ? await deliverReminders(database, actor, deviceToken)
       : [],
   };
 }
@@ -74,8 +101,7 @@ export function registerEventsRoute(
       try {
         let events = await readEvents(dependencies, actor, query);
         while (!hasEvents(events) && (await poll.waitForNotification())) {
-          const currentActor = await getActor(dependencies.database, actor);
-          events = await readEvents(dependencies, currentActor, query);
+          events = await readEvents(dependencies, actor, query);
         }
         return events;
       } finally {

@@ -2,6 +2,7 @@ import { PULL_PAGE_SIZE } from '@frimas/domain/limits';
 import { ENTITY_TYPES } from '@frimas/domain/records/entities';
 import type { Actor } from '@frimas/domain/sync/pushContext';
 import { sql } from 'kysely';
+import { AS_PREPARED } from '../database/preparedStatements';
 import type { ServerDependencies } from '../dependencies';
 import { selectLastChangeNumber } from './changeNumbers';
 import {
@@ -48,6 +49,7 @@ export async function pullChanges(
       selectIsCursorKnown(restaurantId, since).as('isSinceKnown'),
       selectIsCursorKnown(restaurantId, writeCursor).as('isWriteCursorKnown'),
     ])
+    .modifyEnd(AS_PREPARED)
     .executeTakeFirstOrThrow();
   if (!page.isSinceKnown || !page.isWriteCursorKnown) {
     throw createUnknownCursorError();

@@ -7,9 +7,9 @@ import {
 import type { Role } from '@frimas/domain/records/member';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/createDatabase';
-import { RECORD_TABLES, type ColumnType } from './recordTables';
+import { getColumnName, RECORD_TABLES, type ColumnType } from './recordTables';
 
-const ISO_INSTANT_FORMAT = sql.lit('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+const ISO_INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
 /** Determines which records are read, and the restaurant's `inviteCode` and `menuUrl`. */
 export interface ReadScope {
@@ -18,17 +18,14 @@ export interface ReadScope {
   publicUrl: string;
 }
 
-function selectField(
-  field: string,
-  columnType: ColumnType,
-): RawBuilder<unknown> {
-  const column = sql.ref(field);
+function formatField(field: string, columnType: ColumnType): string {
+  const column = getColumnName(field);
   const value =
     columnType === 'timestamptz'
-      ? sql`to_char(${column} at time zone 'UTC', ${ISO_INSTANT_FORMAT})`
+      ? `to_char(${column} at time zone 'UTC', '${ISO_INSTANT_FORMAT}')`
       : column;
-  // A raw alias stays in camelCase, and becomes the JSON key.
-  return sql`${value} as "${sql.raw(field)}"`;
+  // The alias becomes the JSON key.
+  return `${value} as "${field}"`;
 }
 
 function selectFields(
@@ -37,11 +34,11 @@ function selectFields(
 ): RawBuilder<unknown> {
   const fields = Object.entries(RECORD_TABLES[entityType].columnTypes)
     .filter(([field]) => field !== 'inviteCode' || scope.role === 'owner')
-    .map(([field, columnType]) => selectField(field, columnType));
-  if (entityType === 'restaurant') {
-    fields.push(sql`${`${scope.publicUrl}/m/`} || menu_slug as "menuUrl"`);
-  }
-  return sql.join(fields);
+    .map(([field, columnType]) => formatField(field, columnType));
+  const storedFields = sql.raw(fields.join());
+  return entityType === 'restaurant'
+    ? sql`${storedFields}, ${`${scope.publicUrl}/m/`} || menu_slug as "menuUrl"`
+    : storedFields;
 }
 
 /** Builds a query whose `change` column is the JSON text of each record that meets `condition`. */

@@ -18,6 +18,11 @@ interface RecordTable<Type extends EntityType> {
   columnTypes: Record<Exclude<keyof RecordByType[Type], 'menuUrl'>, ColumnType>;
 }
 
+/** For column lists written as text, which cost far less to build than one Kysely node per column. */
+export function getColumnName(field: string): string {
+  return field.replace(/[A-Z]/g, '_$&').toLowerCase();
+}
+
 const COMMON_COLUMNS = {
   id: 'uuid',
   restaurantId: 'uuid',

@@ -8,7 +8,7 @@ import {
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../database/createDatabase';
 import { allocateChangeNumbers } from './changeNumbers';
-import { RECORD_TABLES } from './recordTables';
+import { getColumnName, RECORD_TABLES } from './recordTables';
 
 async function writeRecords(
   transaction: DatabaseTransaction,
@@ -18,25 +18,23 @@ async function writeRecords(
 ): Promise<void> {
   const { tableName, columnTypes } = RECORD_TABLES[entityType];
   const fields = Object.keys(columnTypes);
-  const columns = [...fields, 'changeNumber'].map(field => sql.ref(field));
-  const jsonKeys = fields.map(field => sql.raw(`"${field}"`));
-  const jsonKeyTypes = Object.entries(columnTypes).map(([field, columnType]) =>
-    sql.raw(`"${field}" ${columnType}`),
+  const columns = [...fields, 'changeNumber'].map(getColumnName);
+  const jsonKeys = fields.map(field => `"${field}"`);
+  const jsonKeyTypes = Object.entries(columnTypes).map(
+    ([field, columnType]) => `"${field}" ${columnType}`,
   );
-  const assignments = columns.map(
-    column => sql`${column} = excluded.${column}`,
-  );
+  const assignments = columns.map(column => `${column} = excluded.${column}`);
   const conflictClause = hasEntityType({ entityType }, LAST_WRITER_WINS_TYPES)
-    ? sql`on conflict (restaurant_id, id) do update set ${sql.join(assignments)}`
-    : sql``;
+    ? `on conflict (restaurant_id, id) do update set ${assignments.join()}`
+    : '';
 
   await sql`
-    insert into ${sql.table(tableName)} (${sql.join(columns)})
-    select ${sql.join(jsonKeys)}, ${firstChangeNumber} + ordinality - 1
+    insert into ${sql.table(tableName)} (${sql.raw(columns.join())})
+    select ${sql.raw(jsonKeys.join())}, ${firstChangeNumber} + ordinality - 1
     from rows from (
-      json_to_recordset(${JSON.stringify(records)}) as (${sql.join(jsonKeyTypes)})
+      json_to_recordset(${JSON.stringify(records)}) as (${sql.raw(jsonKeyTypes.join())})
     ) with ordinality
-    ${conflictClause}
+    ${sql.raw(conflictClause)}
   `.execute(transaction);
 }
 
