@@ -1,6 +1,6 @@
 import { createAppliance } from '@frimas/domain/testing/factories';
 import { createRestaurant, signIn } from './flows/account';
-import { getTodayRow, logReading } from './flows/readings';
+import { getTodayRow, logReading, typeTemperature } from './flows/readings';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 1: Today asks a new owner to add an appliance', async ({
@@ -37,6 +37,39 @@ test('acceptance check 2: a new fridge is listed with the default range', async 
   await expect(page.getByRole('button', { name: 'Walk-in' })).toContainText(
     '4 °C ou moins',
   );
+});
+
+test('a double tap on Keep types nothing for the next appliance', async ({
+  openDevice,
+  environment,
+  owner,
+  clock,
+}) => {
+  await environment.api.pushChanges(
+    owner,
+    ['Soup kettle', 'Steam table'].map(name => ({
+      entityType: 'appliance',
+      record: createAppliance({
+        name,
+        type: 'hot-holding',
+        minC: 60,
+        maxC: null,
+        createdAt: clock.getInstant(),
+      }),
+    })),
+  );
+  const { page } = await openDevice(owner);
+  await getTodayRow(page, 'Soup kettle').click();
+  await typeTemperature(page, '120');
+  await page.getByRole('button', { name: 'Enregistrer et suivant' }).click();
+  const nextHeading = page.getByRole('heading', { name: 'Steam table' });
+
+  await page.getByRole('button', { name: 'Conserver' }).click();
+  await nextHeading.waitFor();
+  await page.mouse.down();
+  await page.mouse.up();
+
+  await expect(page.getByLabel('Aucune température saisie')).toBeVisible();
 });
 
 test.describe('with a fridge', () => {

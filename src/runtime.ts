@@ -113,8 +113,12 @@ export function createRuntime(services: DeviceServices): Runtime {
   async function runBackgroundTask(): Promise<void> {
     await loadState();
     // A failure is in the sync status, and the queue waits for the next trigger.
-    await syncScheduler.syncNow().catch(() => {});
-    await reminderScheduler.reconcileReminders();
+    await syncScheduler
+      .syncNow()
+      .then(
+        reminderScheduler.reconcileAfterBackgroundSync,
+        reminderScheduler.reconcileReminders,
+      );
     // Last, because the OS may end the task before a slow upload completes.
     await syncScheduler.uploadPhotos();
   }

@@ -338,3 +338,50 @@ describe('a server reminder', () => {
     expect(await listDisplayedTitles()).toEqual([]);
   });
 });
+
+describe('after the owner shortens the frequency, background sync', () => {
+  let staffDevice: TestDevice;
+  let staffGateway: typeof gateway;
+
+  beforeEach(async () => {
+    await saveAppliance(device, { readingEveryHours: 24 });
+    await device.sync();
+    staffDevice = await createStaffDevice(backend, device);
+    staffGateway = staffDevice.services.pushGateway;
+    staffGateway.setPermission('granted');
+    await staffDevice.runtime.runBackgroundTask();
+    device.clock.advanceTime(2 * HOUR_MS);
+  });
+
+  async function shortenFrequency(readingEveryHours: number) {
+    await saveAppliance(device, { readingEveryHours });
+    await device.sync();
+    await staffDevice.runtime.runBackgroundTask();
+  }
+
+  test('schedules the reminder at a new due time that is ahead', async () => {
+    await shortenFrequency(3);
+
+    expect(await staffGateway.listScheduled()).toContainEqual(
+      expect.objectContaining({ fireAtMs: Date.parse('2026-03-02T17:00Z') }),
+    );
+  });
+
+  test('shows the reminder of a new due time that has passed', async () => {
+    await shortenFrequency(1);
+
+    expect(await staffGateway.listDisplayed()).toMatchObject([
+      { title: 'Walk-in' },
+    ]);
+  });
+
+  test('does not show a dismissed reminder again', async () => {
+    await shortenFrequency(1);
+    const [{ id }] = await staffGateway.listDisplayed();
+    await staffGateway.cancelNotifications([id]);
+
+    await staffDevice.runtime.runBackgroundTask();
+
+    expect(await staffGateway.listDisplayed()).toEqual([]);
+  });
+});

@@ -3,7 +3,10 @@ import {
   getReminderKey,
   type PlannedReminder,
 } from '@frimas/domain/reminders/plannedReminder';
-import { planReminders } from '@frimas/domain/reminders/planReminders';
+import {
+  keepLastPerItem,
+  planReminders,
+} from '@frimas/domain/reminders/planReminders';
 import { shallowEqual } from 'react-redux';
 import { loadScheduleSnapshot } from '../database/scheduleSnapshot';
 import type { Unsubscribe } from '../services/DeviceServices';
@@ -21,6 +24,8 @@ import { reconcileNotifications } from './reconcileNotifications';
 export interface ReminderScheduler {
   /** Settles with a reconciliation that starts after this call, and never rejects. Calls made during one share the next. */
   reconcileReminders(): Promise<void>;
+  /** Also shows each item's latest past reminder, unless this device has. A closed app gets none from the server. */
+  reconcileAfterBackgroundSync(): Promise<void>;
   /** Starts reconciling on foreground, on a change of session or preferences, and on server reminders. */
   startTriggers(): Unsubscribe;
 }
@@ -32,6 +37,7 @@ export function createReminderScheduler(
   const { pushGateway, clock, lifecycle, crashReporter } = services;
   // A server reminder can arrive before the pull that brings its item.
   const receivedKeys = new Set<string>();
+  let shouldShowPastReminders = false;
   let hasScheduled = false;
   let lastPromise = Promise.resolve();
   let queuedPromise: Promise<void> | null = null;
@@ -39,6 +45,9 @@ export function createReminderScheduler(
   async function applyPlan(locale: Locale): Promise<void> {
     const snapshot = await loadScheduleSnapshot(database);
     const plan = snapshot ? planReminders(snapshot, clock.getNowMs()) : [];
+    if (shouldShowPastReminders) {
+      receivePastReminders(plan);
+    }
     await reconcileNotifications({
       pushGateway,
       clock,
@@ -49,6 +58,13 @@ export function createReminderScheduler(
       locale,
     });
     hasScheduled = true;
+  }
+
+  function receivePastReminders(plan: PlannedReminder[]): void {
+    const nowMs = clock.getNowMs();
+    keepLastPerItem(plan.filter(({ dueAtMs }) => dueAtMs <= nowMs)).forEach(
+      reminder => receivedKeys.add(getReminderKey(reminder)),
+    );
   }
 
   function takeReceivedKeys(plan: PlannedReminder[]): Set<string> {
@@ -91,6 +107,12 @@ export function createReminderScheduler(
     return queuedPromise;
   }
 
+  async function reconcileAfterBackgroundSync(): Promise<void> {
+    shouldShowPastReminders = true;
+    await reconcileReminders();
+    shouldShowPastReminders = false;
+  }
+
   function handleMessage({ type, reminders }: PushMessage): void {
     if (type === 'opened') {
       store.dispatch(notificationOpened(reminders));
@@ -121,5 +143,5 @@ export function createReminderScheduler(
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
   }
 
-  return { reconcileReminders, startTriggers };
+  return { reconcileReminders, reconcileAfterBackgroundSync, startTriggers };
 }

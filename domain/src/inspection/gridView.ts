@@ -42,10 +42,10 @@ export function createGridView({
       safeRanges,
       cells: cells.map(createViewCell),
     })),
-    taskRows: taskRows.map(({ task, cells }) => ({
+    taskRows: taskRows.map(({ task, frequency, cells }) => ({
       entityType: 'taskCompletion',
       id: task.id,
-      frequency: task.frequency,
+      frequency,
       cells: cells.map(createViewCell),
     })),
   };

@@ -320,3 +320,16 @@ test("a row keeps its readings' limits after the appliance is edited", () => {
 
   expect(grid.applianceRows[0].safeRanges).toEqual([{ minC: null, maxC: 4 }]);
 });
+
+test("a past month keeps the task's frequency of that month", () => {
+  const previousSchedules = [
+    {
+      endedAt: '2026-05-04T14:00:00.000Z',
+      schedule: { active: true, frequency: 'monthly' },
+    },
+  ];
+
+  const { taskRows } = buildAprilGrid({ task: { previousSchedules } });
+
+  expect(taskRows[0].frequency).toBe('monthly');
+});

@@ -2,7 +2,11 @@ import { compareNames } from '../format/compareNames';
 import { isOutOfRangeEntry, type HistoryEntry } from '../history/historyEntry';
 import type { SafeRange } from '../readings/safeRange';
 import type { Appliance } from '../records/appliance';
-import { TASK_FREQUENCIES, type CleaningTask } from '../records/cleaningTask';
+import {
+  TASK_FREQUENCIES,
+  type CleaningTask,
+  type TaskFrequency,
+} from '../records/cleaningTask';
 import type { MaintenanceEvent } from '../records/maintenanceEvent';
 import type { RestaurantHours } from '../schedule/openingHours';
 import { listOutOfServicePeriods } from '../schedule/outOfService';
@@ -16,6 +20,7 @@ import { getLocalDate } from '../time/zonedTime';
 import {
   getEmptyApplianceStatus,
   getEmptyTaskStatus,
+  getTaskScheduleOn,
   type GridCalendar,
 } from './emptyDayStatus';
 import {
@@ -50,6 +55,8 @@ export interface ApplianceRow {
 
 export interface TaskRow {
   task: CleaningTask;
+  /** The task's frequency on the last date of the grid. */
+  frequency: TaskFrequency;
   cells: GridCell[];
 }
 
@@ -157,7 +164,8 @@ export function buildMonthGrid({
     const cells = createCells(dates, taskEntries, date =>
       getEmptyTaskStatus(calendar, task, completionDates, date),
     );
-    return { task, cells };
+    const { frequency } = getTaskScheduleOn(restaurant, task, range.endDate);
+    return { task, frequency, cells };
   }
 
   return {

@@ -18,3 +18,13 @@ export function getEffectiveInstant(
     ? receivedAt
     : ownInstant;
 }
+
+/** Returns the time of a new record: `nowMs`, or 1 ms after the record that it follows, so that a slow clock cannot reverse their order. */
+export function getRecordTimeMs(
+  nowMs: number,
+  previousRecordAtMs: number | undefined,
+): number {
+  return previousRecordAtMs === undefined
+    ? nowMs
+    : Math.max(nowMs, previousRecordAtMs + 1);
+}

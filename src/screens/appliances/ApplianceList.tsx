@@ -9,18 +9,24 @@ import { CardList } from '../../components/CardList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useNowMs } from '../../context/useNowMs';
 import { useStackNavigation } from '../../navigation/stack';
+import { AddApplianceButton } from './AddApplianceButton';
 import { ApplianceCard } from './ApplianceCard';
 import { NoAppliancesState } from './NoAppliancesState';
 
 type Row =
-  { kind: 'appliance'; appliance: Appliance } | { kind: 'archivedTitle' };
+  | { kind: 'appliance'; appliance: Appliance }
+  | { kind: 'addButton' }
+  | { kind: 'archivedTitle' };
 
 function listRows(appliances: Appliance[]): Row[] {
   const rows = appliances.map(appliance => ({
     kind: 'appliance' as const,
     appliance,
   }));
-  const activeRows = rows.filter(({ appliance }) => !appliance.archived);
+  const activeRows: Row[] = [
+    ...rows.filter(({ appliance }) => !appliance.archived),
+    { kind: 'addButton' },
+  ];
   const archivedRows = rows.filter(({ appliance }) => appliance.archived);
   return archivedRows.length === 0
     ? activeRows
@@ -41,6 +47,9 @@ export function ApplianceList({
   const nowMs = useNowMs();
 
   function renderRow(row: Row): ReactElement {
+    if (row.kind === 'addButton') {
+      return <AddApplianceButton appliances={snapshot.appliances} />;
+    }
     if (row.kind === 'archivedTitle') {
       return <SectionTitle title={t('appliances.archivedSection')} />;
     }

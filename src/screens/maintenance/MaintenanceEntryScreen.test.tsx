@@ -86,17 +86,20 @@ describe('staff', () => {
     },
   );
 
-  test('put an out-of-service appliance back in service', async () => {
-    await pressButton('Mettre hors service');
-    await pressButton('Confirmer la mise hors service');
-    await screen.findByText('Hors service');
-    await act(async () => backend.clock.advanceTime(1000));
+  test.each([1000, -600_000])(
+    'put an appliance back in service when the clock has moved by %i ms',
+    async clockChangeMs => {
+      await pressButton('Mettre hors service');
+      await pressButton('Confirmer la mise hors service');
+      await screen.findByText('Hors service');
+      await act(async () => backend.clock.advanceTime(clockChangeMs));
 
-    await user.press(screen.getAllByLabelText('Remettre en service')[0]);
-    await pressButton('Confirmer la remise en service');
+      await user.press(screen.getAllByLabelText('Remettre en service')[0]);
+      await pressButton('Confirmer la remise en service');
 
-    expect(
-      await screen.findByLabelText('Mettre hors service'),
-    ).toBeOnTheScreen();
-  });
+      expect(
+        await screen.findByLabelText('Mettre hors service'),
+      ).toBeOnTheScreen();
+    },
+  );
 });

@@ -1,3 +1,4 @@
+import { listCountingRecords } from '@frimas/domain/schedule/countingRecords';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -18,12 +19,19 @@ export function MaintenanceEntryScreen({
   if (!snapshot || !appliance || !authorId) {
     return <ApplianceFallbackScreen title={t('maintenance.title')} />;
   }
+  const latestEvent = listCountingRecords(
+    snapshot.maintenanceEvents.filter(
+      event => event.applianceId === applianceId,
+    ),
+    event => event.createdAt,
+  ).pop();
   return (
     <MaintenanceForm
       appliance={appliance}
       kind={kind}
       timezone={snapshot.restaurant.timezone}
       authorId={authorId}
+      latestEventAtMs={latestEvent?.effectiveAtMs}
     />
   );
 }

@@ -8,6 +8,7 @@ import {
   type MaintenanceKind,
 } from '@frimas/domain/records/maintenanceEvent';
 import { getMaintenanceDateLimits } from '@frimas/domain/schedule/maintenanceDateLimits';
+import { getRecordTimeMs } from '@frimas/domain/time/clockSkew';
 import { getLocalDate } from '@frimas/domain/time/zonedTime';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,6 +35,8 @@ interface MaintenanceFormProps {
   kind: MaintenanceKind;
   timezone: string;
   authorId: string;
+  /** Absent before the appliance's first event. */
+  latestEventAtMs?: number;
 }
 
 export function MaintenanceForm({
@@ -41,6 +44,7 @@ export function MaintenanceForm({
   kind,
   timezone,
   authorId,
+  latestEventAtMs,
 }: MaintenanceFormProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
@@ -60,15 +64,15 @@ export function MaintenanceForm({
   const { discardDialog, allowExit } = useDiscardGuard(formState.isDirty);
 
   const submitEvent = handleSubmit(({ date, description }) => {
-    const nowMs = clock.getNowMs();
+    const createdAtMs = getRecordTimeMs(clock.getNowMs(), latestEventAtMs);
     const record = {
       id: createUuid(),
       applianceId: appliance.id,
       kind,
-      date: dateLimits ? date : getLocalDate(nowMs, timezone),
+      date: dateLimits ? date : getLocalDate(createdAtMs, timezone),
       description,
       doneBy: authorId,
-      createdAt: new Date(nowMs).toISOString(),
+      createdAt: new Date(createdAtMs).toISOString(),
     };
     return runSave({
       save: () => saveRecords([{ entityType: 'maintenanceEvent', record }]),

@@ -1,9 +1,11 @@
 import { formatTemperature } from '@frimas/domain/format/temperature';
 import type { Appliance } from '@frimas/domain/records/appliance';
+import { getRecordTimeMs } from '@frimas/domain/time/clockSkew';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
@@ -12,7 +14,6 @@ import { useLocale } from '../../i18n/useLocale';
 import { useStackNavigation } from '../../navigation/stack';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { spacing } from '../../theme/layout';
-import { DoubleTapGuard } from '../photo/DoubleTapGuard';
 import { PhotoReadButton } from '../photo/PhotoReadButton';
 import { PhotoReadScreen } from '../photo/PhotoReadScreen';
 import { useReadingPhoto } from '../photo/useReadingPhoto';
@@ -23,6 +24,8 @@ import { useReadingEntry, type ReadingValues } from './useReadingEntry';
 interface LogReadingFormProps {
   appliance: Appliance;
   authorId: string;
+  /** Absent before the appliance's first reading. */
+  latestReadingAtMs?: number;
   /** Opens the next due reading. Absent when there is none. */
   onNext?: () => void;
 }
@@ -30,6 +33,7 @@ interface LogReadingFormProps {
 export function LogReadingForm({
   appliance,
   authorId,
+  latestReadingAtMs,
   onNext,
 }: LogReadingFormProps): ReactElement {
   const { t } = useTranslation();
@@ -57,7 +61,8 @@ export function LogReadingForm({
   }
 
   async function saveReading(values: ReadingValues): Promise<void> {
-    const now = new Date(clock.getNowMs()).toISOString();
+    const nowMs = clock.getNowMs();
+    const takenAtMs = getRecordTimeMs(nowMs, latestReadingAtMs);
     await saveRecords([
       {
         entityType: 'reading',
@@ -68,9 +73,9 @@ export function LogReadingForm({
           applianceId: appliance.id,
           minC: appliance.minC,
           maxC: appliance.maxC,
-          takenAt: now,
+          takenAt: new Date(takenAtMs).toISOString(),
           takenBy: authorId,
-          createdAt: now,
+          createdAt: new Date(nowMs).toISOString(),
         },
       },
     ]).unwrap();
@@ -106,7 +111,7 @@ export function LogReadingForm({
         />
         {discardDialog}
       </Screen>
-      {photo.mediaId !== null && <DoubleTapGuard />}
+      <DoubleTapGuard />
     </>
   );
 }

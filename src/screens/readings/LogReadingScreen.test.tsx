@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '@frimas/domain/time/calendar';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { typeTemperature } from '../../testing/readingActions';
 import { renderApp } from '../../testing/renderApp';
 import { createOwnerDevice } from '../../testing/testDevice';
-import { saveAppliance } from '../../testing/testRecords';
+import { saveAppliance, saveReading } from '../../testing/testRecords';
 
 const FREEZER = { type: 'freezer', maxC: -18 };
 const HOT_HOLDING = { type: 'hot-holding', minC: 60, maxC: null };
@@ -151,6 +152,20 @@ test('a note is saved with the reading', async () => {
   expect(await waitForSavedReadings()).toMatchObject([
     { note: 'Après la livraison' },
   ]);
+});
+
+test('an out-of-range reading from a slow clock opens an alert', async () => {
+  await openLogReading();
+  await act(async () => {
+    await saveReading(device);
+    device.clock.advanceTime(-10 * MINUTE_MS);
+  });
+  await submitTemperature('9');
+
+  await pressButton('Aliments jetés');
+  await pressButton('Enregistrer');
+
+  expect(await screen.findByText(/^À revérifier/)).toBeOnTheScreen();
 });
 
 test('a double tap saves once', async () => {

@@ -1,4 +1,5 @@
 import { findNextDueReading } from '@frimas/domain/schedule/nextDueReading';
+import { getApplianceState } from '@frimas/domain/schedule/snapshot';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -19,15 +20,17 @@ export function LogReadingScreen({
   const agenda = useAgenda(snapshot);
   const appliance = snapshot?.appliances.find(({ id }) => id === applianceId);
 
-  if (!appliance || !agenda || !authorId) {
+  if (!snapshot || !appliance || !agenda || !authorId) {
     return <ApplianceFallbackScreen title={t('readings.title')} />;
   }
+  const { latestReading } = getApplianceState(snapshot, appliance);
   const nextItem = findNextDueReading(agenda.items, applianceId);
   return (
     <LogReadingForm
       key={applianceId}
       appliance={appliance}
       authorId={authorId}
+      latestReadingAtMs={latestReading?.effectiveAtMs}
       onNext={
         nextItem &&
         (() => navigation.setParams({ applianceId: nextItem.appliance.id }))

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/CardList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
+import { AddApplianceButton } from '../appliances/AddApplianceButton';
 import { NoAppliancesState } from '../appliances/NoAppliancesState';
 import { DeliveryActions } from '../deliveries/DeliveryActions';
 import { MaintenanceRow } from '../maintenance/MaintenanceRow';
@@ -20,6 +21,7 @@ import type { TodayProps } from './TodayProps';
 type Row =
   | AgendaItem
   | { kind: 'section'; status: DueStatus; itemCount: number }
+  | { kind: 'addAppliance' }
   | { kind: 'tasksLink' };
 
 function listRows(items: AgendaItem[]): Row[] {
@@ -38,6 +40,7 @@ function getRowKey(row: Row): string {
   switch (row.kind) {
     case 'section':
       return row.status;
+    case 'addAppliance':
     case 'tasksLink':
       return row.kind;
     case 'task':
@@ -71,6 +74,8 @@ export function AgendaList(props: TodayProps): ReactElement {
         return <TaskRow item={row} {...props} />;
       case 'maintenance':
         return <MaintenanceRow item={row} {...props} />;
+      case 'addAppliance':
+        return <AddApplianceButton appliances={snapshot.appliances} />;
       case 'tasksLink':
         return <TasksLink {...props} />;
     }
@@ -85,7 +90,11 @@ export function AgendaList(props: TodayProps): ReactElement {
   }
   return (
     <CardList
-      rows={[...listRows(agenda.items), { kind: 'tasksLink' }]}
+      rows={[
+        ...listRows(agenda.items),
+        { kind: 'addAppliance' },
+        { kind: 'tasksLink' },
+      ]}
       getRowKey={getRowKey}
       renderRow={renderRow}
       header={<TodayHeader {...props} />}

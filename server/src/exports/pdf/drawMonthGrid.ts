@@ -227,9 +227,9 @@ export function drawMonthGrid(
     canvas,
     layout,
     INSPECTION_LABELS.cleaningTasks[locale],
-    taskRows.map(({ task, cells }) => ({
+    taskRows.map(({ task, frequency, cells }) => ({
       name: task.name,
-      caption: [TASK_FREQUENCY_LABELS[task.frequency][locale], task.area]
+      caption: [TASK_FREQUENCY_LABELS[frequency][locale], task.area]
         .filter(Boolean)
         .join(' · '),
       cells,
