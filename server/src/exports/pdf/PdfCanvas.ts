@@ -1,4 +1,5 @@
 import PDFDocument from 'pdfkit';
+import { hasRightToLeftScript, listVisualRuns } from './bidiRuns';
 import { FONT_FILES, replaceMissingGlyphs } from './fonts';
 import { createLayoutCachePolicy } from './layoutCachePolicy';
 import {
@@ -19,6 +20,8 @@ export interface StyledText {
 
 const LINE_BREAK_PATTERN = /[\n\r\u2028\u2029]+/;
 const ALIGNMENT_OFFSETS = { center: 0.5, right: 1 };
+/** With `features`, pdfkit lays the text out as a whole, not word by word from its cache. */
+const UNCACHED_TEXT_OPTIONS = { lineBreak: false, features: [] };
 
 export function getLinesHeight(lines: StyledText[]): number {
   return lines.reduce((height, { style }) => height + style.lineHeight, 0);
@@ -98,7 +101,15 @@ export class PdfCanvas {
   drawText({ text, style }: StyledText, x: number, y: number): void {
     this.setFont(style);
     this.setFillColor(style.color);
-    this.document.text(text, x, y, this.getTextOptions(text));
+    if (!hasRightToLeftScript(text)) {
+      this.document.text(text, x, y, this.getTextOptions(text));
+      return;
+    }
+    let runX = x;
+    for (const run of listVisualRuns(text)) {
+      this.document.text(run, runX, y, UNCACHED_TEXT_OPTIONS);
+      runX += this.document.widthOfString(run, UNCACHED_TEXT_OPTIONS);
+    }
   }
 
   drawAlignedText(
@@ -160,12 +171,10 @@ export class PdfCanvas {
     }
   }
 
-  /** pdfkit bypasses its layout cache for text that has `features`. */
   private getTextOptions(text: string): PDFKit.Mixins.TextOptions {
-    return {
-      lineBreak: false,
-      features: this.shouldCacheLayout(text) ? undefined : [],
-    };
+    return this.shouldCacheLayout(text)
+      ? { lineBreak: false }
+      : UNCACHED_TEXT_OPTIONS;
   }
 
   private setFont(style: TextStyle): void {

@@ -1,6 +1,5 @@
 const ALWAYS_CACHED_WORD_COUNT = 5000;
 const MIN_CACHED_USE_COUNT = 10;
-const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufefc]/;
 
 /**
  * pdfkit keeps the layout of every distinct word, at about 5 KB each, until the document ends.
@@ -19,7 +18,6 @@ export function createLayoutCachePolicy(): (line: string) => boolean {
       useCounts.set(word, useCount);
       hasRareWord ||= useCount < MIN_CACHED_USE_COUNT;
     }
-    // An uncached line is laid out in one direction, which would reverse the numbers in right-to-left text.
-    return !hasRareWord || RIGHT_TO_LEFT_PATTERN.test(line);
+    return !hasRareWord;
   };
 }
