@@ -65,6 +65,20 @@ export async function listDraftPhotoIds(database: Database): Promise<string[]> {
   return rows.map(row => row.id);
 }
 
+/** Returns the uploaded photos other than the `retainedCount` most recently stored. */
+export async function listOldUploadedPhotoIds(
+  database: Database,
+  retainedCount: number,
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('photo')
+    .select('id')
+    .where('status', '=', 'uploaded')
+    .orderBy('storedAt', 'desc')
+    .execute();
+  return rows.slice(retainedCount).map(row => row.id);
+}
+
 /** The least attempted photo is first, so that one that always fails does not block the others. */
 export async function findNextUploadId(
   database: Database,

@@ -1,4 +1,5 @@
 import { MAX_REJECTION_COUNT } from '../database/outbox';
+import { insertPhoto } from '../database/photos';
 import { syncApi } from '../store/syncApi';
 import {
   createFakeBackend,
@@ -13,7 +14,7 @@ import {
 } from '../testing/testPhotos';
 import { saveAppliance, saveReading } from '../testing/testRecords';
 import { loadPhotoUri } from './loadPhotoUri';
-import { deletePhoto } from './photoFiles';
+import { deletePhoto, MAX_UPLOADED_PHOTO_COUNT } from './photoFiles';
 
 let backend: ReturnType<typeof createFakeBackend>;
 let device: TestDevice;
@@ -68,6 +69,36 @@ test('a restart deletes the photo of a discarded record', async () => {
   await device.restartApp();
 
   expect(listFilePaths(device)).toEqual([]);
+});
+
+describe('a photo older than the most recent uploaded ones', () => {
+  let mediaId: string;
+
+  beforeEach(async () => {
+    mediaId = await savePhotoReading(device);
+    for (let index = 0; index < MAX_UPLOADED_PHOTO_COUNT; index++) {
+      await insertPhoto(device.runtime.database, {
+        id: `recent-${index}`,
+        status: 'uploaded',
+        storedAt: '2026-04-01T00:00:00.000Z',
+      });
+    }
+  });
+
+  test('is deleted at restart once the server has it', async () => {
+    acceptUploads(backend);
+    await device.runtime.runBackgroundTask();
+
+    await device.restartApp();
+
+    expect(listFilePaths(device)).toEqual([]);
+  });
+
+  test('is kept while it is pending', async () => {
+    await device.restartApp();
+
+    expect(listFilePaths(device)).toEqual([`photos/${mediaId}.jpg`]);
+  });
 });
 
 describe('moved app directory', () => {

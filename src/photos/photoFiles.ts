@@ -3,11 +3,15 @@ import {
   deletePhotoRow,
   insertPhoto,
   listDraftPhotoIds,
+  listOldUploadedPhotoIds,
 } from '../database/photos';
 import type { Database } from '../database/schema';
 import type { DeviceServices } from '../services/DeviceServices';
 import type { FileStore, UploadPart } from '../services/FileStore';
 import { FILE_DIRECTORIES } from '../session/clearDeviceContent';
+
+/** An older photo is downloaded again when it is shown. */
+export const MAX_UPLOADED_PHOTO_COUNT = 500;
 
 interface PhotoStorage {
   services: DeviceServices;
@@ -43,18 +47,25 @@ export async function createDraftPhoto(
 export async function deletePhoto(
   { services, database }: PhotoStorage,
   mediaId: string,
-  status: 'draft' | 'failed',
+  status: 'draft' | 'failed' | 'uploaded',
 ): Promise<void> {
   if (await deletePhotoRow(database, mediaId, status)) {
     await services.files.deletePath(getPhotoPath(mediaId));
   }
 }
 
-/** Deletes every draft. It must run before any form opens. */
+/** Deletes every draft, and the uploaded photos over `MAX_UPLOADED_PHOTO_COUNT`. It must run before any form opens. */
 export async function deleteAbandonedPhotos(
   storage: PhotoStorage,
 ): Promise<void> {
   for (const mediaId of await listDraftPhotoIds(storage.database)) {
     await deletePhoto(storage, mediaId, 'draft');
+  }
+  const oldPhotoIds = await listOldUploadedPhotoIds(
+    storage.database,
+    MAX_UPLOADED_PHOTO_COUNT,
+  );
+  for (const mediaId of oldPhotoIds) {
+    await deletePhoto(storage, mediaId, 'uploaded');
   }
 }

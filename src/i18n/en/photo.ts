@@ -41,8 +41,8 @@ export const photoEn: typeof photoFr = {
     retake: 'Retake',
     editValue: 'Edit the value',
     check: 'Check the sign and the decimal in the photo.',
-    checkUnit:
-      'No unit was read: check that the display is in °C, then the sign and the decimal point.',
+    displayUnit: 'Unit of the display',
+    displayShows: 'It shows {{displayText}} °{{unit}}',
     converted:
       'The display is in °F: {{displayValue}} °F was converted to {{value}}.',
     confirmAndNext: 'Confirm and next',

@@ -41,8 +41,8 @@ export const photoFr = {
     retake: 'Reprendre',
     editValue: 'Modifier la valeur',
     check: 'Vérifiez le signe et la virgule sur la photo.',
-    checkUnit:
-      'Aucune unité lue : vérifiez que l’afficheur est en °C, ainsi que le signe et la virgule.',
+    displayUnit: 'Unité de l’afficheur',
+    displayShows: 'C’est {{displayText}} °{{unit}}',
     converted:
       'L’afficheur est en °F : {{displayValue}} °F a été converti en {{value}}.',
     confirmAndNext: 'Confirmer et suivant',

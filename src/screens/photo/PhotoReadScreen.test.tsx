@@ -113,6 +113,33 @@ test('a conversion from °F is stated', async () => {
   ).toBeVisible();
 });
 
+describe('a display with no unit', () => {
+  beforeEach(async () => {
+    setProposal({ valueC: 38, displayUnit: null, displayValue: 38 });
+    await takePhoto();
+    await pressButton('C’est 38 °F');
+  });
+
+  test('is converted when the user selects °F', async () => {
+    await pressButton('Confirmer');
+
+    expect(await waitForSavedReading()).toMatchObject({
+      valueC: 3.3,
+      source: 'photo',
+      photoProposedC: 3.3,
+    });
+  });
+
+  test('does not pass its selected unit to a retaken photo', async () => {
+    setProposal({ valueC: 2.8, displayUnit: 'C', displayValue: 2.8 });
+
+    await pressButton('Reprendre la photo');
+    await pressButton('Prendre la photo');
+
+    expect(await screen.findByLabelText('Température : 2,8 °C')).toBeVisible();
+  });
+});
+
 test('a null proposal says that the display could not be read', async () => {
   setProposal({ valueC: null, confidence: 0.4 });
 

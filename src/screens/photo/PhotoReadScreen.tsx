@@ -62,7 +62,7 @@ export function PhotoReadScreen(props: PhotoReadProps): ReactElement {
         title={t('photo.read.photoTitle')}
         height={windowHeight * PHOTO_HEIGHT_FRACTION}
       />
-      <ReadResult readState={photo.readState} appliance={entry.appliance} />
+      <ReadResult photo={photo} appliance={entry.appliance} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useLocale } from '../../i18n/useLocale';
@@ -15,7 +16,13 @@ import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/layout';
 import type { MeasuredAppliance } from '../readings/useReadingEntry';
 import { ValuePanel } from '../readings/ValueDisplay';
-import type { Proposal, ReadFailureReason, ReadState } from './useReadingPhoto';
+import type {
+  Proposal,
+  ReadFailureReason,
+  ReadingPhoto,
+} from './useReadingPhoto';
+
+const DISPLAY_UNITS = ['C', 'F'] as const;
 
 const FAILURE_ICONS: Record<ReadFailureReason, IconName> = {
   unreadable: 'eye-off-outline',
@@ -55,56 +62,60 @@ function ReadFailure({ reason }: { reason: ReadFailureReason }): ReactElement {
   );
 }
 
-interface ProposalViewProps {
-  proposal: Proposal;
+interface ReadResultProps {
+  photo: ReadingPhoto;
   appliance: MeasuredAppliance;
 }
 
 function ProposalView({
   proposal: { valueC, displayUnit, displayValue },
+  photo: { selectedUnit, selectUnit },
   appliance,
-}: ProposalViewProps): ReactElement {
+}: ReadResultProps & { proposal: Proposal }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
+  const displayText = localizeNumber(String(displayValue ?? valueC), locale);
   return (
     <>
       <ValuePanel valueText={String(valueC)} appliance={appliance} />
-      {displayUnit !== 'F' ? (
-        <Text variant="detail" color="textSecondary" align="center">
-          {t(displayUnit === 'C' ? 'photo.read.check' : 'photo.read.checkUnit')}
-        </Text>
-      ) : (
+      {displayUnit === null && (
+        <SegmentedControl
+          label={t('photo.read.displayUnit')}
+          options={DISPLAY_UNITS.map(unit => ({
+            value: unit,
+            label: t('photo.read.displayShows', { displayText, unit }),
+          }))}
+          value={selectedUnit}
+          onChange={selectUnit}
+        />
+      )}
+      {displayUnit === 'F' ? (
         <Banner
           tone="primary"
           icon="swap-horizontal"
           message={t('photo.read.converted', {
-            displayValue: localizeNumber(String(displayValue), locale),
+            displayValue: displayText,
             value: formatTemperature(valueC, locale),
           })}
         />
+      ) : (
+        <Text variant="detail" color="textSecondary" align="center">
+          {t('photo.read.check')}
+        </Text>
       )}
     </>
   );
 }
 
-interface ReadResultProps {
-  readState: ReadState;
-  appliance: MeasuredAppliance;
-}
-
-export function ReadResult({
-  readState,
-  appliance,
-}: ReadResultProps): ReactElement {
+export function ReadResult(props: ReadResultProps): ReactElement {
+  const { readState } = props.photo;
   switch (readState.status) {
     case 'inProgress':
       return <ReadProgress />;
     case 'failed':
       return <ReadFailure reason={readState.reason} />;
     case 'proposed':
-      return (
-        <ProposalView proposal={readState.proposal} appliance={appliance} />
-      );
+      return <ProposalView {...props} proposal={readState.proposal} />;
   }
 }
 

@@ -1,4 +1,5 @@
 import type { PhotoReadResponse } from '@frimas/domain/api/media';
+import { convertFahrenheitToCelsius } from '@frimas/domain/readings/fahrenheit';
 import type { Reading } from '@frimas/domain/records/reading';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useRef, useState } from 'react';
@@ -9,6 +10,8 @@ import { selectSyncStatus } from '../../store/syncSlice';
 import { useDraftCleanup } from './useDraftCleanup';
 
 export type ReadFailureReason = 'unreadable' | 'offline' | 'slow' | 'refused';
+
+type DisplayUnit = NonNullable<PhotoReadResponse['displayUnit']>;
 
 export type Proposal = PhotoReadResponse & { valueC: number };
 
@@ -22,6 +25,9 @@ export interface ReadingPhoto {
   step: 'camera' | 'review' | null;
   mediaId: string | null;
   readState: ReadState;
+  /** The user's choice for a display that shows no unit. */
+  selectedUnit: DisplayUnit;
+  selectUnit: (unit: DisplayUnit) => void;
   setStep: (step: ReadingPhoto['step']) => void;
   attachPhoto: (mediaId: string) => void;
   removePhoto: () => void;
@@ -30,6 +36,12 @@ export interface ReadingPhoto {
   getRecordFields: (
     valueC: number,
   ) => Pick<Reading, 'source' | 'mediaId' | 'photoProposedC'>;
+}
+
+function convertFromFahrenheit(response: PhotoReadResponse): PhotoReadResponse {
+  return response.valueC === null
+    ? response
+    : { ...response, valueC: convertFahrenheitToCelsius(response.valueC) };
 }
 
 function getReadState(
@@ -63,21 +75,27 @@ function getReadState(
 export function useReadingPhoto(): ReadingPhoto {
   const [step, setStep] = useState<ReadingPhoto['step']>(null);
   const [mediaId, setMediaId] = useState<string | null>(null);
+  const [selectedUnit, selectUnit] = useState<DisplayUnit>('C');
   // A ref, because confirming saves before the next render.
   const acceptedMediaId = useRef<string | null>(null);
   const isOnline = useAppSelector(state => selectSyncStatus(state).isOnline);
-  const { currentData: response, error } = useReadPhotoQuery(
-    mediaId ?? skipToken,
-  );
+  const { currentData, error } = useReadPhotoQuery(mediaId ?? skipToken);
+  const response =
+    currentData && selectedUnit === 'F'
+      ? convertFromFahrenheit(currentData)
+      : currentData;
   useDraftCleanup(mediaId);
 
   return {
     step,
     mediaId,
     readState: getReadState(response, error, isOnline),
+    selectedUnit,
+    selectUnit,
     setStep,
     attachPhoto(newMediaId) {
       setMediaId(newMediaId);
+      selectUnit('C');
       // The user may have returned to the keypad during the capture.
       setStep(currentStep => currentStep && 'review');
     },
