@@ -108,6 +108,7 @@ export function updateMembership(
           role: user.role ?? 'staff',
           active: user.restaurantId !== null,
           isNameOnly: false,
+          previousNames: [],
           restaurantId,
           receivedAt: getServerTime(state),
           submittedBy: user.id,

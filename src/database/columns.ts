@@ -64,6 +64,7 @@ export const COLUMN_ENCODINGS: {
     role: 'scalar',
     active: 'boolean',
     isNameOnly: 'boolean',
+    previousNames: 'json',
   },
   appliance: {
     ...EDITABLE_COLUMNS,

@@ -35,6 +35,26 @@ test("a removed member's record keeps their name", () => {
   expect(getAuthorName(createReadingVersion({}), context)).toBe('Test cook');
 });
 
+test('a record received before a name change shows both names', () => {
+  const member = createMember({
+    id: STAFF_ID,
+    displayName: 'Samuel',
+    previousNames: [
+      { displayName: 'Sam', endedAt: '2027-03-01T14:00:00.000Z' },
+    ],
+  });
+  const version = createReadingVersion({
+    receivedAt: '2027-02-01T14:00:00.000Z',
+  });
+
+  expect(
+    getAuthorName(
+      version,
+      createHistoryContext({ appliances: [], tasks: [], members: [member] }, 'en'),
+    ),
+  ).toBe('Sam (now Samuel)');
+});
+
 test('a record without an author is attributed to its submitter', () => {
   const record = createMaintenanceEvent({
     doneBy: null,

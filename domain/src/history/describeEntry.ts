@@ -8,6 +8,7 @@ import {
   MAINTENANCE_KIND_LABELS,
 } from '../labels/recordLabels';
 import type { Locale } from '../locale';
+import { getNameAtReceipt } from '../members/memberNames';
 import type { Appliance } from '../records/appliance';
 import { getAuthorId } from '../records/author';
 import type { CleaningTask } from '../records/cleaningTask';
@@ -25,7 +26,7 @@ export interface HistoryContext {
   locale: Locale;
   applianceNames: Map<string, string>;
   taskNames: Map<string, string>;
-  memberNames: Map<string, string>;
+  membersById: Map<string, Member>;
 }
 
 /** Archived appliances, inactive tasks and removed members are included, since their records remain. */
@@ -54,9 +55,7 @@ export function createHistoryContext(
         area ? `${name} (${area})` : name,
       ]),
     ),
-    memberNames: new Map(
-      members.map(({ id, displayName }) => [id, displayName]),
-    ),
+    membersById: new Map(members.map(member => [member.id, member])),
   };
 }
 
@@ -84,28 +83,42 @@ export function getSubjectName(
   }
 }
 
+/** Returns the member's name at `receivedAt`, followed by the current one if it differs: `Sam (now Samuel)`. */
+function formatMemberName(
+  memberId: string | null,
+  receivedAt: string | null,
+  { membersById, locale }: HistoryContext,
+): string {
+  const member = memberId === null ? undefined : membersById.get(memberId);
+  if (!member) {
+    return HISTORY_LABELS.unknownName[locale];
+  }
+  const name = getNameAtReceipt(member, receivedAt);
+  return name === member.displayName
+    ? name
+    : `${name} (${HISTORY_LABELS.currentName[locale]} ${member.displayName})`;
+}
+
 /** A record that names no author is attributed to the account that pushed it. */
 export function getAuthorName(
   version: EntryVersion,
-  { memberNames, locale }: HistoryContext,
+  context: HistoryContext,
 ): string {
-  return getName(
-    memberNames,
-    getAuthorId(version) ?? version.record.submittedBy,
-    locale,
-  );
+  const { submittedBy, receivedAt } = version.record;
+  const authorId = getAuthorId(version) ?? submittedBy;
+  return formatMemberName(authorId, receivedAt, context);
 }
 
 /** Returns the name of the account that pushed the record, or `null` when it is the author or the record is pending. */
 export function getSubmitterName(
   version: EntryVersion,
-  { memberNames, locale }: HistoryContext,
+  context: HistoryContext,
 ): string | null {
-  const { submittedBy } = version.record;
+  const { submittedBy, receivedAt } = version.record;
   const authorId = getAuthorId(version) ?? submittedBy;
   return submittedBy === null || submittedBy === authorId
     ? null
-    : getName(memberNames, submittedBy, locale);
+    : formatMemberName(submittedBy, receivedAt, context);
 }
 
 /** Returns the record's outcome: `3.5 °C`, `Task done`, `Maintenance done`, `Delivery refused`. */

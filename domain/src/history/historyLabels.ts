@@ -43,5 +43,6 @@ export const HISTORY_LABELS = {
   submittedBy: { fr: 'Transmis par', en: 'Sent by' },
   createdAt: { fr: 'Saisi le', en: 'Entered on' },
   receivedAt: { fr: 'Reçu par le serveur', en: 'Received by the server' },
+  currentName: { fr: 'maintenant', en: 'now' },
   unknownName: { fr: 'Inconnu', en: 'Unknown' },
 } satisfies Labels<string>;

@@ -12,7 +12,7 @@ function getTypeSpecificFields(
   clockSkewMs: number | null,
 ): object {
   if (change.entityType === 'member') {
-    return { isNameOnly: true };
+    return { isNameOnly: true, previousNames: [] };
   }
   if (change.entityType === 'reading') {
     return {

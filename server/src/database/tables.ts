@@ -1,6 +1,7 @@
 import type { Locale } from '@frimas/domain/locale';
 import type { EntityType, RecordByType } from '@frimas/domain/records/entities';
-import type { Generated } from 'kysely';
+import type { PreviousName } from '@frimas/domain/records/member';
+import type { Generated, JSONColumnType } from 'kysely';
 import type { ReminderTables } from '../reminders/reminderTables';
 
 /** The row of a synchronized record. Names are camelCase here and snake_case in PostgreSQL. */
@@ -14,7 +15,8 @@ interface RestaurantRow extends Omit<RecordRow<'restaurant'>, 'menuUrl'> {
   inviteCode: string;
 }
 
-interface MemberRow extends RecordRow<'member'> {
+interface MemberRow extends Omit<RecordRow<'member'>, 'previousNames'> {
+  previousNames: JSONColumnType<PreviousName[]>;
   /** Equal to `id` while an account holds the membership; `null` for a name-only or removed member. */
   userId: string | null;
   lastSyncedAt: string | null;

@@ -20,6 +20,7 @@ import {
   idSchema,
   instantSchema,
 } from '@frimas/domain/records/fields';
+import { previousNameSchema } from '@frimas/domain/records/member';
 import type { FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { RECORD_TABLES } from '../sync/recordTables';
@@ -40,6 +41,7 @@ const SERVER_FIELD_SCHEMAS = {
   clockSkewMs: z.number().nullable(),
   inRange: z.boolean(),
   isNameOnly: z.boolean(),
+  previousNames: z.array(previousNameSchema),
   menuSlug: z.string(),
   menuUrl: z.url(),
   inviteCode: z.string(),

@@ -1,11 +1,20 @@
 import { accountUpdateSchema, userSchema } from '@frimas/domain/api/auth';
+import { DAY_MS } from '@frimas/domain/time/calendar';
+import { enforceRateLimit, type RateLimit } from '../auth/rateLimits';
 import type { ServerDependencies } from '../dependencies';
 import { NO_CONTENT_RESPONSE, type ApiServer } from '../http/ApiServer';
 import { deleteAccount, updateAccount } from './accounts';
 
+/** Bounds the growth of `previousNames`, which is never truncated. */
+const NAME_CHANGE_LIMIT: RateLimit = {
+  name: 'name changes per account per day',
+  maxCount: 10,
+  windowMs: DAY_MS,
+};
+
 export function registerAccountRoutes(
   server: ApiServer,
-  { database }: ServerDependencies,
+  dependencies: ServerDependencies,
 ): void {
   server.patch(
     '/account',
@@ -17,7 +26,12 @@ export function registerAccountRoutes(
         response: { 200: userSchema },
       },
     },
-    ({ session, body }) => updateAccount(database, session.userId, body),
+    async ({ session, body }) => {
+      if (body.displayName !== undefined) {
+        await enforceRateLimit(dependencies, NAME_CHANGE_LIMIT, session.userId);
+      }
+      return updateAccount(dependencies, session.userId, body);
+    },
   );
 
   server.delete(
@@ -30,7 +44,7 @@ export function registerAccountRoutes(
       },
     },
     async ({ session }, reply) => {
-      await deleteAccount(database, session.userId);
+      await deleteAccount(dependencies.database, session.userId);
       return reply.code(204).send();
     },
   );

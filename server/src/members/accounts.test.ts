@@ -1,4 +1,4 @@
-import { createDelivery } from '@frimas/domain/testing/factories';
+import { createDelivery, CREATED_AT } from '@frimas/domain/testing/factories';
 import {
   refreshTokens,
   signUpOwner,
@@ -36,6 +36,61 @@ test('a new display name reaches the other members', async () => {
   expect(await pullRecords(testServer, owner, 'member', cursor)).toMatchObject([
     { id: staff.user.id, displayName: 'Nguyễn' },
   ]);
+});
+
+describe('previousNames', () => {
+  const expectedNames = [{ displayName: 'Test cook', endedAt: CREATED_AT }];
+
+  async function pullPreviousNames() {
+    const members = await pullRecords(testServer, owner, 'member');
+    return members.find(({ id }) => id === staff.user.id).previousNames;
+  }
+
+  function sendNameChange(displayName) {
+    return sendRequest(testServer, staff, 'PATCH /account', { displayName });
+  }
+
+  test('gains the name that a change replaces', async () => {
+    await sendNameChange('Samuel');
+
+    expect(await pullPreviousNames()).toEqual(expectedNames);
+  });
+
+  test('stays empty when the same name is sent', async () => {
+    await sendNameChange('Test cook');
+
+    expect(await pullPreviousNames()).toEqual([]);
+  });
+
+  test('gains the name of a removed member who rejoins under another', async () => {
+    await sendRequest(testServer, owner, `DELETE /members/${staff.user.id}`);
+    const [{ inviteCode }] = await pullRecords(testServer, owner, 'restaurant');
+
+    await sendRequest(testServer, staff, 'POST /restaurants/join', {
+      inviteCode,
+      displayName: 'Samuel',
+    });
+
+    expect(await pullPreviousNames()).toEqual(expectedNames);
+  });
+
+  test('cannot be erased by a push', async () => {
+    await sendNameChange('Samuel');
+
+    await pushRecords(testServer, owner, 'member', [
+      { id: staff.user.id, displayName: 'Samuel', previousNames: [] },
+    ]);
+
+    expect(await pullPreviousNames()).toEqual(expectedNames);
+  });
+
+  test('grows by at most 10 names a day', async () => {
+    for (let index = 0; index < 11; index += 1) {
+      await sendNameChange(`Name ${index}`);
+    }
+
+    expect(await pullPreviousNames()).toHaveLength(10);
+  });
 });
 
 test('a new locale changes no other field', async () => {

@@ -1,8 +1,10 @@
 import type { AccountUpdate, User } from '@frimas/domain/api/auth';
 import { getUser, lockUser } from '../auth/users';
+import { getInstant } from '../clock';
 import type { Database, DatabaseTransaction } from '../database/createDatabase';
+import type { ServerDependencies } from '../dependencies';
 import { lockRestaurant } from '../sync/changeNumbers';
-import { deactivateMember, updateMember } from './members';
+import { deactivateMember, renameMember } from './members';
 
 /** Returns the user as read under both locks, since an owner may remove the member in between. */
 async function lockUserAndRestaurant(
@@ -17,7 +19,7 @@ async function lockUserAndRestaurant(
 }
 
 export function updateAccount(
-  database: Database,
+  { database, clock }: ServerDependencies,
   userId: string,
   update: AccountUpdate,
 ): Promise<User> {
@@ -29,11 +31,12 @@ export function updateAccount(
       .set({ displayName, locale })
       .where('id', '=', userId)
       .execute();
-    if (user.restaurantId !== null && displayName !== user.displayName) {
-      await updateMember(
+    if (user.restaurantId !== null) {
+      await renameMember(
         transaction,
         { restaurantId: user.restaurantId, id: userId },
-        { displayName },
+        displayName,
+        getInstant(clock),
       );
     }
     return { ...user, displayName, locale };

@@ -2,6 +2,7 @@
 import type { MemberDetails } from '@frimas/domain/api/members';
 import type { Member, Role } from '@frimas/domain/records/member';
 import type { Actor } from '@frimas/domain/sync/pushContext';
+import type { Selectable, Updateable } from 'kysely';
 import { getInstant } from '../clock';
 import type { Database, DatabaseTransaction } from '../database/createDatabase';
 import type { Tables } from '../database/tables';
@@ -58,7 +59,7 @@ export async function recordSyncTime(
 function getMember(
   transaction: DatabaseTransaction,
   key: MemberKey,
-): Promise<Tables['members']> {
+): Promise<Selectable<Tables['members']>> {
   return transaction
     .selectFrom('members')
     .selectAll()
@@ -68,10 +69,10 @@ function getMember(
     );
 }
 
-export async function updateMember(
+async function updateMember(
   transaction: DatabaseTransaction,
   key: MemberKey,
-  values: Partial<Tables['members']>,
+  values: Updateable<Tables['members']>,
 ): Promise<void> {
   const changeNumber = await allocateChangeNumbers(
     transaction,
@@ -82,6 +83,23 @@ export async function updateMember(
     .set({ ...values, changeNumber })
     .where(({ and }) => and(key))
     .execute();
+}
+
+export async function renameMember(
+  transaction: DatabaseTransaction,
+  key: MemberKey,
+  displayName: string,
+  changedAt: string,
+): Promise<void> {
+  const member = await getMember(transaction, key);
+  if (member.displayName === displayName) {
+    return;
+  }
+  const previousNames = JSON.stringify([
+    ...member.previousNames,
+    { displayName: member.displayName, endedAt: changedAt },
+  ]);
+  await updateMember(transaction, key, { displayName, previousNames });
 }
 
 export async function isLastOwner(

@@ -17,7 +17,7 @@ import { allocateChangeNumbers } from '../sync/changeNumbers';
 import { notifyRestaurant } from '../sync/notifications';
 import { writeChanges } from '../sync/writeChanges';
 import { generateRandomCode } from './inviteCodes';
-import { isLastOwner } from './members';
+import { isLastOwner, renameMember } from './members';
 
 const MENU_SLUG_LENGTH = 12;
 
@@ -42,10 +42,10 @@ async function lockUserWithoutRestaurant(
 async function addMembership(
   transaction: DatabaseTransaction,
   session: Session,
-  membership: NewMembership,
+  { displayName, ...membership }: NewMembership,
 ): Promise<Session> {
   const { userId } = session;
-  const { restaurantId, displayName } = membership;
+  const { restaurantId, receivedAt } = membership;
   const row = {
     ...membership,
     id: userId,
@@ -57,11 +57,18 @@ async function addMembership(
   };
   await transaction
     .insertInto('members')
-    .values(row)
+    .values({ ...row, displayName, previousNames: '[]' })
     .onConflict(conflict =>
       conflict.columns(['restaurantId', 'id']).doUpdateSet(row),
     )
     .execute();
+  // A former member may return under another name.
+  await renameMember(
+    transaction,
+    { restaurantId, id: userId },
+    displayName,
+    receivedAt,
+  );
   await transaction
     .updateTable('users')
     .set({ displayName })

@@ -76,6 +76,7 @@ export const RECORD_TABLES: { [Type in EntityType]: RecordTable<Type> } = {
       role: 'text',
       active: 'boolean',
       isNameOnly: 'boolean',
+      previousNames: 'jsonb',
     },
   },
   appliance: {

@@ -5,7 +5,7 @@ export const accountEn: typeof accountFr = {
   profile: {
     title: 'Profile',
     edit: 'Edit the profile of {{name}}',
-    nameHint: 'It appears on all your records, past ones too.',
+    nameHint: 'If you change it, your past records show both names.',
     email: 'Sign-in e-mail',
     offline: 'You need the Internet to change your name.',
     saved: 'Profile saved',

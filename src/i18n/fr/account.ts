@@ -3,7 +3,7 @@ export const accountFr = {
   profile: {
     title: 'Profil',
     edit: 'Modifier le profil de {{name}}',
-    nameHint: 'Il figure sur toutes vos inscriptions, même passées.',
+    nameHint: 'Si vous le changez, vos inscriptions passées montrent les deux noms.',
     email: 'Courriel de connexion',
     offline: 'Il faut Internet pour changer votre nom.',
     saved: 'Profil enregistré',

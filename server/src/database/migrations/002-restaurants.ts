@@ -31,6 +31,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id uuid not null,
       user_id uuid unique references users,
       display_name text not null,
+      previous_names jsonb not null,
       role text not null check (role in ('owner', 'staff')),
       active boolean not null,
       is_name_only boolean not null,
