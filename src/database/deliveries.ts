@@ -7,8 +7,12 @@ import {
 } from '@frimas/domain/traceability/lotOffers';
 import { compareDeliveries } from '@frimas/domain/traceability/deliveryOrder';
 import { listDistinctNames } from '@frimas/domain/traceability/searchKey';
+import {
+  listWithdrawnLots,
+  type WithdrawnLot,
+} from '@frimas/domain/traceability/withdrawnLots';
 import { sql, type RawBuilder } from 'kysely';
-import { listRecords, selectRecords } from './records';
+import { bindList, listRecords, selectRecords } from './records';
 import type { Database, LocalRecord } from './schema';
 
 const RECENT_DELIVERY_COUNT = 100;
@@ -23,7 +27,7 @@ export interface DeliverySuggestions {
 }
 
 /** Returns the original and all corrections of each delivery that has a row selected by `clauses`. */
-function selectDeliveryRows(
+export function selectDeliveryRows(
   database: Database,
   clauses: RawBuilder<unknown>,
 ): Promise<LocalRecord<'delivery'>[]> {
@@ -46,7 +50,7 @@ function listLatestAssignments(
       SELECT (
         SELECT id FROM lotAssignment
         WHERE dishId = dish.id AND ingredientId = ingredient.value ->> 'id'
-        ORDER BY createdAt DESC LIMIT 1)
+        ORDER BY assignedAt DESC, createdAt DESC LIMIT 1)
       FROM dish, json_each(dish.ingredients) AS ingredient)`,
   );
 }
@@ -73,6 +77,23 @@ export async function loadLotOffers(
     },
     nowMs,
   );
+}
+
+export async function loadWithdrawnLots(
+  database: Database,
+): Promise<WithdrawnLot[]> {
+  const latestAssignments = await listLatestAssignments(database);
+  const deliveryIds = latestAssignments.flatMap(
+    ({ deliveryId }) => deliveryId ?? [],
+  );
+  return listWithdrawnLots({
+    latestAssignments,
+    deliveryRows: await selectDeliveryRows(
+      database,
+      sql`WHERE id IN ${bindList(deliveryIds)}`,
+    ),
+    dishes: sortDishes(await listRecords(database, 'dish')),
+  });
 }
 
 export async function loadDeliverySuggestions(

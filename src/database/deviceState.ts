@@ -48,6 +48,7 @@ export interface Preferences {
   locale: Locale | null;
   lastExport: ExportedFile | null;
   dismissedLotOfferIds: string[];
+  dismissedWithdrawnLotIds: string[];
   areRemindersMuted: boolean;
   isExactAlarmBannerDismissed: boolean;
   isHoursPromptDismissed: boolean;
@@ -76,6 +77,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
     locale: null,
     lastExport: null,
     dismissedLotOfferIds: [],
+    dismissedWithdrawnLotIds: [],
     areRemindersMuted: false,
     isExactAlarmBannerDismissed: false,
     isHoursPromptDismissed: false,

@@ -136,6 +136,7 @@ const INITIAL_SCHEMA = [
     note TEXT,
     loggedBy TEXT NOT NULL)`,
   'CREATE INDEX deliveryByDate ON delivery (date)',
+  'CREATE INDEX deliveryBySupplier ON delivery (supplier)',
   'CREATE INDEX deliveryByOriginal ON delivery (amendsId) WHERE amendsId IS NOT NULL',
 
   `CREATE TABLE lotAssignment (${APPEND_ONLY_COLUMNS},
@@ -147,8 +148,22 @@ const INITIAL_SCHEMA = [
     receivedOn TEXT,
     deliveryId TEXT,
     isRemoval INTEGER NOT NULL,
-    assignedBy TEXT NOT NULL)`,
-  'CREATE INDEX lotAssignmentByIngredient ON lotAssignment (dishId, ingredientId, createdAt)',
+    assignedBy TEXT NOT NULL,
+    assignedAt TEXT AS (min(createdAt, coalesce(receivedAt, createdAt))))`,
+  'CREATE INDEX lotAssignmentByIngredient ON lotAssignment (dishId, ingredientId, assignedAt)',
+  'CREATE INDEX lotAssignmentByProduct ON lotAssignment (ingredientName, dishId, ingredientId, assignedAt)',
+  'CREATE INDEX lotAssignmentByDelivery ON lotAssignment (deliveryId)',
+
+  `CREATE TABLE lotKey (
+    entityType TEXT NOT NULL,
+    recordId TEXT NOT NULL,
+    lineIndex INTEGER NOT NULL,
+    productKey TEXT NOT NULL,
+    supplierKey TEXT NOT NULL,
+    lotOrOriginKey TEXT NOT NULL,
+    hasLotNumber INTEGER NOT NULL,
+    PRIMARY KEY (entityType, recordId, lineIndex)) WITHOUT ROWID`,
+  'CREATE INDEX lotKeyWithoutLotNumber ON lotKey (entityType, hasLotNumber) WHERE hasLotNumber = 0',
 
   `CREATE TABLE outbox (
     id INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -161,6 +176,7 @@ const INITIAL_SCHEMA = [
     errorCode TEXT,
     serverRecord TEXT,
     isRecovery INTEGER NOT NULL DEFAULT 0,
+    editScope TEXT,
     UNIQUE (entityType, recordId))`,
 
   `CREATE TABLE photo (

@@ -10,6 +10,7 @@ import {
   getOriginalKey,
 } from '@frimas/domain/sync/references';
 import { sql, type Selectable } from 'kysely';
+import { getQueuedEditScope } from './editScope';
 import { loadChangesByKey } from './localChanges';
 import { detachPhoto } from './photos';
 import { bindList, upsertRecords } from './records';
@@ -74,6 +75,8 @@ export async function enqueueChange(
   replaced: Change | undefined,
   queuedAt: string,
 ): Promise<void> {
+  const scope = await getQueuedEditScope(transaction, change, replaced);
+  const editScope = scope && JSON.stringify(scope);
   await transaction
     .insertInto('outbox')
     .values({
@@ -82,6 +85,7 @@ export async function enqueueChange(
       pushOrder: getPushOrder(change),
       queuedAt,
       serverRecord: replaced ? JSON.stringify(replaced.record) : null,
+      editScope,
     })
     .onConflict(conflict =>
       conflict.columns(['entityType', 'recordId']).doUpdateSet({
@@ -90,6 +94,7 @@ export async function enqueueChange(
         rejectionCount: 0,
         errorCode: null,
         isRecovery: 0,
+        editScope,
       }),
     )
     .execute();

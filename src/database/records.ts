@@ -5,6 +5,7 @@ import type {
 } from '@frimas/domain/records/entities';
 import { sql, type RawBuilder } from 'kysely';
 import { COLUMN_ENCODINGS, type ColumnEncoding } from './columns';
+import { storeLotKeys } from './lotKeys';
 import type { Database, LocalRecord, RecordRow, SyncState } from './schema';
 
 /** The right side of `IN`, bound as one parameter however many `values` there are. */
@@ -81,7 +82,7 @@ export async function findRecord<Type extends EntityType>(
   return record ?? null;
 }
 
-/** Inserts or replaces `records` in one statement. */
+/** Inserts or replaces `records` in one statement, then their search keys. */
 export async function upsertRecords<Type extends EntityType>(
   database: Database,
   entityType: Type,
@@ -99,6 +100,7 @@ export async function upsertRecords<Type extends EntityType>(
     INSERT OR REPLACE INTO ${sql.table(entityType)} (syncState, ${sql.join(columns.map(column => sql.id(column)))})
     SELECT ${syncState}, ${sql.join(columns.map((_, index) => sql`fields ->> ${sql.lit(index)}`))}
     FROM input`.execute(database);
+  await storeLotKeys(database, entityType, records);
 }
 
 /** Returns each `entityType` of `items` once. */

@@ -37,6 +37,8 @@ export interface OutboxTable {
   serverRecord: string | null;
   /** 1 when queued by `cursor_unknown` recovery and not by the user. */
   isRecovery: Generated<0 | 1>;
+  /** JSON of the `DishEditScope` of the queued saves. `null` when the whole record replaces the server's. */
+  editScope: string | null;
 }
 
 export type PhotoErrorCode =
@@ -59,9 +61,21 @@ export interface PhotoTable {
   errorCode: PhotoErrorCode | null;
 }
 
+/** The search keys of each delivery line and lot assignment, because SQLite cannot ignore accents. */
+export interface LotKeyTable {
+  entityType: 'delivery' | 'lotAssignment';
+  recordId: string;
+  lineIndex: number;
+  productKey: string;
+  supplierKey: string;
+  lotOrOriginKey: string;
+  hasLotNumber: 0 | 1;
+}
+
 /** Each entity type has a table of the same name, with one column per record field. */
 export type Tables = { [Type in EntityType]: RecordRow<Type> } & {
   outbox: OutboxTable;
+  lotKey: LotKeyTable;
   photo: PhotoTable;
   supersededEdit: { id: Generated<number>; change: string };
   deviceState: { section: string; field: string; value: string };

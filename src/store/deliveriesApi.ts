@@ -3,11 +3,13 @@ import {
   listOfferChanges,
   type LotOffer,
 } from '@frimas/domain/traceability/lotOffers';
+import type { WithdrawnLot } from '@frimas/domain/traceability/withdrawnLots';
 import { v4 as createUuid } from 'uuid';
 import { listRecords } from '../database/records';
 import {
   loadDeliverySuggestions,
   loadLotOffers,
+  loadWithdrawnLots,
   type DeliverySuggestions,
 } from '../database/deliveries';
 import { readActor } from '../database/saveRecords';
@@ -53,6 +55,10 @@ export const deliveriesApi = baseApi.injectEndpoints({
       ),
       providesTags: ['restaurant', 'delivery', 'dish', 'lotAssignment'],
     }),
+    listWithdrawnLots: build.query<WithdrawnLot[], void>({
+      queryFn: createQueryFn(({ database }) => loadWithdrawnLots(database)),
+      providesTags: ['delivery', 'dish', 'lotAssignment'],
+    }),
     applyLotOffer: build.mutation<LotOfferOutcome, LotOffer>({
       queryFn: createQueryFn(applyLotOffer),
     }),
@@ -62,5 +68,6 @@ export const deliveriesApi = baseApi.injectEndpoints({
 export const {
   useGetDeliverySuggestionsQuery,
   useListLotOffersQuery,
+  useListWithdrawnLotsQuery,
   useApplyLotOfferMutation,
 } = deliveriesApi;

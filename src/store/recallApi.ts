@@ -1,27 +1,22 @@
-import {
-  buildRecallIndex,
-  type RecallIndex,
-} from '@frimas/domain/traceability/recallIndex';
 import { listQueuedPublicDishIds } from '../database/publicDishes';
-import { listRecords, listRecordsByIds } from '../database/records';
+import {
+  searchStoredLots,
+  type RecallPage,
+  type RecallRequest,
+} from '../database/recallSearch';
+import { listRecordsByIds } from '../database/records';
 import { baseApi, createQueryFn } from './baseApi';
+
+export const INITIAL_RECALL_LIMIT = 100;
 
 export const recallApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    /** Reads every delivery and lot assignment, because SQLite cannot ignore accents. It is released when the search closes. */
-    getRecallIndex: build.query<RecallIndex, void>({
-      queryFn: createQueryFn(async ({ database }) =>
-        // Immer does not traverse a frozen object.
-        Object.freeze(
-          buildRecallIndex(
-            await listRecords(database, 'delivery'),
-            await listRecords(database, 'lotAssignment'),
-          ),
-        ),
+    searchRecall: build.query<RecallPage, RecallRequest>({
+      queryFn: createQueryFn(({ database }, request) =>
+        searchStoredLots(database, request),
       ),
-      providesTags: ['delivery', 'lotAssignment'],
+      providesTags: ['delivery', 'dish', 'lotAssignment'],
       keepUnusedDataFor: 0,
-      structuralSharing: false,
     }),
     listQueuedPublicDishIds: build.query<string[], void>({
       queryFn: createQueryFn(({ database }) =>
@@ -44,7 +39,7 @@ export const recallApi = baseApi.injectEndpoints({
 });
 
 export const {
-  useGetRecallIndexQuery,
+  useSearchRecallQuery,
   useListQueuedPublicDishIdsQuery,
   useHideDishesMutation,
 } = recallApi;

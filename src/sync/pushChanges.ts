@@ -2,6 +2,7 @@ import {
   MAX_PUSH_BODY_BYTES,
   MAX_PUSH_CHANGE_COUNT,
 } from '@frimas/domain/limits';
+import type { DishEditScope } from '@frimas/domain/menu/dishEditScope';
 import type { Change } from '@frimas/domain/records/entities';
 import { getLargeClockSkewMs } from '@frimas/domain/time/clockSkew';
 import { postChanges } from '../api/sync';
@@ -41,11 +42,15 @@ function takeBatch(entries: OutboxEntry[], maxBytes: number): Batch {
   return { entries, byteCount };
 }
 
-/** The server accepts only staff members. Recovery pushes owners as staff too, so that their names survive. */
-function getPushedChange({ change }: OutboxEntry): Change {
-  return change.entityType === 'member'
-    ? { ...change, record: { ...change.record, role: 'staff' } }
-    : change;
+function getPushedChange({
+  change,
+  editScope,
+}: OutboxEntry): Change & { editScope?: DishEditScope } {
+  // The server accepts only staff members. Recovery pushes owners as staff too, so that their names survive.
+  if (change.entityType === 'member') {
+    return { ...change, record: { ...change.record, role: 'staff' } };
+  }
+  return editScope ? { ...change, editScope: JSON.parse(editScope) } : change;
 }
 
 async function pushBatch(

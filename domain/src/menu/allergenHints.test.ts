@@ -36,6 +36,14 @@ test.each([
   ['Crevettes de Matane', ['crustaceans']],
   ['Fruits de mer', ['fish', 'crustaceans', 'molluscs']],
   ['Vinaigre de vin rouge', ['sulphites']],
+  ['Guédille au homard', ['crustaceans', 'wheat']],
+  ['Migneron de Charlevoix', ['milk']],
+  ['Doré du lac Saint-Pierre', ['fish']],
+  ['Œufs de saumon', ['fish']],
+  ['Lait de poule', ['milk', 'eggs']],
+  ['Crème de pistache', ['treeNuts', 'milk']],
+  ['Pain sans gluten (contient du blé)', ['wheat']],
+  ['Fromage (non végane)', ['milk']],
 ])('%s suggests %j', (name, expected) => {
   expect(listSuggestedAllergens(name)).toEqual(expected);
 });
@@ -84,4 +92,17 @@ test('a declared allergen gets no hint', () => {
   expect(
     listAllergenHints(createDish({ name: 'Poutine', allergens: ['milk'] })),
   ).toEqual([]);
+});
+
+test('a hint quotes the part of the description that suggests it', () => {
+  const dish = createDish({
+    name: 'Poulet grillé',
+    description: 'Riz au jasmin, sauce aux arachides et coriandre.',
+    ingredients: [],
+    allergens: [],
+  });
+
+  expect(listAllergenHints(dish)).toEqual([
+    { allergen: 'peanuts', names: ['sauce aux arachides'] },
+  ]);
 });

@@ -2,6 +2,7 @@ import { ALLERGENS, type Allergen, type Dish } from '../records/dish';
 import { normalizeAllergens } from './allergens';
 import {
   ABSENCE_CLAIMS,
+  ALLERGEN_BY_LEADING_WORD,
   DERIVED_PRODUCTS,
   NEUTRAL_TERMS,
   TERMS_BY_ALLERGEN,
@@ -15,7 +16,10 @@ export interface AllergenHint {
 }
 
 /** Separates the foods of a name such as "Pain sans gluten, sauce soya". */
-const FOOD_SEPARATOR_PATTERN = /[,;/+&]|\s(?:et|avec|ou|and|with|or)\s/i;
+const FOOD_SEPARATOR_PATTERN =
+  /[,;./+&\n]|\s(?:et|avec|ou|and|with|or)\s|\b(?:contient|contenir|contains?)\b/i;
+
+const NEGATIONS = ['non', 'pas', 'not'];
 
 /** Returns folded words without their plural ending. The elided `d'` becomes `de`. */
 function splitWords(text: string): string[] {
@@ -70,8 +74,11 @@ function matchTerms(words: string[]): Allergen[] {
 
 function listAllergensClaimedAbsent(words: string[]): Allergen[] {
   const paddedText = ` ${words.join(' ')} `;
+  const isClaimed = (term: string): boolean =>
+    paddedText.includes(` ${term} `) &&
+    !NEGATIONS.some(negation => paddedText.includes(` ${negation} ${term} `));
   return ABSENCE_CLAIMS.filter(claim =>
-    parseTerms(claim.terms).some(term => paddedText.includes(` ${term} `)),
+    parseTerms(claim.terms).some(isClaimed),
   ).flatMap(claim => claim.allergens);
 }
 
@@ -80,19 +87,23 @@ export function listSuggestedAllergens(name: string): Allergen[] {
   const suggested = name.split(FOOD_SEPARATOR_PATTERN).flatMap(food => {
     const words = splitWords(food);
     const claimedAbsent = listAllergensClaimedAbsent(words);
-    return matchTerms(words).filter(
-      allergen => !claimedAbsent.includes(allergen),
-    );
+    const leading = ALLERGEN_BY_LEADING_WORD.get(words[0] ?? '') ?? [];
+    return matchTerms(words)
+      .concat(leading)
+      .filter(allergen => !claimedAbsent.includes(allergen));
   });
   return ALLERGENS.filter(allergen => suggested.includes(allergen));
 }
 
-/** Lists each undeclared allergen that the name of `dish`, or of one of its ingredients, suggests. */
+/** Lists each undeclared allergen that an ingredient's name, the name of `dish` or a part of its description suggests. */
 export function listAllergenHints(
-  dish: Pick<Dish, 'name' | 'ingredients' | 'allergens'>,
+  dish: Pick<Dish, 'name' | 'description' | 'ingredients' | 'allergens'>,
 ): AllergenHint[] {
   const declared = normalizeAllergens(dish.allergens);
-  const names = [...dish.ingredients, dish].map(({ name }) => name);
+  const names = [
+    ...[...dish.ingredients, dish].map(({ name }) => name),
+    ...dish.description.split(FOOD_SEPARATOR_PATTERN).map(food => food.trim()),
+  ];
   const suggestions = [...new Set(names)].map(name => ({
     name,
     allergens: listSuggestedAllergens(name),

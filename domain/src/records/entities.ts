@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { DishEditScope } from '../menu/dishEditScope';
 import { applianceSchema, type Appliance } from './appliance';
 import { cleaningTaskSchema, type CleaningTask } from './cleaningTask';
 import { deliverySchema, type Delivery } from './delivery';
@@ -62,6 +63,8 @@ export type ParsedChange<Type extends EntityType = EntityType> = {
   [Key in Type]: {
     entityType: Key;
     record: z.output<(typeof RECORD_SCHEMAS)[Key]>;
+    /** Ignored unless the record is a dish. */
+    editScope?: DishEditScope;
   };
 }[Type];
 

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { Rejection } from '../api/sync';
+import { rebaseDishEdit } from '../menu/dishEditScope';
 import { getMissingCorrectiveField } from '../readings/correctiveAction';
 import {
   CORRECTABLE_TYPES,
@@ -90,6 +91,22 @@ function decideInsert(
   };
 }
 
+/** Keeps a stale device from reverting the parts of a dish that it did not edit. */
+function applyEditScope(
+  change: ParsedChange<LastWriterWinsType>,
+  stored: Change | undefined,
+): ParsedChange<LastWriterWinsType> {
+  if (
+    change.entityType !== 'dish' ||
+    stored?.entityType !== 'dish' ||
+    !change.editScope
+  ) {
+    return change;
+  }
+  const record = rebaseDishEdit(change.record, change.editScope, stored.record);
+  return { entityType: 'dish', record };
+}
+
 function decideLastWriterWins(
   change: ParsedChange<LastWriterWinsType>,
   stored: Change | undefined,
@@ -144,6 +161,6 @@ export function decideChange(
     return { outcome: 'rejected', rejection };
   }
   return hasEntityType(change, LAST_WRITER_WINS_TYPES)
-    ? decideLastWriterWins(change, stored, context)
+    ? decideLastWriterWins(applyEditScope(change, stored), stored, context)
     : decideInsert(change, stored, context);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { dishEditScopeSchema } from '../menu/dishEditScope';
 import {
   ENTITY_TYPES,
   RECORD_SCHEMAS,
@@ -12,6 +13,7 @@ const MAX_REPORTED_ISSUE_COUNT = 5;
 const envelopeSchema = z.object({
   entityType: z.enum(ENTITY_TYPES),
   record: z.unknown(),
+  editScope: dishEditScopeSchema.optional(),
 });
 const pushedIdSchema = z.object({
   record: z.object({ id: z.string().max(100) }),
@@ -46,7 +48,7 @@ export function parseChange(input: unknown): ParseResult {
     };
   }
 
-  const { entityType } = envelope.data;
+  const { entityType, editScope } = envelope.data;
   const record = RECORD_SCHEMAS[entityType].safeParse(envelope.data.record);
   if (!record.success) {
     const id = idSchema.safeParse(pushedId).data;
@@ -62,6 +64,6 @@ export function parseChange(input: unknown): ParseResult {
     pushedId,
     isValid: true,
     key: { entityType, id: record.data.id },
-    change: { entityType, record: record.data } as ParsedChange,
+    change: { entityType, record: record.data, editScope } as ParsedChange,
   };
 }

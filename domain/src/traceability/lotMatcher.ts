@@ -1,7 +1,7 @@
 import { memoize } from './memoize';
 import { getSearchKey, listWordStems } from './searchKey';
 
-const MIN_PARTIAL_KEY_LENGTH = 3;
+export const MIN_PARTIAL_KEY_LENGTH = 3;
 
 /** The search keys of a product, its supplier and its lot. */
 export type LotKeys = readonly string[];
@@ -13,12 +13,17 @@ export interface LotMatcher {
   isSimilar(keys: LotKeys): boolean;
 }
 
-export function createLotMatcher(query: string): LotMatcher {
-  const queryKey = getSearchKey(query);
-  // The longest stem excludes the most rows, so it is compared first.
-  const stems = listWordStems(query).sort(
+/** Longest first, because the longest stem excludes the most rows. */
+export function listQueryStems(query: string): string[] {
+  return listWordStems(query).sort(
     (first, second) => second.length - first.length,
   );
+}
+
+/** The device's candidate queries must select every row that this matcher accepts. */
+export function createLotMatcher(query: string): LotMatcher {
+  const queryKey = getSearchKey(query);
+  const stems = listQueryStems(query);
   return {
     isMatch: keys => keys.some(key => key.includes(queryKey)),
     isSimilar: keys =>

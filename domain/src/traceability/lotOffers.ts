@@ -13,9 +13,9 @@ import type { Delivery } from '../records/delivery';
 import type { Dish, Ingredient } from '../records/dish';
 import type { LotAssignment } from '../records/lotAssignment';
 import { addDays, type DateRange } from '../time/calendar';
+import { getEffectiveInstant } from '../time/clockSkew';
 import { getLocalDate } from '../time/zonedTime';
 import { compareDeliveries, getLoggedAt } from './deliveryOrder';
-import { getAssignedAt } from './lotUses';
 import { getSearchKey, listDistinctNames } from './searchKey';
 
 const MAX_OFFER_AGE_DAYS = 14;
@@ -57,22 +57,25 @@ export function getOfferDateRange(timezone: string, nowMs: number): DateRange {
   return { startDate: addDays(endDate, -MAX_OFFER_AGE_DAYS), endDate };
 }
 
-/** Maps each product's search key to its newest delivery. Several lots of it in that delivery are joined. */
+/** Joins the lots of one product in `delivery`. Returns `''` when it has none. */
+export function getDeliveredLot(delivery: Delivery, product: string): string {
+  const productKey = getSearchKey(product);
+  const lots = delivery.lines
+    .filter(line => getSearchKey(line.product) === productKey)
+    .map(line => line.lotOrOrigin);
+  return listDistinctNames(lots).join(', ');
+}
+
+/** Maps each product's search key to its newest delivery. */
 function mapNewestLots(
   newestFirst: CorrectedRecord<Delivery>[],
 ): Map<string, DeliveredLot> {
   const lotByProductKey = new Map<string, DeliveredLot>();
   for (const delivery of newestFirst) {
-    const lines = delivery.current.lines.map(({ product, lotOrOrigin }) => ({
-      productKey: getSearchKey(product),
-      lotOrOrigin,
-    }));
-    for (const { productKey } of lines) {
+    for (const { product } of delivery.current.lines) {
+      const productKey = getSearchKey(product);
       if (productKey !== '' && !lotByProductKey.has(productKey)) {
-        const lots = lines
-          .filter(line => line.productKey === productKey)
-          .map(line => line.lotOrOrigin);
-        const lotOrOrigin = listDistinctNames(lots).join(', ');
+        const lotOrOrigin = getDeliveredLot(delivery.current, product);
         lotByProductKey.set(productKey, { delivery, lotOrOrigin });
       }
     }
@@ -113,7 +116,9 @@ function isNewerThanCurrentLot(
   if (assignment?.deliveryId === delivery.original.id) {
     return true;
   }
-  const assignedAt = assignment ? getAssignedAt(assignment) : dish.createdAt;
+  const assignedAt = assignment
+    ? getEffectiveInstant(assignment.createdAt, assignment.receivedAt)
+    : dish.createdAt;
   const currentLotDate =
     ingredient.receivedOn ?? getLocalDate(Date.parse(assignedAt), timezone);
   // `receivedOn` may be left over from the previous lot when the owner types a new one.

@@ -1,11 +1,10 @@
 import type { Dish, Ingredient } from '../records/dish';
-import type { LotAssignment } from '../records/lotAssignment';
-import { getEffectiveInstant } from '../time/clockSkew';
 import type { LotKeys } from './lotMatcher';
 import { getSearchKey } from './searchKey';
 
 /** A period during which one ingredient of a dish used one lot. */
-export interface LotUse {
+export interface RecordedUse {
+  dishId: string;
   ingredientId: string;
   product: string;
   supplier: string;
@@ -14,44 +13,10 @@ export interface LotUse {
   startedAt: string;
   /** `null` while the lot is in use. */
   endedAt: string | null;
+}
+
+export interface LotUse extends RecordedUse {
   keys: LotKeys;
-}
-
-export function getAssignedAt(assignment: LotAssignment): string {
-  return getEffectiveInstant(assignment.createdAt, assignment.receivedAt);
-}
-
-/** Lists each dish's uses, newest first. A use ends at the next assignment of its ingredient. */
-export function groupRecordedUses(
-  assignments: readonly LotAssignment[],
-  getKey: (text: string) => string,
-): Record<string, LotUse[]> {
-  const newestFirst = [...assignments].sort((first, second) =>
-    getAssignedAt(first) < getAssignedAt(second) ? 1 : -1,
-  );
-  const usesByDishId: Record<string, LotUse[]> = {};
-  const nextStartsByDishId: Record<string, Map<string, string>> = {};
-
-  for (const assignment of newestFirst) {
-    const { dishId, ingredientId, ingredientName, supplier, lotOrOrigin } =
-      assignment;
-    const startedAt = getAssignedAt(assignment);
-    const nextStartByIngredientId = (nextStartsByDishId[dishId] ??= new Map());
-    if (!assignment.isRemoval) {
-      (usesByDishId[dishId] ??= []).push({
-        ingredientId,
-        product: ingredientName,
-        supplier,
-        lotOrOrigin,
-        deliveryId: assignment.deliveryId,
-        startedAt,
-        endedAt: nextStartByIngredientId.get(ingredientId) ?? null,
-        keys: [ingredientName, supplier, lotOrOrigin].map(getKey),
-      });
-    }
-    nextStartByIngredientId.set(ingredientId, startedAt);
-  }
-  return usesByDishId;
 }
 
 function isUseOf(use: LotUse, ingredient: Ingredient): boolean {
@@ -68,6 +33,7 @@ function createUnrecordedUse(
   { id, name, supplier, lotOrOrigin }: Ingredient,
 ): LotUse {
   return {
+    dishId: dish.id,
     ingredientId: id,
     product: name,
     supplier,

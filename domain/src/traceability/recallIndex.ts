@@ -4,10 +4,9 @@ import {
   type Delivery,
   type DeliveryLine,
 } from '../records/delivery';
-import type { LotAssignment } from '../records/lotAssignment';
 import { compareDeliveries } from './deliveryOrder';
 import type { LotKeys } from './lotMatcher';
-import { groupRecordedUses, type LotUse } from './lotUses';
+import type { LotUse, RecordedUse } from './lotUses';
 import { memoize } from './memoize';
 import { getSearchKey } from './searchKey';
 
@@ -20,7 +19,6 @@ export interface IndexedDelivery {
   /** The id of the original row. */
   id: string;
   current: Delivery;
-  /** A delivery with only a photo has one line with no product, so that its supplier is found. */
   lines: IndexedLine[];
   /** The lines of the versions that a correction replaced. */
   formerLines: IndexedLine[];
@@ -31,23 +29,34 @@ export interface IndexedDelivery {
 export interface RecallIndex {
   /** Newest first. */
   deliveries: IndexedDelivery[];
+  /** Each list is newest first. */
   recordedUsesByDishId: Record<string, LotUse[]>;
 }
 
 /** A `lotOrOrigin` with no digit is taken as an origin, which rules out no lot. */
-function hasLotNumber({ lotOrOrigin }: DeliveryLine): boolean {
+export function hasLotNumber({
+  lotOrOrigin,
+}: {
+  lotOrOrigin: string;
+}): boolean {
   return /\d/.test(lotOrOrigin);
 }
 
-/** Computes every search key once, so that each search only compares strings. Voided deliveries stay searchable. */
+/** A delivery with only a photo has one line with no product, so that its supplier is found. */
+export function listSearchableLines({ lines }: Delivery): DeliveryLine[] {
+  return lines.length > 0 ? lines : [BLANK_DELIVERY_LINE];
+}
+
+/** Computes every search key once, so that each search only compares strings. Voided deliveries stay searchable. `recordedUses` is newest first. */
 export function buildRecallIndex(
   deliveryRows: readonly Delivery[],
-  assignments: readonly LotAssignment[],
+  recordedUses: readonly RecordedUse[],
 ): RecallIndex {
   const getKey = memoize(getSearchKey);
 
-  function indexLines({ supplier, lines }: Delivery): IndexedLine[] {
-    return (lines.length > 0 ? lines : [BLANK_DELIVERY_LINE]).map(
+  function indexLines(delivery: Delivery): IndexedLine[] {
+    const { supplier } = delivery;
+    return listSearchableLines(delivery).map(
       ({ product, lotOrOrigin, quantity }) => ({
         product,
         lotOrOrigin,
@@ -73,8 +82,11 @@ export function buildRecallIndex(
         hasMissingLot: !lines.every(hasLotNumber),
       };
     });
-  return {
-    deliveries,
-    recordedUsesByDishId: groupRecordedUses(assignments, getKey),
-  };
+
+  const recordedUsesByDishId: Record<string, LotUse[]> = {};
+  for (const use of recordedUses) {
+    const keys = [use.product, use.supplier, use.lotOrOrigin].map(getKey);
+    (recordedUsesByDishId[use.dishId] ??= []).push({ ...use, keys });
+  }
+  return { deliveries, recordedUsesByDishId };
 }

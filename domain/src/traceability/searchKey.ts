@@ -4,7 +4,10 @@ import { foldText } from '../menu/foldText';
 const SEPARATOR_PATTERN = /[^\p{L}\p{N}%]+/u;
 const PLURAL_SUFFIX_PATTERN = /(\D{3})[sx]$/;
 
-/** Returns `text` in a form that ignores case, accents, ligatures, spaces and punctuation. */
+/**
+ * Returns `text` in a form that ignores case, accents, ligatures, spaces and punctuation.
+ * Devices store these keys, so a change of the result needs a migration that rebuilds their `lotKey` table.
+ */
 export function getSearchKey(text: string): string {
   return foldText(text).split(SEPARATOR_PATTERN).join('');
 }

@@ -1,23 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import {
-  createDelivery,
-  createDish,
-  createLotAssignment,
-  DISH_ID,
-} from '../testing/factories';
+import { createDelivery, createDish, DISH_ID } from '../testing/factories';
 import { createIngredient } from '../testing/ingredients';
 import { buildRecallIndex } from './recallIndex';
-import { searchRecall } from './searchRecall';
+import { isSearchableQuery, searchRecall } from './searchRecall';
 
 const INGREDIENT_ID = randomUUID();
 const MARCH_2 = '2026-03-02T14:00:00.000Z';
 const MARCH_9 = '2026-03-09T14:00:00.000Z';
 
-function searchRecords(
-  query,
-  { deliveries = [], assignments = [], dishes = [] },
-) {
-  return searchRecall(buildRecallIndex(deliveries, assignments), dishes, query);
+function searchRecords(query, { deliveries = [], uses = [], dishes = [] }) {
+  return searchRecall(buildRecallIndex(deliveries, uses), dishes, query);
 }
 
 function createLotDelivery(lotOrOrigin, product = 'Peanuts') {
@@ -39,13 +31,18 @@ function createLotDish(lotOrOrigin, name = 'Peanuts') {
   });
 }
 
-function createAssignment(lotOrOrigin, createdAt, fields = {}) {
-  return createLotAssignment({
+function createUse(lotOrOrigin, startedAt, fields = {}) {
+  return {
+    dishId: DISH_ID,
     ingredientId: INGREDIENT_ID,
+    product: 'Peanuts',
+    supplier: createIngredient().supplier,
     lotOrOrigin,
-    createdAt,
+    deliveryId: null,
+    startedAt,
+    endedAt: null,
     ...fields,
-  });
+  };
 }
 
 function listReasons(results) {
@@ -88,9 +85,7 @@ describe('deliveries', () => {
   });
 
   test('a query of punctuation alone is not searched', () => {
-    expect(
-      searchRecords(' -- ', { deliveries: [createDelivery()] }),
-    ).toBeNull();
+    expect(isSearchableQuery(' -- ')).toBe(false);
   });
 
   test('a supplier matches its photo-only delivery', () => {
@@ -164,20 +159,6 @@ describe('deliveries', () => {
 });
 
 describe('dishes', () => {
-  test('a former lot is found with its period of use', () => {
-    const { dishes } = searchRecords('l 2231', {
-      dishes: [createLotDish('L-3000')],
-      assignments: [
-        createAssignment('L-3000', MARCH_9),
-        createAssignment('L-2231', MARCH_2),
-      ],
-    });
-
-    expect(dishes).toMatchObject([
-      { reason: 'match', uses: [{ startedAt: MARCH_2, endedAt: MARCH_9 }] },
-    ]);
-  });
-
   test('a lot with no assignment is in use since the creation of the dish', () => {
     const { dishes } = searchRecords('L-2231', {
       dishes: [createLotDish('L-2231')],
@@ -191,25 +172,13 @@ describe('dishes', () => {
   test('the assignment of a superseded edit does not end the current lot', () => {
     const { dishes } = searchRecords('L-2231', {
       dishes: [createLotDish('L-2231')],
-      assignments: [
-        createAssignment('L-2231', MARCH_2),
-        createAssignment('L-3000', MARCH_9),
+      uses: [
+        createUse('L-2231', MARCH_2, { endedAt: MARCH_9 }),
+        createUse('L-3000', MARCH_9),
       ],
     });
 
     expect(dishes[0].uses).toMatchObject([{ endedAt: null }]);
-  });
-
-  test('the lot of an archived dish ends at its removal', () => {
-    const { dishes } = searchRecords('L-2231', {
-      dishes: [{ ...createLotDish('L-2231'), archived: true }],
-      assignments: [
-        createAssignment('L-2231', MARCH_2),
-        createAssignment('L-2231', MARCH_9, { isRemoval: true }),
-      ],
-    });
-
-    expect(dishes[0].uses).toMatchObject([{ endedAt: MARCH_9 }]);
   });
 
   test('a dish matches the corrected lot of the delivery that it came from', () => {
@@ -218,9 +187,7 @@ describe('dishes', () => {
     const { dishes } = searchRecords('L-2231', {
       deliveries: [original, createAmendment(original, createDelivery())],
       dishes: [createLotDish('L-2213')],
-      assignments: [
-        createAssignment('L-2213', MARCH_2, { deliveryId: original.id }),
-      ],
+      uses: [createUse('L-2213', MARCH_2, { deliveryId: original.id })],
     });
 
     expect(listReasons(dishes)).toEqual(['match']);

@@ -8,7 +8,7 @@ import { listLotUses, type LotUse } from './lotUses';
 import type { IndexedDelivery, IndexedLine, RecallIndex } from './recallIndex';
 import { getSearchKey } from './searchKey';
 
-export const MIN_QUERY_LENGTH = 2;
+const MIN_QUERY_LENGTH = 2;
 
 /** Every reason but `match` means "possibly affected". */
 export type DeliveryReason = 'match' | 'corrected' | 'similar' | 'missingLot';
@@ -33,6 +33,23 @@ export interface RecallResults<StoredDish extends Dish = Dish> {
   deliveries: DeliveryResult[];
   /** Deliveries with a missing lot whose supplier has no link to the query. Nothing rules them out. */
   unverifiedDeliveries: DeliveryResult[];
+}
+
+/** What a query names directly, before the records that it may affect are added. */
+interface FoundLots<StoredDish extends Dish> {
+  foundDeliveries: DeliveryResult[];
+  searchedDishes: {
+    dish: StoredDish;
+    allUses: LotUse[];
+    found: Omit<DishResult, 'dish'> | null;
+  }[];
+  isFoundProduct: (name: string) => boolean;
+  isFoundSupplier: (name: string) => boolean;
+}
+
+/** A query needs `MIN_QUERY_LENGTH` letters or digits. */
+export function isSearchableQuery(query: string): boolean {
+  return getSearchKey(query).length >= MIN_QUERY_LENGTH;
 }
 
 function matchDelivery(
@@ -101,18 +118,23 @@ function matchUses(
   return uses.length > 0 ? { reason: 'similar', uses } : null;
 }
 
-/**
- * Finds the deliveries and dishes that a lot, product or supplier names, and those that it may affect.
- * Returns `null` when `query` has under `MIN_QUERY_LENGTH` significant characters.
- */
-export function searchRecall<StoredDish extends Dish>(
+/** Keeps the first use of each product by each ingredient. */
+function listDistinctUses(uses: LotUse[]): LotUse[] {
+  return uses.filter(
+    use =>
+      use ===
+      uses.find(
+        ({ ingredientId, product }) =>
+          ingredientId === use.ingredientId && product === use.product,
+      ),
+  );
+}
+
+export function findLots<StoredDish extends Dish>(
   index: RecallIndex,
   dishes: readonly StoredDish[],
   query: string,
-): RecallResults<StoredDish> | null {
-  if (getSearchKey(query).length < MIN_QUERY_LENGTH) {
-    return null;
-  }
+): FoundLots<StoredDish> {
   const matcher = createLotMatcher(query);
   const foundDeliveries = index.deliveries.flatMap(
     delivery => matchDelivery(delivery, matcher) ?? [],
@@ -131,9 +153,22 @@ export function searchRecall<StoredDish extends Dish>(
     ...foundDeliveries.flatMap(({ lines }) => lines),
     ...searchedDishes.flatMap(({ found }) => found?.uses ?? []),
   ];
-  const isFoundProduct = createNameMatcher(foundLots.map(lot => lot.product));
-  const isFoundSupplier = createNameMatcher(foundLots.map(lot => lot.supplier));
+  return {
+    foundDeliveries,
+    searchedDishes,
+    isFoundProduct: createNameMatcher(foundLots.map(lot => lot.product)),
+    isFoundSupplier: createNameMatcher(foundLots.map(lot => lot.supplier)),
+  };
+}
 
+/** Finds the deliveries and dishes that a lot, product or supplier names, and those that it may affect. */
+export function searchRecall<StoredDish extends Dish>(
+  index: RecallIndex,
+  dishes: readonly StoredDish[],
+  query: string,
+): RecallResults<StoredDish> {
+  const { foundDeliveries, searchedDishes, isFoundProduct, isFoundSupplier } =
+    findLots(index, dishes, query);
   const foundIds = new Set(foundDeliveries.map(({ delivery }) => delivery.id));
   const otherDeliveries = index.deliveries.filter(
     ({ id, current }) => !foundIds.has(id) && !current.isVoid,
@@ -152,7 +187,9 @@ export function searchRecall<StoredDish extends Dish>(
     dishes: searchedDishes.flatMap(({ dish, allUses, found }) => {
       const { reason, uses } = found ?? {
         reason: 'sameProduct' as const,
-        uses: allUses.filter(use => isFoundProduct(use.product)),
+        uses: listDistinctUses(
+          allUses.filter(use => isFoundProduct(use.product)),
+        ),
       };
       return uses.length > 0 ? { dish, reason, uses } : [];
     }),

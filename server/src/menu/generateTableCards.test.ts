@@ -1,3 +1,5 @@
+import { getTableCardName } from '@frimas/domain/menu/tableCardName';
+import { replaceMissingGlyphs } from '../exports/pdf/fonts';
 import { readPdfPages } from '../exports/testing/readPdfPages';
 import { generateTableCards } from './generateTableCards';
 
@@ -31,4 +33,13 @@ test.each([
   const [pageText] = await readPageTexts(restaurantName);
 
   expect(pageText.slice(0, expectedText.length)).toBe(expectedText);
+});
+
+test('the fonts have every character that a card may print', () => {
+  const everyCharacter = Array.from({ length: 0x3000 }, (_, codePoint) =>
+    String.fromCodePoint(codePoint),
+  ).join(' ');
+  const { printedText } = getTableCardName(everyCharacter);
+
+  expect(replaceMissingGlyphs(printedText).match(/\[U\+\w+\]/g)).toBeNull();
 });

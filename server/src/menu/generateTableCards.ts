@@ -1,13 +1,10 @@
 /** Lengths are in points. French comes first and is larger than English. */
 
+import { getTableCardName } from '@frimas/domain/menu/tableCardName';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { create as createQrCode } from 'qrcode';
-import {
-  FONT_FILES,
-  replaceMissingGlyphs,
-  type FontName,
-} from '../exports/pdf/fonts';
+import { FONT_FILES, type FontName } from '../exports/pdf/fonts';
 import { COLORS } from '../exports/pdf/theme';
 import { MENU_LABELS } from './menuLabels';
 
@@ -34,20 +31,12 @@ interface TextBox {
   color: string;
 }
 
-/** Drops the characters that the fonts lack, whose code points would mean nothing to a diner. */
-function getPrintableName(name: string): string {
-  return [...name.normalize('NFC').replace(/\s+/g, ' ')]
-    .filter(character => replaceMissingGlyphs(character) === character)
-    .join('')
-    .trim();
-}
-
 function listTextBoxes({ restaurantName, menuUrl }: TableCard): TextBox[] {
   const { fr, en } = MENU_LABELS;
   const strong = { font: 'bold', color: COLORS.text } as const;
   const accented = { font: 'bold', color: COLORS.primary } as const;
   const secondary = { font: 'regular', color: COLORS.secondaryText } as const;
-  const name = getPrintableName(restaurantName);
+  const name = getTableCardName(restaurantName).printedText;
   return [
     { ...strong, text: name, top: 34, height: 48, maxSize: 20 },
     { ...accented, text: fr.title, top: 86, height: 22, maxSize: 18 },

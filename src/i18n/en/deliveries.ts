@@ -20,6 +20,17 @@ export const deliveriesEn: typeof deliveriesFr = {
     lotOrOrigin: 'Lot or origin',
     quantity: 'Quantity',
   },
+  withdrawn: {
+    title_one: '{{count}} lot to correct on the menu',
+    title_other: '{{count}} lots to correct on the menu',
+    voided:
+      '“{{dishName}}” still shows {{lot}} ({{product}}), but that delivery was voided.',
+    refused:
+      '“{{dishName}}” still shows {{lot}} ({{product}}), but that delivery was refused.',
+    corrected:
+      '“{{dishName}}” still shows {{lot}} ({{product}}), but its delivery no longer lists that lot.',
+    action: 'Edit the dish',
+  },
   offer: {
     title: 'Lots to update',
     source: '{{supplier}}, {{date}}',

@@ -130,5 +130,7 @@ export const menuEn: typeof menuFr = {
     shareLink: 'Share link',
     print: 'Print',
     tableCards: 'Table cards',
+    omittedName:
+      'Table cards cannot print “{{omittedText}}”. The public menu shows your full name.',
   },
 };

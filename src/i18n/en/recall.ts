@@ -2,7 +2,6 @@ import type { recallFr } from '../fr/recall';
 
 export const recallEn: typeof recallFr = {
   title: 'Food recall',
-  entryDetail: 'Trace a lot, a product or a supplier',
   search: 'Lot, product or supplier',
   intro: {
     title: 'What does the recall notice name?',
@@ -13,6 +12,10 @@ export const recallEn: typeof recallFr = {
     title: 'No exact match for “{{query}}”',
     message:
       'You may still have received this product. Search for its name and its supplier too, then check your invoices and the labels in the kitchen.',
+  },
+  older: {
+    message: 'Many results: only the most recent are shown.',
+    action: 'Include older results',
   },
   scope:
     'The search does not read invoice photos. Always check the labels in the kitchen.',

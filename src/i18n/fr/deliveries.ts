@@ -18,6 +18,17 @@ export const deliveriesFr = {
     lotOrOrigin: 'Lot ou origine',
     quantity: 'Quantité',
   },
+  withdrawn: {
+    title_one: '{{count}} lot à corriger au menu',
+    title_other: '{{count}} lots à corriger au menu',
+    voided:
+      '« {{dishName}} » indique encore {{lot}} ({{product}}), mais cette livraison a été annulée.',
+    refused:
+      '« {{dishName}} » indique encore {{lot}} ({{product}}), mais cette livraison a été refusée.',
+    corrected:
+      '« {{dishName}} » indique encore {{lot}} ({{product}}), mais ce lot ne figure plus dans sa livraison.',
+    action: 'Modifier le plat',
+  },
   offer: {
     title: 'Lots à mettre à jour',
     source: '{{supplier}}, {{date}}',

@@ -129,5 +129,7 @@ export const menuFr = {
     shareLink: 'Partager le lien',
     print: 'Imprimer',
     tableCards: 'Cartons de table',
+    omittedName:
+      'Les cartons de table ne peuvent pas imprimer « {{omittedText}} ». Le menu public affiche votre nom au complet.',
   },
 };

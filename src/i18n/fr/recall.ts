@@ -1,6 +1,5 @@
 export const recallFr = {
   title: 'Rappel d’aliments',
-  entryDetail: 'Retracer un lot, un produit ou un fournisseur',
   search: 'Lot, produit ou fournisseur',
   intro: {
     title: 'Que vise l’avis de rappel?',
@@ -11,6 +10,10 @@ export const recallFr = {
     title: 'Aucune correspondance exacte pour « {{query}} »',
     message:
       'Vous pouvez tout de même avoir reçu ce produit. Cherchez aussi son nom et son fournisseur, puis vérifiez vos factures et les étiquettes en cuisine.',
+  },
+  older: {
+    message: 'Beaucoup de résultats : seuls les plus récents sont affichés.',
+    action: 'Inclure des résultats plus anciens',
   },
   scope:
     'La recherche ne lit pas les photos de factures. Vérifiez toujours les étiquettes en cuisine.',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useStackNavigation } from '../../navigation/stack';
 import { LotOfferCard } from './LotOfferCard';
+import { WithdrawnLotNotice } from './WithdrawnLotNotice';
 
 /** The delivery controls of Today. */
 export function DeliveryActions(): ReactElement {
@@ -17,6 +18,7 @@ export function DeliveryActions(): ReactElement {
         label={t('deliveries.log')}
         onPress={() => navigation.navigate('Delivery')}
       />
+      <WithdrawnLotNotice />
       <LotOfferCard />
     </>
   );

@@ -3,7 +3,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { useAppSelector } from '../../store/hooks';
 import { useGetMenuPublicationQuery } from '../../store/menuApi';
 import { selectIsOwner } from '../../store/sessionSlice';
-import { RecallSearchRow } from '../recall/RecallSearchRow';
+import { WithdrawnLotNotice } from '../deliveries/WithdrawnLotNotice';
 import { PublicationRow } from './PublicationRow';
 import { UnsyncedMenuNotice } from './UnsyncedMenuNotice';
 
@@ -13,10 +13,12 @@ export function MenuHeader(): ReactElement {
   return (
     <>
       <UnsyncedMenuNotice />
-      <RowGroup>
-        {isOwner && publication && <PublicationRow publication={publication} />}
-        <RecallSearchRow />
-      </RowGroup>
+      <WithdrawnLotNotice />
+      {isOwner && publication && (
+        <RowGroup>
+          <PublicationRow publication={publication} />
+        </RowGroup>
+      )}
     </>
   );
 }

@@ -16,6 +16,7 @@ import {
 import { useGetRestaurantQuery } from '../../store/recordsApi';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { QrCodeCard } from './QrCodeCard';
+import { TableCardNameNotice } from './TableCardNameNotice';
 import { UnpublishButton } from './UnpublishButton';
 import { UnsyncedMenuNotice } from './UnsyncedMenuNotice';
 
@@ -74,6 +75,9 @@ export function MenuQrCodeScreen({
             message={t('menu.publication.unpublishedDetail')}
           />
         )}
+      {restaurantQuery.data && (
+        <TableCardNameNotice restaurantName={restaurantQuery.data.name} />
+      )}
       <QueryContent query={restaurantQuery}>
         {restaurant => restaurant && <QrCodeCard restaurant={restaurant} />}
       </QueryContent>

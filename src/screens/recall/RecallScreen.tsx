@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -20,8 +20,7 @@ export function RecallScreen(): ReactElement {
   const { t } = useTranslation();
   const isOwner = useAppSelector(selectIsOwner);
   const [queryText, setQueryText] = useState('');
-  const searchedText = useDeferredValue(queryText);
-  const search = useRecallSearch(searchedText);
+  const search = useRecallSearch(queryText);
   const visibleResults =
     search.data?.dishes.filter(({ dish }) => dish.visible && !dish.archived) ??
     [];
@@ -60,12 +59,12 @@ export function RecallScreen(): ReactElement {
         />
       </View>
       <QueryContent query={search}>
-        {results =>
-          results ? (
+        {page =>
+          page ? (
             <ResultList
-              key={searchedText}
-              query={searchedText}
-              results={results}
+              key={page.query}
+              page={page}
+              onLoadOlder={search.loadOlder}
             />
           ) : (
             <ScrollView>

@@ -1,11 +1,11 @@
-import type { RecallResults } from '@frimas/domain/traceability/searchRecall';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
-import type { LocalRecord } from '../../database/schema';
+import type { RecallPage } from '../../database/recallSearch';
 import { DeliveryResultCard } from './DeliveryResultCard';
 import { DishResultCard } from './DishResultCard';
 import { listResultRows, type ResultRow } from './resultRows';
@@ -13,11 +13,14 @@ import { StaleDataBanner } from './StaleDataBanner';
 import { useDishStatusGetter } from './useDishStatusGetter';
 
 interface ResultListProps {
-  query: string;
-  results: RecallResults<LocalRecord<'dish'>>;
+  page: RecallPage;
+  onLoadOlder: () => void;
 }
 
-export function ResultList({ query, results }: ResultListProps): ReactElement {
+export function ResultList({
+  page,
+  onLoadOlder,
+}: ResultListProps): ReactElement {
   const { t } = useTranslation();
   const getDishStatus = useDishStatusGetter();
 
@@ -29,7 +32,7 @@ export function ResultList({ query, results }: ResultListProps): ReactElement {
             title={t(`recall.sections.${row.key}`)}
             trailing={
               <Text variant="bodyStrong" color="textSecondary">
-                {row.itemCount}
+                {row.isPartial ? `${row.itemCount}+` : row.itemCount}
               </Text>
             }
           />
@@ -47,8 +50,24 @@ export function ResultList({ query, results }: ResultListProps): ReactElement {
         return (
           <Banner
             tone="warning"
-            title={t('recall.noMatch.title', { query: query.trim() })}
+            title={t('recall.noMatch.title', { query: page.query.trim() })}
             message={t('recall.noMatch.message')}
+          />
+        );
+      case 'olderMatches':
+        return (
+          <Banner
+            tone="warning"
+            message={t('recall.older.message')}
+            action={{ label: t('recall.older.action'), onPress: onLoadOlder }}
+          />
+        );
+      case 'loadOlder':
+        return (
+          <Button
+            variant="secondary"
+            label={t('recall.older.action')}
+            onPress={onLoadOlder}
           />
         );
       case 'scope':
@@ -58,7 +77,7 @@ export function ResultList({ query, results }: ResultListProps): ReactElement {
 
   return (
     <CardList
-      rows={listResultRows(results)}
+      rows={listResultRows(page)}
       getRowKey={row => row.key}
       renderRow={renderRow}
       header={<StaleDataBanner />}

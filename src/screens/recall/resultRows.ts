@@ -1,12 +1,14 @@
 import type {
   DeliveryResult,
   DishResult,
-  RecallResults,
 } from '@frimas/domain/traceability/searchRecall';
+import type { RecallPage } from '../../database/recallSearch';
 import type { LocalRecord } from '../../database/schema';
 import type { recallFr } from '../../i18n/fr/recall';
 
 type SectionName = keyof typeof recallFr.sections;
+
+type NoticeKind = 'noMatch' | 'olderMatches' | 'loadOlder' | 'scope';
 
 type ItemRow =
   | { kind: 'dish'; key: string; result: DishResult<LocalRecord<'dish'>> }
@@ -14,13 +16,21 @@ type ItemRow =
 
 export type ResultRow =
   | ItemRow
-  | { kind: 'section'; key: SectionName; itemCount: number }
-  | { kind: 'noMatch' | 'scope'; key: string };
+  | { kind: 'section'; key: SectionName; itemCount: number; isPartial: boolean }
+  | { kind: NoticeKind; key: string };
 
-function createSection(key: SectionName, rows: ItemRow[]): ResultRow[] {
+function createSection(
+  key: SectionName,
+  rows: ItemRow[],
+  isPartial = false,
+): ResultRow[] {
   return rows.length === 0
     ? []
-    : [{ kind: 'section', key, itemCount: rows.length }, ...rows];
+    : [{ kind: 'section', key, itemCount: rows.length, isPartial }, ...rows];
+}
+
+function createNotice(kind: NoticeKind, isShown = true): ResultRow[] {
+  return isShown ? [{ kind, key: kind }] : [];
 }
 
 function createDeliveryRow(result: DeliveryResult): ItemRow {
@@ -36,28 +46,38 @@ function isPossible(row: ItemRow): boolean {
 }
 
 /** Lists the matches, or a warning if there is none, then what may be affected. */
-export function listResultRows(
-  results: RecallResults<LocalRecord<'dish'>>,
-): ResultRow[] {
-  const dishRows = results.dishes.map((result): ItemRow => ({
+export function listResultRows(page: RecallPage): ResultRow[] {
+  const { hasOlder } = page;
+  const dishRows = page.dishes.map((result): ItemRow => ({
     kind: 'dish',
     key: result.dish.id,
     result,
   }));
-  const deliveryRows = results.deliveries.map(createDeliveryRow);
+  const deliveryRows = page.deliveries.map(createDeliveryRow);
   const matchRows = [
     ...createSection('dishes', dishRows.filter(isMatch)),
-    ...createSection('deliveries', deliveryRows.filter(isMatch)),
+    ...createSection(
+      'deliveries',
+      deliveryRows.filter(isMatch),
+      hasOlder.matches,
+    ),
   ];
-  const noMatchRow: ResultRow = { kind: 'noMatch', key: 'noMatch' };
   return [
-    ...(matchRows.length > 0 ? matchRows : [noMatchRow]),
+    ...createNotice('noMatch', matchRows.length === 0),
+    ...createNotice('olderMatches', hasOlder.matches),
+    ...matchRows,
     ...createSection('possibleDishes', dishRows.filter(isPossible)),
-    ...createSection('possibleDeliveries', deliveryRows.filter(isPossible)),
+    ...createSection(
+      'possibleDeliveries',
+      deliveryRows.filter(isPossible),
+      hasOlder.supplierDeliveries,
+    ),
     ...createSection(
       'unverifiedDeliveries',
-      results.unverifiedDeliveries.map(createDeliveryRow),
+      page.unverifiedDeliveries.map(createDeliveryRow),
+      hasOlder.unverifiedDeliveries,
     ),
-    { kind: 'scope', key: 'scope' },
+    ...createNotice('loadOlder', Object.values(hasOlder).includes(true)),
+    ...createNotice('scope'),
   ];
 }

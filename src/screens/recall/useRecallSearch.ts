@@ -1,30 +1,34 @@
-import {
-  searchRecall,
-  type RecallResults,
-} from '@frimas/domain/traceability/searchRecall';
-import { useEffect, useMemo } from 'react';
-import type { LocalRecord } from '../../database/schema';
-import { useListDishesQuery } from '../../store/menuApi';
-import { useGetRecallIndexQuery } from '../../store/recallApi';
+import { isSearchableQuery } from '@frimas/domain/traceability/searchRecall';
+import { useEffect, useState } from 'react';
+import type { RecallPage } from '../../database/recallSearch';
+import { INITIAL_RECALL_LIMIT, useSearchRecallQuery } from '../../store/recallApi';
 import { useSyncNowMutation } from '../../store/syncApi';
 
+const LIMIT_GROWTH_FACTOR = 4;
+
 interface RecallSearch {
-  /** `undefined` while loading, and `null` when `query` is too short. */
-  data: RecallResults<LocalRecord<'dish'>> | null | undefined;
+  /** `null` when `query` is too short. Until a search ends, the previous one's page, or else `undefined`. */
+  data: RecallPage | null | undefined;
   isError: boolean;
   refetch: () => void;
+  loadOlder: () => void;
 }
 
 /** Searches the local records. It syncs on mount, without waiting, and the results follow what that pulls. */
 export function useRecallSearch(query: string): RecallSearch {
   const [syncNow] = useSyncNowMutation();
-  const indexQuery = useGetRecallIndexQuery();
-  const dishesQuery = useListDishesQuery();
-  const { data: index } = indexQuery;
-  const { data: dishes } = dishesQuery;
-  const data = useMemo(
-    () => index && dishes && searchRecall(index, dishes, query),
-    [index, dishes, query],
+  const [extendedRequest, setExtendedRequest] = useState({
+    query,
+    limit: INITIAL_RECALL_LIMIT,
+  });
+  const limit =
+    extendedRequest.query === query
+      ? extendedRequest.limit
+      : INITIAL_RECALL_LIMIT;
+  const isSearchable = isSearchableQuery(query);
+  const { data, isError, refetch } = useSearchRecallQuery(
+    { query, limit },
+    { skip: !isSearchable },
   );
 
   useEffect(() => {
@@ -32,11 +36,10 @@ export function useRecallSearch(query: string): RecallSearch {
   }, [syncNow]);
 
   return {
-    data,
-    isError: indexQuery.isError || dishesQuery.isError,
-    refetch() {
-      indexQuery.refetch();
-      dishesQuery.refetch();
-    },
+    data: isSearchable ? data : null,
+    isError,
+    refetch,
+    loadOlder: () =>
+      setExtendedRequest({ query, limit: limit * LIMIT_GROWTH_FACTOR }),
   };
 }
