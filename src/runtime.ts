@@ -4,7 +4,7 @@ import { readDeviceState } from './database/deviceState';
 import { migrateDatabase } from './database/migrations';
 import { saveRecords } from './database/saveRecords';
 import { createReminderScheduler } from './notification/createReminderScheduler';
-import { deleteAbandonedPhotos } from './photos/photoFiles';
+import { deleteUnneededPhotos } from './photos/photoFiles';
 import type { DeviceServices, Unsubscribe } from './services/DeviceServices';
 import { createAccountManager } from './session/createAccountManager';
 import { baseApi, type TagType } from './store/baseApi';
@@ -95,7 +95,7 @@ export function createRuntime(services: DeviceServices): Runtime {
     store.dispatch(
       syncStatusChanged({ isInitialPullComplete, lastSyncedAt, clockSkewMs }),
     );
-    await deleteAbandonedPhotos(context).catch(error =>
+    await deleteUnneededPhotos(context).catch(error =>
       services.crashReporter.reportError(error),
     );
     await accountManager.loadAccount();

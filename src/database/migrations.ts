@@ -40,7 +40,8 @@ const INITIAL_SCHEMA = [
     displayName TEXT NOT NULL,
     role TEXT NOT NULL,
     active INTEGER NOT NULL,
-    isNameOnly INTEGER NOT NULL)`,
+    isNameOnly INTEGER NOT NULL,
+    previousNames TEXT NOT NULL)`,
 
   `CREATE TABLE appliance (${RECORD_COLUMNS},
     name TEXT NOT NULL,

@@ -55,7 +55,7 @@ export async function deletePhoto(
 }
 
 /** Deletes every draft, and the uploaded photos over `MAX_UPLOADED_PHOTO_COUNT`. It must run before any form opens. */
-export async function deleteAbandonedPhotos(
+export async function deleteUnneededPhotos(
   storage: PhotoStorage,
 ): Promise<void> {
   for (const mediaId of await listDraftPhotoIds(storage.database)) {

@@ -4,9 +4,10 @@ import { createFakeClock } from '../../dev/fakes/fakeClock';
 import { createTestServer } from '../../server/src/testing/testServer';
 
 /** Starts the real server on loopback, with a PostgreSQL database of its own. It shares its clock with the devices. */
-export async function startRealBackend() {
+export async function startRealBackend(backup?: Buffer) {
   const clock = createFakeClock(Date.parse(CREATED_AT));
   const testServer = await createTestServer({
+    backup,
     clock: {
       ...clock,
       setTime: instant =>

@@ -50,7 +50,10 @@ test('a record received before a name change shows both names', () => {
   expect(
     getAuthorName(
       version,
-      createHistoryContext({ appliances: [], tasks: [], members: [member] }, 'en'),
+      createHistoryContext(
+        { appliances: [], tasks: [], members: [member] },
+        'en',
+      ),
     ),
   ).toBe('Sam (now Samuel)');
 });

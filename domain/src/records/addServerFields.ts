@@ -1,4 +1,5 @@
 import { isInRange } from '../readings/safeRange';
+import { getFutureSkewMs } from '../time/clockSkew';
 import {
   hasEntityType,
   LAST_WRITER_WINS_TYPES,
@@ -9,18 +10,26 @@ import type { AppendOnlyServerFields } from './fields';
 
 function getTypeSpecificFields(
   change: ParsedChange,
-  clockSkewMs: number | null,
+  receivedAt: string | null,
+  pushSkewMs: number | null,
 ): object {
   if (change.entityType === 'member') {
     return { isNameOnly: true, previousNames: [] };
   }
   if (change.entityType === 'reading') {
     return {
-      clockSkewMs,
+      clockSkewMs:
+        pushSkewMs ?? getFutureSkewMs(change.record.takenAt, receivedAt),
       inRange: isInRange(change.record.valueC, change.record),
     };
   }
-  return hasEntityType(change, LAST_WRITER_WINS_TYPES) ? {} : { clockSkewMs };
+  if (hasEntityType(change, LAST_WRITER_WINS_TYPES)) {
+    return {};
+  }
+  return {
+    clockSkewMs:
+      pushSkewMs ?? getFutureSkewMs(change.record.createdAt, receivedAt),
+  };
 }
 
 /**
@@ -40,7 +49,7 @@ export function addServerFields(
   const record = {
     ...previousRecord,
     ...change.record,
-    ...getTypeSpecificFields(change, clockSkewMs),
+    ...getTypeSpecificFields(change, receivedAt, clockSkewMs),
     restaurantId,
     receivedAt,
     submittedBy,

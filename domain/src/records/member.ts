@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, nameSchema, type ServerFields } from './fields';
+import {
+  idSchema,
+  instantSchema,
+  nameSchema,
+  type ServerFields,
+} from './fields';
 
 export const roleSchema = z.enum(['owner', 'staff']);
 export type Role = z.output<typeof roleSchema>;

@@ -88,6 +88,16 @@ test.each([
   expect(writes[0].record.clockSkewMs).toBe(expectedSkewMs);
 });
 
+test('a reading dated after its receipt has clockSkewMs although sentAt is correct', () => {
+  const { writes } = decideTestPush(
+    STAFF,
+    [createReadingChange({ takenAt: '2026-03-03T20:00:00.000Z' })],
+    [appliance],
+  );
+
+  expect(writes[0].record.clockSkewMs).toBe(86_400_000);
+});
+
 test('a rejected edit carries the stored record', () => {
   const edit = {
     entityType: 'appliance',

@@ -9,6 +9,16 @@ export function getLargeClockSkewMs(
   return Math.abs(clockSkewMs) > MAX_CLOCK_SKEW_MS ? clockSkewMs : null;
 }
 
+/** Returns how far `ownInstant` is after `receivedAt`, which proves a fast clock even if it was corrected before the push. */
+export function getFutureSkewMs(
+  ownInstant: string,
+  receivedAt: string | null,
+): number | null {
+  return receivedAt !== null && receivedAt < ownInstant
+    ? getLargeClockSkewMs(ownInstant, receivedAt)
+    : null;
+}
+
 /** Returns the earlier of a record's own time and `receivedAt`, so that a fast clock cannot postpone a due time. */
 export function getEffectiveInstant(
   ownInstant: string,

@@ -6,7 +6,7 @@
 import type { HistoryRows } from '@frimas/domain/history/historyEntry';
 import type { DateRange } from '@frimas/domain/time/calendar';
 import { getTimeRange } from '@frimas/domain/time/zonedTime';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Database } from '../database/createDatabase';
 import type { Tables } from '../database/tables';
 import { getLatestCursor, parseChangeNumber } from '../sync/cursor';
@@ -17,7 +17,7 @@ export interface Snapshot {
   restaurant: Tables['restaurants'];
   appliances: Tables['appliances'][];
   tasks: Tables['cleaningTasks'][];
-  members: Tables['members'][];
+  members: Selectable<Tables['members']>[];
   /** The `outOfService` and `inService` rows of all dates. */
   serviceEvents: Tables['maintenanceEvents'][];
 }

@@ -20,6 +20,7 @@ import {
   idSchema,
   instantSchema,
 } from '@frimas/domain/records/fields';
+import { dishEditScopeSchema } from '@frimas/domain/menu/dishEditScope';
 import { previousNameSchema } from '@frimas/domain/records/member';
 import type { FastifySchema } from 'fastify';
 import { z } from 'zod';
@@ -74,6 +75,9 @@ const changeSchema = z.union(
     z.object({
       entityType: z.literal(entityType),
       record: recordSchemas[entityType],
+      ...(entityType === 'dish' && {
+        editScope: dishEditScopeSchema.optional(),
+      }),
     }),
   ),
 );

@@ -8,6 +8,7 @@ import { createDatabase } from '../database/createDatabase';
 import { migrateDatabase } from '../database/migrateDatabase';
 import type { ServerConfiguration, ServerDependencies } from '../dependencies';
 import { closeGracefully } from '../http/closeGracefully';
+import { restoreDatabase } from './backup';
 import { createRecordingMailer, type RecordingMailer } from './recordingMailer';
 import { createTestClock, type TestClock } from './testClock';
 import { createTestDatabase } from './testDatabase';
@@ -25,6 +26,8 @@ export interface TestServerOptions extends Pick<
   ServerDependencies,
   'logStream'
 > {
+  /** Restored before the migrations run. */
+  backup?: Buffer;
   clock?: TestClock;
   configuration?: Partial<ServerConfiguration>;
 }
@@ -34,6 +37,9 @@ export async function createTestServer(
   options: TestServerOptions = {},
 ): Promise<TestServer> {
   const testDatabase = await createTestDatabase();
+  if (options.backup) {
+    restoreDatabase(testDatabase.url, options.backup);
+  }
   const dependencies = {
     database: createDatabase(testDatabase.url),
     mailer: createRecordingMailer(),

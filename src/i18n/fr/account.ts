@@ -3,7 +3,8 @@ export const accountFr = {
   profile: {
     title: 'Profil',
     edit: 'Modifier le profil de {{name}}',
-    nameHint: 'Si vous le changez, vos inscriptions passées montrent les deux noms.',
+    nameHint:
+      'Si vous le changez, vos inscriptions passées montrent les deux noms.',
     email: 'Courriel de connexion',
     offline: 'Il faut Internet pour changer votre nom.',
     saved: 'Profil enregistré',

@@ -73,9 +73,12 @@ describe('an owner', () => {
 });
 
 describe('staff', () => {
-  beforeEach(async () =>
-    openApplianceDetail(await createStaffDevice(backend, device)),
-  );
+  let staffDevice;
+
+  beforeEach(async () => {
+    staffDevice = await createStaffDevice(backend, device);
+    await openApplianceDetail(staffDevice);
+  });
 
   test.each(['Planifier', 'Modifier l’appareil'])(
     'have no "%s" button',
@@ -89,6 +92,8 @@ describe('staff', () => {
   test.each([1000, -600_000])(
     'put an appliance back in service when the clock has moved by %i ms',
     async clockChangeMs => {
+      // The server shares the test's clock, so it must not stamp the events.
+      await act(async () => staffDevice.setOnline(false));
       await pressButton('Mettre hors service');
       await pressButton('Confirmer la mise hors service');
       await screen.findByText('Hors service');

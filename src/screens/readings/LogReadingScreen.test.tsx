@@ -155,6 +155,7 @@ test('a note is saved with the reading', async () => {
 });
 
 test('an out-of-range reading from a slow clock opens an alert', async () => {
+  device.setOnline(false);
   await openLogReading();
   await act(async () => {
     await saveReading(device);

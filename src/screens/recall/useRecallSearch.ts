@@ -1,7 +1,10 @@
 import { isSearchableQuery } from '@frimas/domain/traceability/searchRecall';
 import { useEffect, useState } from 'react';
 import type { RecallPage } from '../../database/recallSearch';
-import { INITIAL_RECALL_LIMIT, useSearchRecallQuery } from '../../store/recallApi';
+import {
+  INITIAL_RECALL_LIMIT,
+  useSearchRecallQuery,
+} from '../../store/recallApi';
 import { useSyncNowMutation } from '../../store/syncApi';
 
 const LIMIT_GROWTH_FACTOR = 4;

@@ -14,6 +14,7 @@ let logbook;
 
 beforeAll(async () => {
   testServer = await createTestServer();
+  testServer.clock.setTime('2026-06-01T14:00:00Z');
 });
 beforeEach(async () => {
   logbook = await createTestLogbook(testServer);
@@ -50,7 +51,7 @@ test('page one identifies the logbook', async () => {
       '12345678',
       'From March 1, 2026 to March 31, 2026',
       'America/Toronto',
-      'March 2, 2026, 9:00 a.m.',
+      'June 1, 2026, 10:00 a.m.',
       'Regulatory references',
       'March 2026',
     ]),
@@ -111,7 +112,7 @@ test('a reading pushed under clock skew is flagged', async () => {
   });
 
   expect(await exportText()).toContain(
-    'Clock was off Received by the server: Mar 2, 2026, 9:00 a.m.',
+    'Clock was off Received by the server: Jun 1, 2026, 10:00 a.m.',
   );
 });
 
