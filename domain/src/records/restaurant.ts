@@ -1,10 +1,10 @@
-import moment from 'moment-timezone';
 import { z } from 'zod';
 import {
   MAX_CLOSED_DATE_COUNT,
   MAX_PERMIT_NUMBER_LENGTH,
   MAX_PREVIOUS_OPENING_HOURS_COUNT,
 } from '../limits';
+import { isTimezoneName } from '../time/timezones';
 import {
   createTextSchema,
   dailyHoursSchema,
@@ -23,7 +23,7 @@ export const permitNumberSchema = createTextSchema(
 ).min(1);
 
 export const timezoneSchema = nameSchema.refine(
-  timezone => moment.tz.names().includes(timezone),
+  isTimezoneName,
   'timezone must be an IANA time zone name',
 );
 

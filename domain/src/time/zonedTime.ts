@@ -1,22 +1,13 @@
 /** Conversions between instants and a restaurant's wall clock. None depends on the device's time zone. */
 
-import moment from 'moment-timezone';
 import { addDays, MINUTE_MS, type DateRange } from './calendar';
 import { memoize } from './memoize';
+import { getZone } from './timezones';
 
 /** `startMs` is inclusive and `endMs` exclusive. */
 export interface TimeRange {
   startMs: number;
   endMs: number;
-}
-
-// Exports and Today convert times in loops, where the zone's offsets cost far less than moment objects.
-function getZone(timezone: string): moment.MomentZone {
-  const zone = moment.tz.zone(timezone);
-  if (!zone) {
-    throw new RangeError(`timezone must be an IANA name, received ${timezone}`);
-  }
-  return zone;
 }
 
 /** Returns `YYYY-MM-DDTHH:mm`. */
