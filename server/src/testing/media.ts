@@ -16,7 +16,11 @@ export function createImage(width = 64, height = 48) {
 export function createUploadForm(id: string, file: Uint8Array): FormData {
   const form = new FormData();
   form.append('id', id);
-  form.append('file', new Blob([file], { type: 'image/jpeg' }), 'photo.jpg');
+  form.append(
+    'file',
+    new Blob([new Uint8Array(file)], { type: 'image/jpeg' }),
+    'photo.jpg',
+  );
   return form;
 }
 
