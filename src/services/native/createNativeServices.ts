@@ -1,5 +1,6 @@
 import axios from 'axios';
 import type { DeviceServices } from '../DeviceServices';
+import { addTimeoutDetection } from './addTimeoutDetection';
 import { camera } from './camera';
 import { clock } from './clock';
 import { createConnectivity } from './connectivity';
@@ -21,7 +22,7 @@ export function createNativeServices(): DeviceServices {
   const serverUrl = getServerUrl();
   return {
     serverUrl,
-    httpAdapter: axios.getAdapter('xhr'),
+    httpAdapter: addTimeoutDetection(axios.getAdapter('xhr')),
     sqlConnection,
     keystore,
     files: fileStore,
