@@ -128,9 +128,12 @@ export function createRuntime(services: DeviceServices): Runtime {
     services.lifecycle
       .registerBackgroundTask(runBackgroundTask)
       .catch(error => services.crashReporter.reportError(error));
+    // iOS can launch the app before the first unlock, while the database is unreadable.
+    const stopLoadRetry = services.lifecycle.subscribe(loadState);
     const stopSync = syncScheduler.startTriggers();
     const stopReminders = reminderScheduler.startTriggers();
     return () => {
+      stopLoadRetry();
       stopSync();
       stopReminders();
     };

@@ -99,3 +99,28 @@ test('an empty keystore is an expired session', async () => {
 
   expect(device.getState().session.status).toBe('sessionExpired');
 });
+
+describe('after a background task on a locked keystore', () => {
+  beforeEach(async () => {
+    await device.restartApp();
+    const { keystore, crashReporter } = device.services;
+    jest.spyOn(crashReporter, 'reportError').mockImplementation();
+    const readSecret = jest
+      .spyOn(keystore, 'readSecret')
+      .mockRejectedValue(new Error('User interaction is not allowed.'));
+    await device.runtime.runBackgroundTask();
+    readSecret.mockRestore();
+  });
+
+  test('the user stays signed in', () => {
+    expect(device.getState().session.status).toBe('signedIn');
+  });
+
+  test('the next task pushes the queue', async () => {
+    await device.runtime.runBackgroundTask();
+
+    expect(await device.listRecords('appliance')).toMatchObject([
+      { syncState: 'synced' },
+    ]);
+  });
+});
