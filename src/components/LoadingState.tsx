@@ -8,7 +8,9 @@ export function LoadingState(): ReactElement {
   const { t } = useTranslation();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      // Unlike `View`, this component ignores `aria-label` on a phone.
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={colors.accent}
       style={styles.indicator}

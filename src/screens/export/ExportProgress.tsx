@@ -38,7 +38,8 @@ export function ExportProgress({
       <ActivityIndicator
         size="large"
         color={colors.accent}
-        aria-label={t('common.loading')}
+        accessible
+        accessibilityLabel={t('common.loading')}
       />
       <Text variant="section" align="center">
         {rangeText}

@@ -54,7 +54,8 @@ export function RecordPhoto({
           <PhotoPlaceholder failure={error ? getFailure(error) : null} />
         ) : (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessible
+            accessibilityLabel={t('common.loading')}
             color={colors.accent}
           />
         )}

@@ -64,14 +64,17 @@ function OfflineBar(): ReactElement | null {
   const sessionStatus = useAppSelector(selectSessionStatus);
   const pendingCount = useGetOutboxCountsQuery().data?.pendingCount ?? 0;
   // An expired session has its own notice.
-  if (isOnline && (!failure || sessionStatus === 'sessionExpired')) {
-    return null;
-  }
+  const isVisible =
+    !isOnline || (failure !== null && sessionStatus !== 'sessionExpired');
   const status = t(
     isOnline ? 'sync.statusBar.syncFailed' : 'sync.statusBar.offline',
   );
+  useAnnouncement(isVisible ? status : undefined);
+  if (!isVisible) {
+    return null;
+  }
   return (
-    <View aria-live="polite" style={[styles.bar, styles.offlineBar]}>
+    <View style={[styles.bar, styles.offlineBar]}>
       <Icon name="cloud-offline-outline" size={16} color="onPrimary" />
       <Text
         variant="captionStrong"

@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@frimas/domain/time/calendar';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { renderApp } from '../../testing/renderApp';
 import {
   createFakeBackend,
@@ -41,6 +42,30 @@ test('yesterday’s reading does not count as done today', async () => {
   await advanceTime(20 * HOUR_MS);
 
   expect(await screen.findByText('0 sur 1 fait')).toBeOnTheScreen();
+});
+
+test('a return to the foreground after midnight shows the new day', async () => {
+  await saveReading(device);
+  await renderApp(device);
+  await screen.findByText('1 sur 1 fait');
+  // Unlike `advanceTime`, this fires no timer, as in a suspended app.
+  const nextDayMs = backend.clock.getNowMs() + 20 * HOUR_MS;
+  jest.spyOn(backend.clock, 'getNowMs').mockReturnValue(nextDayMs);
+
+  await act(async () => device.services.lifecycle.setForeground(true));
+
+  expect(await screen.findByText('0 sur 1 fait')).toBeOnTheScreen();
+});
+
+test('the screen reader announces a lost connection', async () => {
+  await renderApp(device);
+  await screen.findByRole('heading', { name: 'À faire' });
+
+  await act(async () => device.setOnline(false));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^Hors ligne/),
+  );
 });
 
 test('a closed restaurant shows when it reopens', async () => {
