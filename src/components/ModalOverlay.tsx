@@ -1,14 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-} from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../theme/colors';
 import { spacing } from '../theme/layout';
+import { KeyboardAwareView } from './KeyboardAwareView';
+import { ScreenModal } from './ScreenModal';
 
 interface ModalOverlayProps {
   label: string;
@@ -26,38 +22,26 @@ export function ModalOverlay({
 }: ModalOverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      {/* An Android modal is a separate window, so it needs its own gesture root. */}
-      <GestureHandlerRootView style={styles.backdrop}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            { justifyContent, paddingTop: insets.top + spacing.lg },
-          ]}
-        >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={() => onClose()}
-            style={StyleSheet.absoluteFill}
-          />
-          {children}
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+    <ScreenModal label={label} onClose={onClose}>
+      <KeyboardAwareView
+        bottomInset={insets.bottom}
+        style={[
+          styles.backdrop,
+          { justifyContent, paddingTop: insets.top + spacing.lg },
+        ]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </KeyboardAwareView>
+    </ScreenModal>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  content: { flex: 1 },
 });

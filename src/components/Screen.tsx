@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
-  KeyboardAvoidingView,
   RefreshControl,
   type ScrollView,
   StyleSheet,
@@ -19,6 +18,7 @@ import { contentColumn, sizes, spacing } from '../theme/layout';
 import { DefaultHeaderActionContext } from './DefaultHeaderActionContext';
 import { FormScrollView } from './FormScrollView';
 import { Header } from './Header';
+import { KeyboardAwareView } from './KeyboardAwareView';
 
 interface ScreenProps {
   /** Adds the header, with a back arrow on a stack screen. */
@@ -60,9 +60,8 @@ export function Screen({
 
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms use padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+    <KeyboardAwareView
+      bottomInset={bottomInset}
       style={[
         styles.screen,
         {
@@ -112,7 +111,7 @@ export function Screen({
           <View style={styles.footerContent}>{footer}</View>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardAwareView>
   );
 }
 

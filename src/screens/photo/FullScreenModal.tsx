@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
+import { ScreenModal } from '../../components/ScreenModal';
 import { colors } from '../../theme/colors';
 
 interface FullScreenModalProps {
@@ -21,40 +21,31 @@ export function FullScreenModal({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      {/* An Android modal is a separate window, so it needs its own gesture root. */}
-      <GestureHandlerRootView>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            {
-              paddingTop: insets.top,
-              paddingRight: insets.right,
-              paddingBottom: insets.bottom,
-              paddingLeft: insets.left,
-            },
-          ]}
-        >
-          <Header
-            title={title}
-            action={
-              <IconButton
-                icon="close"
-                label={t('common.close')}
-                onPress={onClose}
-              />
-            }
-          />
-          {children}
-        </View>
-      </GestureHandlerRootView>
-    </Modal>
+    <ScreenModal label={title} onClose={onClose}>
+      <View
+        style={[
+          styles.content,
+          {
+            paddingTop: insets.top,
+            paddingRight: insets.right,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+          },
+        ]}
+      >
+        <Header
+          title={title}
+          action={
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          }
+        />
+        {children}
+      </View>
+    </ScreenModal>
   );
 }
 
