@@ -72,6 +72,8 @@ export function Button({
             variant={isCompact ? 'detailStrong' : 'bodyStrong'}
             color={labelColor}
             align="center"
+            // Larger labels wrap, and a footer of two buttons then fills the space above the keyboard.
+            maxFontSizeMultiplier={1.4}
             style={styles.label}
           >
             {label}

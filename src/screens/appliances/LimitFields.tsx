@@ -7,12 +7,11 @@ import { parseTemperature } from '@frimas/domain/readings/parseTemperature';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { FieldRow } from '../../components/FieldRow';
 import { FormTemperatureField } from '../../components/form/FormFields';
 import { useLocale } from '../../i18n/useLocale';
 import type { ApplianceFieldsProps } from './applianceFormSchema';
-import { fieldRowStyles } from './fieldRowStyles';
 
 const LIMIT_NAMES = ['minC', 'maxC'] as const;
 
@@ -33,18 +32,17 @@ export function LimitFields({
 
   return (
     <>
-      <View style={fieldRowStyles.row}>
+      <FieldRow>
         {LIMIT_NAMES.map(name => (
-          <View key={name} style={fieldRowStyles.column}>
-            <FormTemperatureField
-              control={control}
-              name={name}
-              label={t(`appliances.edit.${name}`)}
-              placeholder={t('appliances.edit.noLimit')}
-            />
-          </View>
+          <FormTemperatureField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`appliances.edit.${name}`)}
+            placeholder={t('appliances.edit.noLimit')}
+          />
         ))}
-      </View>
+      </FieldRow>
       {exceedsRegulatoryLimits(limits) && (
         <Banner
           tone="warning"

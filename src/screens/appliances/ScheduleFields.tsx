@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FieldRow } from '../../components/FieldRow';
 import { FormTextField, FormTimeField } from '../../components/form/FormFields';
 import { SwitchRow } from '../../components/SwitchRow';
 import type { ApplianceFieldsProps } from './applianceFormSchema';
-import { fieldRowStyles } from './fieldRowStyles';
 
 export function ScheduleFields({
   form: { control },
@@ -42,22 +41,18 @@ export function ScheduleFields({
         onChange={hasUsageHours.onChange}
       />
       {hasUsageHours.value && (
-        <View style={fieldRowStyles.row}>
-          <View style={fieldRowStyles.column}>
-            <FormTimeField
-              control={control}
-              name="usageHours.opensAt"
-              label={t('appliances.edit.usageStart')}
-            />
-          </View>
-          <View style={fieldRowStyles.column}>
-            <FormTimeField
-              control={control}
-              name="usageHours.closesAt"
-              label={t('appliances.edit.usageEnd')}
-            />
-          </View>
-        </View>
+        <FieldRow>
+          <FormTimeField
+            control={control}
+            name="usageHours.opensAt"
+            label={t('appliances.edit.usageStart')}
+          />
+          <FormTimeField
+            control={control}
+            name="usageHours.closesAt"
+            label={t('appliances.edit.usageEnd')}
+          />
+        </FieldRow>
       )}
     </>
   );

@@ -3,14 +3,13 @@ import { BLANK_DELIVERY_LINE } from '@frimas/domain/records/delivery';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
+import { FieldRow } from '../../components/FieldRow';
 import { FormTextField } from '../../components/form/FormFields';
 import { IconButton } from '../../components/IconButton';
 import type { DeliverySuggestions } from '../../database/deliveries';
-import { fieldRowStyles } from '../appliances/fieldRowStyles';
 import type { DeliveryForm } from './deliveryFormSchema';
 import { NameField } from './NameField';
 
@@ -70,24 +69,20 @@ export function LineFields({
               />
             }
           />
-          <View style={fieldRowStyles.row}>
-            <View style={fieldRowStyles.column}>
-              <FormTextField
-                control={control}
-                name={`lines.${index}.lotOrOrigin`}
-                label={t('deliveries.lines.lotOrOrigin')}
-                autoCorrect={false}
-              />
-            </View>
-            <View style={fieldRowStyles.column}>
-              <FormTextField
-                control={control}
-                name={`lines.${index}.quantity`}
-                label={t('deliveries.lines.quantity')}
-                autoCapitalize="none"
-              />
-            </View>
-          </View>
+          <FieldRow>
+            <FormTextField
+              control={control}
+              name={`lines.${index}.lotOrOrigin`}
+              label={t('deliveries.lines.lotOrOrigin')}
+              autoCorrect={false}
+            />
+            <FormTextField
+              control={control}
+              name={`lines.${index}.quantity`}
+              label={t('deliveries.lines.quantity')}
+              autoCapitalize="none"
+            />
+          </FieldRow>
         </Card>
       ))}
       {fields.length < MAX_DELIVERY_LINE_COUNT && (

@@ -6,11 +6,10 @@ import {
 import type { DateRange } from '@frimas/domain/time/calendar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { DateField } from '../../components/DateField';
-import { spacing } from '../../theme/layout';
+import { FieldRow } from '../../components/FieldRow';
 
 interface DateRangeFieldsProps {
   range: DateRange | null;
@@ -46,39 +45,30 @@ export function DateRangeFields({
           />
         ))}
       </ChipRow>
-      <View style={styles.row}>
-        <View style={styles.field}>
-          <DateField
-            label={t('history.filters.startDate')}
-            value={range && startDate}
-            initialDate={currentDate}
-            onChange={date =>
-              onChange({
-                startDate: date,
-                endDate: date > endDate ? date : endDate,
-              })
-            }
-          />
-        </View>
-        <View style={styles.field}>
-          <DateField
-            label={t('history.filters.endDate')}
-            value={range && endDate}
-            initialDate={currentDate}
-            onChange={date =>
-              onChange({
-                startDate: date < startDate ? date : startDate,
-                endDate: date,
-              })
-            }
-          />
-        </View>
-      </View>
+      <FieldRow>
+        <DateField
+          label={t('history.filters.startDate')}
+          value={range && startDate}
+          initialDate={currentDate}
+          onChange={date =>
+            onChange({
+              startDate: date,
+              endDate: date > endDate ? date : endDate,
+            })
+          }
+        />
+        <DateField
+          label={t('history.filters.endDate')}
+          value={range && endDate}
+          initialDate={currentDate}
+          onChange={date =>
+            onChange({
+              startDate: date < startDate ? date : startDate,
+              endDate: date,
+            })
+          }
+        />
+      </FieldRow>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  field: { flex: 1 },
-});

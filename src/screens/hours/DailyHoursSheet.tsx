@@ -2,15 +2,14 @@ import type { DailyHours } from '@frimas/domain/records/fields';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { FieldRow } from '../../components/FieldRow';
 import { FormTimeField } from '../../components/form/FormFields';
 import { useZodForm } from '../../components/form/useZodForm';
 import { IconText } from '../../components/IconText';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useLocale } from '../../i18n/useLocale';
-import { fieldRowStyles } from '../appliances/fieldRowStyles';
 import {
   convertToDailyHours,
   dailyHoursFormSchema,
@@ -71,22 +70,18 @@ export function DailyHoursSheet({
       />
       {modeField.value === 'open' && (
         <>
-          <View style={fieldRowStyles.row}>
-            <View style={fieldRowStyles.column}>
-              <FormTimeField
-                control={control}
-                name="opensAt"
-                label={t('hours.sheet.opensAt')}
-              />
-            </View>
-            <View style={fieldRowStyles.column}>
-              <FormTimeField
-                control={control}
-                name="closesAt"
-                label={t('hours.sheet.closesAt')}
-              />
-            </View>
-          </View>
+          <FieldRow>
+            <FormTimeField
+              control={control}
+              name="opensAt"
+              label={t('hours.sheet.opensAt')}
+            />
+            <FormTimeField
+              control={control}
+              name="closesAt"
+              label={t('hours.sheet.closesAt')}
+            />
+          </FieldRow>
           {closesAt < opensAt && (
             <IconText
               icon="moon-outline"

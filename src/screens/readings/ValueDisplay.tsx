@@ -91,7 +91,12 @@ export function ValuePanel({
       </View>
       <View style={styles.statusRow}>
         <Icon name={icon} size={18} color={foreground} />
-        <Text variant="detailStrong" color={foreground} style={styles.status}>
+        <Text
+          variant="detailStrong"
+          color={foreground}
+          maxFontSizeMultiplier={1.4}
+          style={styles.status}
+        >
           {t(labelKey)}
         </Text>
       </View>
