@@ -127,6 +127,22 @@ export async function findEntry(
   return entry ?? null;
 }
 
+/** Returns an appliance's maintenance entries, newest first. */
+export async function listMaintenanceEntries(
+  database: Database,
+  applianceId: string,
+): Promise<LocalEntry<'maintenanceEvent'>[]> {
+  const entries = await selectEntries(
+    database,
+    'maintenanceEvent',
+    sql`applianceId = ${applianceId}`,
+    await readTimezone(database),
+  );
+  return entries
+    .filter(entry => entry.entityType === 'maintenanceEvent')
+    .reverse();
+}
+
 /** Counts the pending and failed rows that would change an export of `range`, including a correction that moves its entry out of it. */
 export async function countUnsentRecords(
   database: Database,

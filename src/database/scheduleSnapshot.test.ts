@@ -2,12 +2,14 @@ import {
   APPLIANCE_ID,
   createAppliance,
   createCleaningTask,
+  createMaintenanceEvent,
   createReading,
   createRestaurant,
   createTaskCompletion,
   TASK_ID,
 } from '@frimas/domain/testing/factories';
 import { listCountingRecords } from '@frimas/domain/schedule/countingRecords';
+import { getApplianceState } from '@frimas/domain/schedule/snapshot';
 import fc from 'fast-check';
 import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
 import { createDatabase } from './createDatabase';
@@ -15,7 +17,7 @@ import { migrateDatabase } from './migrations';
 import { upsertRecords } from './records';
 import { loadScheduleSnapshot } from './scheduleSnapshot';
 
-async function loadSnapshot({ readings = [], completions = [] }) {
+async function loadSnapshot({ readings = [], completions = [], events = [] }) {
   const database = createDatabase(createNodeSqlConnection());
   await migrateDatabase(database);
   await upsertRecords(database, 'restaurant', [createRestaurant()], 'synced');
@@ -33,6 +35,7 @@ async function loadSnapshot({ readings = [], completions = [] }) {
   );
   await upsertRecords(database, 'reading', readings, 'synced');
   await upsertRecords(database, 'taskCompletion', completions, 'synced');
+  await upsertRecords(database, 'maintenanceEvent', events, 'synced');
   return loadScheduleSnapshot(database);
 }
 
@@ -100,5 +103,59 @@ test('the query selects the same current reading as the domain rule on the full 
       expect(getCurrentId(latestReadings)).toBe(getCurrentId(readings));
     }),
     { seed: 1, numRuns: 40 },
+  );
+});
+
+test('the snapshot omits maintenance that later maintenance supersedes', async () => {
+  const events = [1, 3, 2].map(hour =>
+    createMaintenanceEvent({ createdAt: getInstant(hour), receivedAt: null }),
+  );
+
+  const { maintenanceEvents } = await loadSnapshot({ events });
+
+  expect(maintenanceEvents).toMatchObject([{ createdAt: getInstant(3) }]);
+});
+
+test('the maintenance events of the snapshot give the same appliance state as the full history', async () => {
+  const appliance = createAppliance({
+    id: APPLIANCE_ID,
+    maintenanceEveryDays: 30,
+  });
+  const instant = fc.integer({ min: 0, max: 5 }).map(getInstant);
+  const rowFields = {
+    id: fc.noBias(fc.uuid()),
+    kind: fc.constantFrom('done', 'scheduled', 'outOfService', 'inService'),
+    date: fc.constantFrom('2027-02-27', '2027-02-28', '2027-03-01'),
+    createdAt: instant,
+    receivedAt: fc.option(instant),
+  };
+  const history = fc.array(
+    fc.tuple(
+      fc.record(rowFields),
+      fc.array(fc.record({ ...rowFields, isVoid: fc.boolean() }), {
+        maxLength: 1,
+      }),
+    ),
+  );
+
+  await fc.assert(
+    fc.asyncProperty(history, async entries => {
+      const events = entries.flatMap(([original, corrections]) => [
+        createMaintenanceEvent(original),
+        ...corrections.map(correction =>
+          createMaintenanceEvent({ ...correction, amendsId: original.id }),
+        ),
+      ]);
+
+      const snapshot = await loadSnapshot({ events });
+
+      expect(getApplianceState(snapshot, appliance)).toEqual(
+        getApplianceState(
+          { ...snapshot, maintenanceEvents: events },
+          appliance,
+        ),
+      );
+    }),
+    { seed: 1, numRuns: 200 },
   );
 });

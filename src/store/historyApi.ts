@@ -3,6 +3,7 @@ import type { HistoryFilter } from '@frimas/domain/history/historyFilter';
 import { CORRECTABLE_TYPES } from '@frimas/domain/records/entities';
 import {
   findEntry,
+  listMaintenanceEntries,
   loadNamedRecords,
   readTimezone,
   type EntryKey,
@@ -33,6 +34,15 @@ export const historyApi = baseApi.injectEndpoints({
       queryFn: createQueryFn(({ database }, key) => findEntry(database, key)),
       providesTags: (_result, _error, key) => ['restaurant', key.entityType],
     }),
+    listMaintenanceEntries: build.query<
+      LocalEntry<'maintenanceEvent'>[],
+      string
+    >({
+      queryFn: createQueryFn(({ database }, applianceId) =>
+        listMaintenanceEntries(database, applianceId),
+      ),
+      providesTags: ['restaurant', 'maintenanceEvent'],
+    }),
     getNamedRecords: build.query<NamedRecords & { timezone: string }, void>({
       queryFn: createQueryFn(async ({ database }) => ({
         ...(await loadNamedRecords(database)),
@@ -46,5 +56,6 @@ export const historyApi = baseApi.injectEndpoints({
 export const {
   useListHistoryInfiniteQuery,
   useGetHistoryEntryQuery,
+  useListMaintenanceEntriesQuery,
   useGetNamedRecordsQuery,
 } = historyApi;

@@ -15,7 +15,7 @@ export interface ScheduleSnapshot {
   appliances: Appliance[];
   /** Each appliance's latest counting reading, with its corrections. Older readings are ignored. */
   latestReadings: Reading[];
-  /** Every event, with its corrections. */
+  /** Events with their corrections. A `done` or `scheduled` event that a later `done` event supersedes may be absent. */
   maintenanceEvents: MaintenanceEvent[];
   tasks: CleaningTask[];
   /** Each task's latest counting completion, with its corrections. Older completions are ignored. */

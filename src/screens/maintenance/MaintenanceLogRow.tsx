@@ -1,5 +1,4 @@
 import { formatDate } from '@frimas/domain/format/dateTime';
-import type { HistoryEntry } from '@frimas/domain/history/historyEntry';
 import { MAINTENANCE_KIND_LABELS } from '@frimas/domain/labels/recordLabels';
 import type { MaintenanceKind } from '@frimas/domain/records/maintenanceEvent';
 import type { ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { SyncBadge } from '../../components/SyncBadge';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import type { LocalEntry } from '../../database/historyEntries';
 import type { LocalSnapshot } from '../../database/scheduleSnapshot';
 import { useLocale } from '../../i18n/useLocale';
 import { useStackNavigation } from '../../navigation/stack';
@@ -25,7 +25,7 @@ const KIND_ICONS: Record<MaintenanceKind, { icon: IconName; tone: Tone }> = {
 };
 
 interface MaintenanceLogRowProps {
-  entry: HistoryEntry<'maintenanceEvent'>;
+  entry: LocalEntry<'maintenanceEvent'>;
   snapshot: LocalSnapshot;
 }
 
@@ -35,8 +35,7 @@ export function MaintenanceLogRow({
 }: MaintenanceLogRowProps): ReactElement {
   const locale = useLocale();
   const navigation = useStackNavigation();
-  const { entityType, id, original, current, flags } = entry;
-  const syncState = snapshot.syncStateById[current.id] ?? 'synced';
+  const { entityType, id, original, current, flags, syncState } = entry;
   const authorName =
     original.doneBy && snapshot.memberNameById[original.doneBy];
 
