@@ -166,3 +166,16 @@ export async function countUnsentRecords(
   }
   return unsentCount;
 }
+
+/** Extends `range` to the date of every maintenance event and delivery, which can be backdated or scheduled. */
+export async function extendRangeToDatedRecords(
+  database: Database,
+  { startDate, endDate }: DateRange,
+): Promise<DateRange> {
+  const { rows } = await sql<DateRange>`
+    SELECT min(date) AS startDate, max(date) AS endDate FROM (
+      SELECT date FROM maintenanceEvent
+      UNION ALL SELECT date FROM delivery
+      UNION ALL VALUES (${startDate}), (${endDate}))`.execute(database);
+  return rows[0] ?? { startDate, endDate };
+}

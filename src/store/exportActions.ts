@@ -3,13 +3,28 @@ import {
   type ExportFormat,
   type ExportRequest,
 } from '@frimas/domain/api/exports';
+import type { Restaurant } from '@frimas/domain/records/restaurant';
 import type { DateRange } from '@frimas/domain/time/calendar';
+import { getLocalDate } from '@frimas/domain/time/zonedTime';
 import { RequestError } from '../api/RequestError';
 import type { ExportedFile } from '../database/deviceState';
-import { countUnsentRecords } from '../database/historyEntries';
+import {
+  countUnsentRecords,
+  extendRangeToDatedRecords,
+} from '../database/historyEntries';
 import { createAppThunk } from './createAppThunk';
 import { downloadFile } from './downloadFile';
 import { selectPreferences, updatePreferences } from './preferencesSlice';
+
+/** Resolves to the range of an export of the whole logbook. */
+export const getFullExportRange = createAppThunk(
+  'export/getFullRange',
+  ({ database, services }, { createdAt, timezone }: Restaurant) =>
+    extendRangeToDatedRecords(database, {
+      startDate: getLocalDate(Date.parse(createdAt), timezone),
+      endDate: getLocalDate(services.clock.getNowMs(), timezone),
+    }),
+);
 
 /** Syncs, then resolves to the number of this device's records in `range` that the server still lacks. */
 export const prepareExport = createAppThunk(

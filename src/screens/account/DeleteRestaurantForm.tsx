@@ -1,14 +1,15 @@
 import type { Restaurant } from '@frimas/domain/records/restaurant';
-import { getLocalDate } from '@frimas/domain/time/zonedTime';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { FailureBanner } from '../../components/FailureBanner';
 import { Screen } from '../../components/Screen';
-import { useServices } from '../../context/ServicesContext';
 import { useStackNavigation } from '../../navigation/stack';
-import { useAppSelector } from '../../store/hooks';
+import { getFullExportRange } from '../../store/exportActions';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/syncSlice';
+import { useAsyncAction } from '../../store/useAsyncAction';
 import { DeleteRestaurantDialog } from './DeleteRestaurantDialog';
 import { DeletionSummary } from './DeletionSummary';
 import { DeletionWarnings } from './DeletionWarnings';
@@ -20,16 +21,14 @@ export function DeleteRestaurantForm({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { clock } = useServices();
+  const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function openFullExport(): void {
-    const { createdAt, timezone } = restaurant;
-    const startDate = getLocalDate(Date.parse(createdAt), timezone);
-    const endDate = getLocalDate(clock.getNowMs(), timezone);
-    navigation.navigate('Export', { range: { startDate, endDate } });
-  }
+  const openFullExport = useAsyncAction(async () => {
+    const range = await dispatch(getFullExportRange(restaurant)).unwrap();
+    navigation.navigate('Export', { range });
+  });
 
   return (
     <Screen
@@ -50,9 +49,10 @@ export function DeleteRestaurantForm({
         message={t('account.deleteRestaurant.export.message')}
         action={{
           label: t('account.deleteRestaurant.export.action'),
-          onPress: openFullExport,
+          onPress: openFullExport.run,
         }}
       />
+      <FailureBanner failure={openFullExport.failure} />
       <DeletionSummary
         deletedItems={[
           t('account.deleteRestaurant.deleted.records'),

@@ -1,3 +1,4 @@
+import { createMaintenanceEvent } from '@frimas/domain/testing/factories';
 import { DAY_MS } from '@frimas/domain/time/calendar';
 import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../../testing/renderApp';
@@ -135,6 +136,29 @@ describe('restaurant deletion', () => {
 
     expect(await screen.findByText(/^2 mars 2026/)).toBeVisible();
   });
+
+  test.each([
+    ['done', '2025-11-20', /^20 nov. 2025/],
+    ['scheduled', '2026-09-15', /^15 sept. 2026/],
+  ] as const)(
+    'offers an export that covers maintenance %s on %s',
+    async (kind, date, expectedText) => {
+      const appliance = await saveAppliance(ownerDevice);
+      const record = createMaintenanceEvent({
+        applianceId: appliance.id,
+        kind,
+        date,
+      });
+      await ownerDevice.runtime.saveRecords([
+        { entityType: 'maintenanceEvent', record },
+      ]);
+      await openDeleteRestaurant();
+
+      await pressButton('Exporter le registre');
+
+      expect(await screen.findByText(expectedText)).toBeVisible();
+    },
+  );
 
   test('is unavailable while the restaurant has another owner', async () => {
     const staffDevice = await createStaffDevice(backend, ownerDevice);
