@@ -49,7 +49,7 @@ export function createRuntime(services: DeviceServices): Runtime {
     },
   });
 
-  function invalidateQueries(tableNames: TagType[]): void {
+  function handleTablesChange(tableNames: TagType[]): void {
     store.dispatch(baseApi.util.invalidateTags(tableNames));
     if (tableNames.some(tableName => SNAPSHOT_TAGS.includes(tableName))) {
       reminderScheduler.reconcileReminders();
@@ -60,7 +60,7 @@ export function createRuntime(services: DeviceServices): Runtime {
     {
       services,
       database,
-      onTablesChange: invalidateQueries,
+      onTablesChange: handleTablesChange,
       onStatusChange: update => store.dispatch(syncStatusChanged(update)),
     },
     accountManager,
@@ -72,13 +72,14 @@ export function createRuntime(services: DeviceServices): Runtime {
     publicClient,
     accountManager,
     syncScheduler,
+    handleTablesChange,
     async saveRecords(drafts) {
       const entityTypes = await saveRecords(
         database,
         drafts,
         services.clock.getNowMs(),
       );
-      invalidateQueries([...entityTypes, 'outbox']);
+      handleTablesChange([...entityTypes, 'outbox']);
       syncScheduler.requestSync();
     },
   };

@@ -8,8 +8,10 @@ import {
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@frimas/domain/time/calendar';
 import { randomUUID } from 'node:crypto';
 import { createFakeClock } from '../../dev/fakes/fakeClock';
+import { MAX_REJECTION_COUNT } from '../database/outbox';
 import { updatePreferences } from '../store/preferencesSlice';
 import { signOut } from '../store/sessionActions';
+import { syncApi } from '../store/syncApi';
 import {
   createFakeBackend,
   createOwnerDevice,
@@ -104,6 +106,24 @@ test('saving a reading moves its reminder', async () => {
   await waitUntil(async () =>
     expect(await getFirstFireTime()).toBe('2026-03-02T15:30:00.000Z'),
   );
+});
+
+test('discarding a failed edit restores the previous reminder', async () => {
+  await saveAppliance(device, { readingEveryHours: 12 });
+  backend.setRole(device.getActor().userId, 'staff');
+  for (let count = 0; count < MAX_REJECTION_COUNT; count++) {
+    await device.sync();
+  }
+  await device.runtime.reconcileReminders();
+
+  await device.runtime.store.dispatch(
+    syncApi.endpoints.discardRecord.initiate({
+      entityType: 'appliance',
+      id: APPLIANCE_ID,
+    }),
+  );
+
+  await waitUntil(async () => expect(await getFirstFireTime()).toBe(DUE_AT));
 });
 
 test("background sync removes the notification of a colleague's reading", async () => {

@@ -4,6 +4,7 @@ import type { Database } from '../database/schema';
 import type { DeviceServices } from '../services/DeviceServices';
 import type { AccountManager } from '../session/createAccountManager';
 import type { SyncScheduler } from '../sync/createSyncScheduler';
+import type { TagType } from './baseApi';
 
 /** What endpoints and thunks receive. */
 export interface StoreContext {
@@ -13,6 +14,8 @@ export interface StoreContext {
   publicClient: ApiClient;
   accountManager: AccountManager;
   syncScheduler: SyncScheduler;
+  /** Reruns the queries that read `tableNames`, and updates the reminders that depend on them. */
+  handleTablesChange(tableNames: TagType[]): void;
   /** Saves `drafts` in one transaction, invalidates the queries on their types and requests a sync. */
   saveRecords(drafts: DraftSource): Promise<void>;
 }

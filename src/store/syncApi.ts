@@ -45,12 +45,12 @@ export const syncApi = baseApi.injectEndpoints({
       invalidatesTags: (_result, _error, key) => ['outbox', key.entityType],
     }),
     discardRecord: build.mutation<void, RecordKey>({
-      queryFn: createQueryFn(({ database }, key) =>
-        database
+      queryFn: createQueryFn(async ({ database, handleTablesChange }, key) => {
+        await database
           .transaction()
-          .execute(transaction => discardFailedRecord(transaction, key)),
-      ),
-      invalidatesTags: (_result, _error, key) => ['outbox', key.entityType],
+          .execute(transaction => discardFailedRecord(transaction, key));
+        handleTablesChange(['outbox', key.entityType]);
+      }),
     }),
     listSupersededEdits: build.query<SupersededEdit[], void>({
       queryFn: createQueryFn(({ database }) => listSupersededEdits(database)),
