@@ -12,7 +12,7 @@ function getInitials(name: string): string {
   return name
     .trim()
     .split(/\s+/)
-    .slice(0, 2)
+    .filter((_word, index, words) => index === 0 || index === words.length - 1)
     .map(word => Array.from(word)[0])
     .join('')
     .toUpperCase();

@@ -1,3 +1,4 @@
+import type { Restaurant } from '@frimas/domain/records/restaurant';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -8,21 +9,22 @@ import {
   updatePreferences,
 } from '../../store/preferencesSlice';
 import { selectIsOwner } from '../../store/sessionSlice';
-import type { TodayProps } from '../today/TodayProps';
 
-/** Offers opening hours on Today to an owner who has never set them. */
-export function HoursPrompt({ snapshot }: TodayProps): ReactElement | null {
+/** True for an owner who has neither set opening hours nor dismissed the prompt. */
+export function useShouldPromptForHours({
+  openingHours,
+  previousOpeningHours,
+}: Pick<Restaurant, 'openingHours' | 'previousOpeningHours'>): boolean {
+  const isOwner = useAppSelector(selectIsOwner);
+  const { isHoursPromptDismissed } = useAppSelector(selectPreferences);
+  const hasSetHours = openingHours !== null || previousOpeningHours.length > 0;
+  return isOwner && !hasSetHours && !isHoursPromptDismissed;
+}
+
+export function HoursPrompt(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const dispatch = useAppDispatch();
-  const isOwner = useAppSelector(selectIsOwner);
-  const { isHoursPromptDismissed } = useAppSelector(selectPreferences);
-  const { openingHours, previousOpeningHours } = snapshot.restaurant;
-  const hasSetHours = openingHours !== null || previousOpeningHours.length > 0;
-
-  if (!isOwner || hasSetHours || isHoursPromptDismissed) {
-    return null;
-  }
   return (
     <Banner
       tone="primary"

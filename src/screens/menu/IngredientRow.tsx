@@ -23,7 +23,7 @@ export function IngredientRow({
   const detail = [
     lotOrOrigin || t('menu.ingredient.noLot'),
     supplier,
-    receivedOn && formatDate(receivedOn, locale),
+    receivedOn && formatDate(receivedOn, locale).replace(/ /g, '\u00a0'),
   ]
     .filter(Boolean)
     .join(' · ');

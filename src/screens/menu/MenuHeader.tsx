@@ -4,6 +4,7 @@ import { useAppSelector } from '../../store/hooks';
 import { useGetMenuPublicationQuery } from '../../store/menuApi';
 import { selectIsOwner } from '../../store/sessionSlice';
 import { WithdrawnLotNotice } from '../deliveries/WithdrawnLotNotice';
+import { RecallButton } from '../recall/RecallButton';
 import { PublicationRow } from './PublicationRow';
 import { UnsyncedMenuNotice } from './UnsyncedMenuNotice';
 
@@ -19,6 +20,7 @@ export function MenuHeader(): ReactElement {
           <PublicationRow publication={publication} />
         </RowGroup>
       )}
+      <RecallButton />
     </>
   );
 }

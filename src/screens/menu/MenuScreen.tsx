@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
@@ -11,7 +10,6 @@ import {
   useListDishesQuery,
 } from '../../store/menuApi';
 import { selectIsOwner } from '../../store/sessionSlice';
-import { RecallButton } from '../recall/RecallButton';
 import { DishList } from './DishList';
 import { PublishButton } from './PublishButton';
 
@@ -31,17 +29,14 @@ export function MenuScreen(): ReactElement {
       title={t('menu.title')}
       isScrollable={false}
       headerAction={
-        <View style={styles.actions}>
-          <RecallButton />
-          {isOwner && (
-            <IconButton
-              icon="add-circle"
-              label={t('menu.add')}
-              color="primary"
-              onPress={() => navigation.navigate('DishEdit')}
-            />
-          )}
-        </View>
+        isOwner && (
+          <IconButton
+            icon="add-circle"
+            label={t('menu.add')}
+            color="primary"
+            onPress={() => navigation.navigate('DishEdit')}
+          />
+        )
       }
       footer={
         isOwner &&
@@ -57,7 +52,3 @@ export function MenuScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
-});

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { useStackNavigation } from '../../navigation/stack';
 
@@ -10,16 +9,10 @@ export function RecallButton(): ReactElement {
   return (
     <Button
       isCompact
-      variant="text"
+      variant="secondary"
       icon="megaphone-outline"
       label={t('recall.title')}
       onPress={() => navigation.navigate('Recall')}
-      style={styles.button}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // With large text the label wraps, which leaves room for the screen's title.
-  button: { maxWidth: 190 },
-});

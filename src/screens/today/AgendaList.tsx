@@ -1,8 +1,5 @@
 import type { AgendaItem } from '@frimas/domain/schedule/agenda';
-import {
-  DUE_STATUSES,
-  type DueStatus,
-} from '@frimas/domain/schedule/dueStatus';
+import type { DueStatus } from '@frimas/domain/schedule/dueStatus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/CardList';
@@ -11,6 +8,7 @@ import { Text } from '../../components/Text';
 import { AddApplianceButton } from '../appliances/AddApplianceButton';
 import { NoAppliancesState } from '../appliances/NoAppliancesState';
 import { DeliveryActions } from '../deliveries/DeliveryActions';
+import { HoursPrompt, useShouldPromptForHours } from '../hours/HoursPrompt';
 import { MaintenanceRow } from '../maintenance/MaintenanceRow';
 import { TaskRow } from '../tasks/TaskRow';
 import { TasksLink } from '../tasks/TasksLink';
@@ -21,25 +19,37 @@ import type { TodayProps } from './TodayProps';
 type Row =
   | AgendaItem
   | { kind: 'section'; status: DueStatus; itemCount: number }
+  | { kind: 'hoursPrompt' }
   | { kind: 'addAppliance' }
   | { kind: 'tasksLink' };
 
-function listRows(items: AgendaItem[]): Row[] {
-  return DUE_STATUSES.flatMap((status): Row[] => {
-    const sectionItems = items.filter(item => item.status === status);
-    return sectionItems.length === 0
-      ? []
-      : [
-          { kind: 'section', status, itemCount: sectionItems.length },
-          ...sectionItems,
-        ];
-  });
+function listSectionRows(items: AgendaItem[], status: DueStatus): Row[] {
+  const sectionItems = items.filter(item => item.status === status);
+  return sectionItems.length === 0
+    ? []
+    : [
+        { kind: 'section', status, itemCount: sectionItems.length },
+        ...sectionItems,
+      ];
+}
+
+function listRows(items: AgendaItem[], hasHoursPrompt: boolean): Row[] {
+  return [
+    ...listSectionRows(items, 'overdue'),
+    ...listSectionRows(items, 'due'),
+    ...(hasHoursPrompt ? [{ kind: 'hoursPrompt' as const }] : []),
+    ...listSectionRows(items, 'upcoming'),
+    ...listSectionRows(items, 'done'),
+    { kind: 'addAppliance' },
+    { kind: 'tasksLink' },
+  ];
 }
 
 function getRowKey(row: Row): string {
   switch (row.kind) {
     case 'section':
       return row.status;
+    case 'hoursPrompt':
     case 'addAppliance':
     case 'tasksLink':
       return row.kind;
@@ -54,6 +64,7 @@ export function AgendaList(props: TodayProps): ReactElement {
   const { t } = useTranslation();
   const { snapshot, agenda } = props;
   const hasAppliances = snapshot.appliances.some(({ archived }) => !archived);
+  const hasHoursPrompt = useShouldPromptForHours(snapshot.restaurant);
 
   function renderRow(row: Row): ReactElement {
     switch (row.kind) {
@@ -74,6 +85,8 @@ export function AgendaList(props: TodayProps): ReactElement {
         return <TaskRow item={row} {...props} />;
       case 'maintenance':
         return <MaintenanceRow item={row} {...props} />;
+      case 'hoursPrompt':
+        return <HoursPrompt />;
       case 'addAppliance':
         return <AddApplianceButton appliances={snapshot.appliances} />;
       case 'tasksLink':
@@ -90,11 +103,7 @@ export function AgendaList(props: TodayProps): ReactElement {
   }
   return (
     <CardList
-      rows={[
-        ...listRows(agenda.items),
-        { kind: 'addAppliance' },
-        { kind: 'tasksLink' },
-      ]}
+      rows={listRows(agenda.items, hasHoursPrompt)}
       getRowKey={getRowKey}
       renderRow={renderRow}
       header={<TodayHeader {...props} />}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { DeliveryActions } from '../deliveries/DeliveryActions';
-import { HoursPrompt } from '../hours/HoursPrompt';
 import { RemindersBanner } from '../reminders/RemindersBanner';
 import { AlertCard } from './AlertCard';
 import { ProgressCard } from './ProgressCard';
@@ -16,7 +15,6 @@ export function TodayHeader(props: TodayProps): ReactElement {
       ))}
       <DeliveryActions />
       <RemindersBanner />
-      <HoursPrompt {...props} />
     </>
   );
 }
