@@ -1,5 +1,5 @@
 import type { EntityType, RecordByType } from '@frimas/domain/records/entities';
-import { memoize } from '@frimas/domain/traceability/memoize';
+import { memoize } from '@frimas/domain/memoize';
 import {
   hasLotNumber,
   listSearchableLines,

@@ -1,6 +1,6 @@
 /** Arithmetic on `YYYY-MM-DD` dates, which needs no time zone. */
 
-import { memoize } from './memoize';
+import { memoize } from '../memoize';
 
 export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;

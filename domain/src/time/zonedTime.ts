@@ -1,7 +1,7 @@
 /** Conversions between instants and a restaurant's wall clock. None depends on the device's time zone. */
 
 import { addDays, MINUTE_MS, type DateRange } from './calendar';
-import { memoize } from './memoize';
+import { memoize } from '../memoize';
 import { getZone } from './timezones';
 
 /** `startMs` is inclusive and `endMs` exclusive. */

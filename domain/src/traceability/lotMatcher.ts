@@ -1,4 +1,4 @@
-import { memoize } from './memoize';
+import { memoize } from '../memoize';
 import { getSearchKey, listWordStems } from './searchKey';
 
 export const MIN_PARTIAL_KEY_LENGTH = 3;

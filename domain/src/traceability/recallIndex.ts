@@ -7,7 +7,7 @@ import {
 import { compareDeliveries } from './deliveryOrder';
 import type { LotKeys } from './lotMatcher';
 import type { LotUse, RecordedUse } from './lotUses';
-import { memoize } from './memoize';
+import { memoize } from '../memoize';
 import { getSearchKey } from './searchKey';
 
 export interface IndexedLine extends DeliveryLine {
