@@ -1,6 +1,6 @@
 import { APPLIANCE_ID, CREATED_AT } from '@frimas/domain/testing/factories';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 import { openMenuTab } from '../testing/menuActions';
 import { createOwnerDevice, type TestDevice } from '../testing/testDevice';
 import { saveAppliance } from '../testing/testRecords';
@@ -43,6 +43,12 @@ describe('a dialog inside a sheet', () => {
 
   test('shares the native modal', () => {
     expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  test('is announced', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      DISCARD_TITLE,
+    );
   });
 
   test('hides the sheet from screen readers', () => {

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ModalLayer {
   label: string;
@@ -86,6 +87,9 @@ function NestedModal({
   host: ModalHost;
   layer: ModalLayer;
 }): null {
+  // A screen reader announces a new native modal, but not a new layer.
+  useAnnouncement(layer.label);
+
   // An input in the covered layer would keep the focus.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
