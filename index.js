@@ -1,6 +1,5 @@
-// Hermes lacks `crypto.getRandomValues`, which uuid needs, and `Intl.PluralRules`, which i18next needs.
+// Hermes lacks `crypto.getRandomValues`, which uuid needs.
 import 'react-native-get-random-values';
-import 'intl-pluralrules';
 
 import { AppRegistry } from 'react-native';
 import App from './App';
