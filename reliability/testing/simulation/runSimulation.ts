@@ -128,6 +128,10 @@ async function runStep(
       return device.trySync(action.faults);
     case 'syncWithLateResponse':
       return device.suspendSync(action.url);
+    case 'saveDuringPush':
+      await saveRecord(simulation, device, action.entityType);
+      await device.suspendSync('/sync/push');
+      return saveRecord(simulation, device, action.entityType);
     case 'killDuringSync':
       return device.killDuring(device.trySync, action.statementCount);
     case 'killDuringSave':

@@ -49,8 +49,9 @@ const action = fc.oneof(
   defineAction(3, 'syncWithLateResponse', {
     url: fc.constantFrom('/sync/push', '/sync/pull', '/auth/refresh'),
   }),
+  defineAction(2, 'saveDuringPush', { entityType }),
   defineAction(2, 'killDuringSync', { statementCount: fc.nat(25) }),
-  defineAction(1, 'killDuringSave', { entityType, statementCount: fc.nat(8) }),
+  defineAction(2, 'killDuringSave', { entityType, statementCount: fc.nat(8) }),
   defineAction(1, 'restartApp', {}),
   defineAction(1, 'setRole', { role: fc.constantFrom('staff', 'owner') }),
   defineAction(1, 'setClockSkew', {
