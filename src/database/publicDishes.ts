@@ -1,14 +1,10 @@
-import type { Dish } from '@frimas/domain/records/dish';
+import { isDishPublic } from '@frimas/domain/records/dish';
 import { listRecords } from './records';
 import type { Database } from './schema';
 
 /** A dish with no known server version may still have reached the server, if its push response was lost. */
 function mayBeVisible(serverRecord: string | null): boolean {
-  if (serverRecord === null) {
-    return true;
-  }
-  const { visible, archived }: Dish = JSON.parse(serverRecord);
-  return visible && !archived;
+  return serverRecord === null || isDishPublic(JSON.parse(serverRecord));
 }
 
 /** Lists the dishes that have an unsynced edit while the public page may show their previous version. */

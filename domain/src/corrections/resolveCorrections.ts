@@ -49,6 +49,14 @@ export function isAmendment(
   );
 }
 
+export function isAmendedRecord({
+  status,
+}: {
+  status: CorrectionStatus;
+}): boolean {
+  return status === 'amended' || status === 'voided';
+}
+
 export function resolveCorrections<Row extends CorrectableRecord>(
   original: Row,
   unsortedCorrections: readonly Row[],

@@ -1,3 +1,4 @@
+import { isAmendedRecord } from '../corrections/resolveCorrections';
 import { isOutOfRangeEntry, type HistoryEntry } from '../history/historyEntry';
 import type { Reading } from '../records/reading';
 
@@ -75,9 +76,7 @@ export function createGridCell(
     date,
     status,
     valueC: reading?.valueC ?? null,
-    hasAmendment: entries.some(
-      entry => entry.status === 'amended' || entry.status === 'voided',
-    ),
+    hasAmendment: entries.some(isAmendedRecord),
     entries,
   };
 }

@@ -1,4 +1,5 @@
-import { foldText } from '../menu/foldText';
+import { compareNames } from '../format/compareNames';
+import { foldText } from '../format/foldText';
 import type { Member } from '../records/member';
 
 /** Returns the active members, sorted by name. */
@@ -6,7 +7,7 @@ export function listActiveMembers(members: readonly Member[]): Member[] {
   return members
     .filter(member => member.active)
     .sort((first, second) =>
-      first.displayName.localeCompare(second.displayName, 'fr'),
+      compareNames(first.displayName, second.displayName),
     );
 }
 

@@ -1,3 +1,4 @@
+import { foldText } from '../format/foldText';
 import { ALLERGENS, type Allergen, type Dish } from '../records/dish';
 import { normalizeAllergens } from './allergens';
 import {
@@ -7,7 +8,6 @@ import {
   NEUTRAL_TERMS,
   TERMS_BY_ALLERGEN,
 } from './allergenTerms';
-import { foldText } from './foldText';
 
 export interface AllergenHint {
   allergen: Allergen;

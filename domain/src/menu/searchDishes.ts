@@ -1,5 +1,5 @@
+import { foldText } from '../format/foldText';
 import type { Dish } from '../records/dish';
-import { foldText } from './foldText';
 
 /** Returns the dishes whose names, descriptions or ingredient names contain every word of `query`. */
 export function searchDishes<Item extends Dish>(

@@ -1,5 +1,5 @@
+import { foldText } from '../format/foldText';
 import type { Dish, Ingredient } from '../records/dish';
-import { foldText } from './foldText';
 
 const MAX_SUGGESTION_COUNT = 6;
 

@@ -56,3 +56,8 @@ export const dishSchema = z.object({
 });
 
 export interface Dish extends z.output<typeof dishSchema>, ServerFields {}
+
+/** Whether a published menu lists the dish. */
+export function isDishPublic({ visible, archived }: Dish): boolean {
+  return visible && !archived;
+}

@@ -1,4 +1,4 @@
-import { foldText } from '../menu/foldText';
+import { foldText } from '../format/foldText';
 
 // `%` is kept so that `100%` does not match every number that contains 100.
 const SEPARATOR_PATTERN = /[^\p{L}\p{N}%]+/u;

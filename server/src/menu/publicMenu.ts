@@ -1,5 +1,5 @@
 import { sortDishes } from '@frimas/domain/menu/menuOrder';
-import type { Dish } from '@frimas/domain/records/dish';
+import { isDishPublic, type Dish } from '@frimas/domain/records/dish';
 import type { Database } from '../database/createDatabase';
 
 export interface PublicMenu {
@@ -73,9 +73,7 @@ export function findPublicMenu(
           (latestMs, dish) => Math.max(latestMs, Date.parse(dish.updatedAt)),
           Date.parse(publication.updatedAt),
         ),
-        dishes: sortDishes(
-          dishes.filter(dish => dish.visible && !dish.archived),
-        ),
+        dishes: sortDishes(dishes.filter(isDishPublic)),
       };
     });
 }

@@ -1,4 +1,4 @@
-import { foldText } from '@frimas/domain/menu/foldText';
+import { foldText } from '@frimas/domain/format/foldText';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

@@ -3,6 +3,7 @@ import {
   type CorrectedFields,
 } from '@frimas/domain/corrections/buildCorrection';
 import { isReasonRequired } from '@frimas/domain/corrections/isReasonRequired';
+import { isAmendedRecord } from '@frimas/domain/corrections/resolveCorrections';
 import {
   getEntryVersion,
   type HistoryEntry,
@@ -43,9 +44,8 @@ export function useCorrection(entry: HistoryEntry): Correction {
     nowMs: number,
   ): boolean {
     // An entry that has an amendment can no longer be deleted or shown as merely edited.
-    const isAmended = entry.status === 'amended' || entry.status === 'voided';
     return (
-      isAmended ||
+      isAmendedRecord(entry) ||
       authorId === null ||
       isReasonRequired(getEntryVersion(entry, entry.original), {
         authorId,

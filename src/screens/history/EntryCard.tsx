@@ -1,4 +1,6 @@
+import { isAmendedRecord } from '@frimas/domain/corrections/resolveCorrections';
 import { formatDate, formatTime } from '@frimas/domain/format/dateTime';
+import { joinLabels } from '@frimas/domain/format/joinLabels';
 import {
   formatCorrectiveAction,
   getAuthorName,
@@ -44,7 +46,7 @@ export function EntryCard({
   onPress,
 }: EntryCardProps): ReactElement {
   const { locale, timezone } = context;
-  const isAmended = entry.status === 'amended' || entry.status === 'voided';
+  const isAmended = isAmendedRecord(entry);
   const original = getEntryVersion(entry, entry.original);
   const version = isAmended ? original : getEntryVersion(entry, entry.current);
   const isReading = entry.entityType === 'reading';
@@ -84,7 +86,7 @@ export function EntryCard({
             />
           )}
           <Text variant="detail" color="textSecondary">
-            {detailParts.filter(Boolean).join(' · ')}
+            {joinLabels(...detailParts)}
           </Text>
           {summaryText !== '' && (
             <Text variant="detail" numberOfLines={3}>

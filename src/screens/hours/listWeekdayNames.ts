@@ -1,4 +1,4 @@
-import { formatDate } from '@frimas/domain/format/dateTime';
+import { formatTitleDate } from '@frimas/domain/format/dateTime';
 import type { Locale } from '@frimas/domain/locale';
 import { getWeekRange, listDates } from '@frimas/domain/time/calendar';
 
@@ -6,8 +6,5 @@ const SAMPLE_WEEK = listDates(getWeekRange('2024-01-01'));
 
 /** Returns the capitalized names, Monday first. */
 export function listWeekdayNames(locale: Locale): string[] {
-  return SAMPLE_WEEK.map(date => {
-    const name = formatDate(date, locale, 'weekday');
-    return name.charAt(0).toUpperCase() + name.slice(1);
-  });
+  return SAMPLE_WEEK.map(date => formatTitleDate(date, locale, 'weekday'));
 }

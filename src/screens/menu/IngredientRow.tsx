@@ -1,4 +1,5 @@
 import { formatDate } from '@frimas/domain/format/dateTime';
+import { joinLabels } from '@frimas/domain/format/joinLabels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,13 +21,11 @@ export function IngredientRow({
 }: IngredientRowProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const detail = [
+  const detail = joinLabels(
     lotOrOrigin || t('menu.ingredient.noLot'),
     supplier,
     receivedOn && formatDate(receivedOn, locale).replace(/ /g, '\u00a0'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   return (
     <Touchable

@@ -1,3 +1,4 @@
+import { isDishPublic } from '@frimas/domain/records/dish';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -22,8 +23,7 @@ export function RecallScreen(): ReactElement {
   const [queryText, setQueryText] = useState('');
   const search = useRecallSearch(queryText);
   const visibleResults =
-    search.data?.dishes.filter(({ dish }) => dish.visible && !dish.archived) ??
-    [];
+    search.data?.dishes.filter(({ dish }) => isDishPublic(dish)) ?? [];
   const canHide = isOwner && visibleResults.length > 0;
   const { data: dishes } = useListDishesQuery();
   const getDishStatus = useDishStatusGetter();

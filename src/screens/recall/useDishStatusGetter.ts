@@ -1,3 +1,4 @@
+import { isDishPublic } from '@frimas/domain/records/dish';
 import type { LocalRecord } from '../../database/schema';
 import { useListQueuedPublicDishIdsQuery } from '../../store/recallApi';
 
@@ -8,13 +9,13 @@ export function useDishStatusGetter(): (
   dish: LocalRecord<'dish'>,
 ) => DishStatus {
   const { data: publicDishIds = [] } = useListQueuedPublicDishIdsQuery();
-  return ({ id, visible, archived }) => {
-    if (visible && !archived) {
+  return dish => {
+    if (isDishPublic(dish)) {
       return 'visible';
     }
-    if (publicDishIds.includes(id)) {
+    if (publicDishIds.includes(dish.id)) {
       return 'hidePending';
     }
-    return archived ? 'archived' : 'hidden';
+    return dish.archived ? 'archived' : 'hidden';
   };
 }

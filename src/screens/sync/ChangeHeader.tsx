@@ -1,3 +1,4 @@
+import { joinLabels } from '@frimas/domain/format/joinLabels';
 import type { Change, EntityType } from '@frimas/domain/records/entities';
 import type { ReactElement } from 'react';
 import { CardHeader } from '../../components/CardHeader';
@@ -5,11 +6,7 @@ import type { IconName } from '../../components/Icon';
 import { useLocale } from '../../i18n/useLocale';
 import { useGetRecordNamesQuery } from '../../store/recordNamesApi';
 import type { Tone } from '../../theme/colors';
-import {
-  formatChangeTitle,
-  formatChangeType,
-  joinLabels,
-} from './describeChange';
+import { formatChangeTitle, formatChangeType } from './describeChange';
 import { useInstantFormatter } from './useInstantFormatter';
 
 const ENTITY_ICONS: Record<EntityType, IconName> = {

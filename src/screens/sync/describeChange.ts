@@ -1,12 +1,9 @@
+import { joinLabels } from '@frimas/domain/format/joinLabels';
 import { formatTemperature } from '@frimas/domain/format/temperature';
 import { MAINTENANCE_KIND_LABELS } from '@frimas/domain/labels/recordLabels';
 import type { Locale } from '@frimas/domain/locale';
 import type { Change } from '@frimas/domain/records/entities';
 import { getTranslator } from '../../i18n/instances';
-
-export function joinLabels(...labels: (string | undefined)[]): string {
-  return labels.filter(Boolean).join(' · ');
-}
 
 /** Returns the text that identifies `change` to the user. `namesById` holds appliance and task names. */
 export function formatChangeTitle(

@@ -1,3 +1,4 @@
+import { joinLabels } from '@frimas/domain/format/joinLabels';
 import type { TaskItem } from '@frimas/domain/schedule/agenda';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,9 +20,10 @@ export function TaskRow({
     latestCompletion,
     isDone,
   );
-  const periodText = [task.area, t(`tasks.periods.${task.frequency}`)]
-    .filter(Boolean)
-    .join(' · ');
+  const periodText = joinLabels(
+    task.area,
+    t(`tasks.periods.${task.frequency}`),
+  );
 
   return (
     <AgendaRow

@@ -1,3 +1,4 @@
+import { joinLabels } from '@frimas/domain/format/joinLabels';
 import { TASK_FREQUENCY_LABELS } from '@frimas/domain/labels/recordLabels';
 import type { Locale } from '@frimas/domain/locale';
 import type { CleaningTask } from '@frimas/domain/records/cleaningTask';
@@ -7,7 +8,5 @@ export function describeTask(
   { area, frequency }: Pick<CleaningTask, 'area' | 'frequency'>,
   locale: Locale,
 ): string {
-  return [area, TASK_FREQUENCY_LABELS[frequency][locale]]
-    .filter(Boolean)
-    .join(' · ');
+  return joinLabels(area, TASK_FREQUENCY_LABELS[frequency][locale]);
 }

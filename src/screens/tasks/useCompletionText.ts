@@ -1,3 +1,4 @@
+import { joinLabels } from '@frimas/domain/format/joinLabels';
 import type { TaskState } from '@frimas/domain/schedule/snapshot';
 import { useTranslation } from 'react-i18next';
 import { useRelativeTimeFormatter } from '../../i18n/useRelativeTimeFormatter';
@@ -17,12 +18,10 @@ export function useCompletionText(
   if (!completion) {
     return t('tasks.neverDone');
   }
-  return [
+  return joinLabels(
     t(isDone ? 'tasks.doneAt' : 'tasks.lastDoneAt', {
       time: formatRelativeTime(completion.effectiveAtMs),
     }),
     snapshot.memberNameById[completion.original.doneBy],
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }

@@ -1,4 +1,5 @@
 import { formatDate } from '@frimas/domain/format/dateTime';
+import { joinLabels } from '@frimas/domain/format/joinLabels';
 import { formatSafeRange } from '@frimas/domain/format/temperature';
 import { HISTORY_FLAG_LABELS } from '@frimas/domain/history/historyLabels';
 import {
@@ -229,9 +230,7 @@ export function drawMonthGrid(
     INSPECTION_LABELS.cleaningTasks[locale],
     taskRows.map(({ task, frequency, cells }) => ({
       name: task.name,
-      caption: [TASK_FREQUENCY_LABELS[frequency][locale], task.area]
-        .filter(Boolean)
-        .join(' · '),
+      caption: joinLabels(TASK_FREQUENCY_LABELS[frequency][locale], task.area),
       cells,
     })),
   );

@@ -1,0 +1,6 @@
+/** Joins the non-empty `labels` with a middle dot: `Kitchen · Daily`. */
+export function joinLabels(
+  ...labels: (string | false | null | undefined)[]
+): string {
+  return labels.filter(Boolean).join(' · ');
+}
