@@ -5,9 +5,8 @@ import {
 } from '@frimas/domain/api/exports';
 import { finished, Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { z } from 'zod';
 import type { ServerDependencies } from '../dependencies';
-import type { ApiServer } from '../http/ApiServer';
+import { createFileResponse, type ApiServer } from '../http/ApiServer';
 import { generateCsv } from './csv/generateCsv';
 import { createExportSlots } from './exportSlots';
 import { createExportSource, type ExportSource } from './exportSource';
@@ -39,8 +38,6 @@ const EXPORTERS: Exporter[] = [
   },
 ];
 
-const fileSchema = z.unknown().meta({ type: 'string', format: 'binary' });
-
 /** Lets the event loop serve other requests between chunks, however fast the client reads. */
 async function* yieldBetweenChunks(chunks: Chunks): Chunks {
   for await (const chunk of chunks) {
@@ -65,12 +62,7 @@ export function registerExportRoutes(
         schema: {
           summary: `Export the records of a date range as ${format.toUpperCase()}`,
           body: exportRequestSchema,
-          response: {
-            200: {
-              description: 'The file',
-              content: { [mediaType]: { schema: fileSchema } },
-            },
-          },
+          response: createFileResponse(mediaType),
         },
       },
       async ({ actor, body }, reply) => {

@@ -21,3 +21,11 @@ export type ApiServer = FastifyInstance<
 export const NO_CONTENT_RESPONSE = {
   204: z.undefined().describe('No content'),
 };
+
+/** Returns the `schema.response` of a route that answers with a file. */
+export function createFileResponse(mediaType: string): object {
+  const schema = z.unknown().meta({ type: 'string', format: 'binary' });
+  return {
+    200: { description: 'The file', content: { [mediaType]: { schema } } },
+  };
+}

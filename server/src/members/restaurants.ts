@@ -13,6 +13,7 @@ import { getInstant } from '../clock';
 import type { DatabaseTransaction } from '../database/createDatabase';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
+import { getMenuUrl } from '../menu/menuUrl';
 import { allocateChangeNumbers } from '../sync/changeNumbers';
 import { notifyRestaurant } from '../sync/notifications';
 import { writeChanges } from '../sync/writeChanges';
@@ -96,7 +97,7 @@ export function createRestaurant(
     receivedAt,
     submittedBy: session.userId,
     menuSlug,
-    menuUrl: `${configuration.publicUrl}/m/${menuSlug}`,
+    menuUrl: getMenuUrl(configuration.publicUrl, menuSlug),
     inviteCode: generateRandomCode(INVITE_CODE_LENGTH),
   };
 

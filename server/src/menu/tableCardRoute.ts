@@ -1,8 +1,8 @@
 import { TABLE_CARD_FILE_NAME } from '@frimas/domain/api/menu';
-import { z } from 'zod';
 import type { ServerDependencies } from '../dependencies';
-import type { ApiServer } from '../http/ApiServer';
+import { createFileResponse, type ApiServer } from '../http/ApiServer';
 import { generateTableCards } from './generateTableCards';
+import { getMenuUrl } from './menuUrl';
 
 export function registerTableCardRoute(
   server: ApiServer,
@@ -14,16 +14,7 @@ export function registerTableCardRoute(
       config: { access: 'owner' },
       schema: {
         summary: "Get a printable sheet of table cards with the menu's QR code",
-        response: {
-          200: {
-            description: 'The file',
-            content: {
-              'application/pdf': {
-                schema: z.unknown().meta({ type: 'string', format: 'binary' }),
-              },
-            },
-          },
-        },
+        response: createFileResponse('application/pdf'),
       },
     },
     async ({ actor }, reply) => {
@@ -34,7 +25,7 @@ export function registerTableCardRoute(
         .executeTakeFirstOrThrow();
       const file = await generateTableCards({
         restaurantName: name,
-        menuUrl: `${configuration.publicUrl}/m/${menuSlug}`,
+        menuUrl: getMenuUrl(configuration.publicUrl, menuSlug),
       });
       return reply
         .type('application/pdf')

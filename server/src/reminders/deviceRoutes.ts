@@ -2,10 +2,10 @@ import { deviceRegistrationSchema } from '@frimas/domain/api/events';
 import { HOUR_MS } from '@frimas/domain/time/calendar';
 import { enforceRateLimit, type RateLimit } from '../auth/rateLimits';
 import type { ServerDependencies } from '../dependencies';
-import type { ApiServer } from '../http/ApiServer';
+import { NO_CONTENT_RESPONSE, type ApiServer } from '../http/ApiServer';
 
 const REGISTRATION_LIMIT: RateLimit = {
-  name: 'device registrations per account',
+  name: 'device registrations per account per hour',
   maxCount: 300,
   windowMs: HOUR_MS,
 };
@@ -22,6 +22,7 @@ export function registerDeviceRoutes(
         summary:
           'Register a device token for reminders, until its session ends',
         body: deviceRegistrationSchema,
+        response: NO_CONTENT_RESPONSE,
       },
     },
     async ({ session, body: { token, platform } }, reply) => {

@@ -2,6 +2,7 @@ import type { ScheduleSnapshot } from '@frimas/domain/schedule/snapshot';
 import { sql } from 'kysely';
 import type { Database } from '../database/createDatabase';
 import type { Tables } from '../database/tables';
+import { getMenuUrl } from '../menu/menuUrl';
 
 const HISTORY_TABLES = {
   readings: {
@@ -64,7 +65,7 @@ export async function loadScheduleSnapshot(
   return {
     restaurant: {
       ...restaurant,
-      menuUrl: `${publicUrl}/m/${restaurant.menuSlug}`,
+      menuUrl: getMenuUrl(publicUrl, restaurant.menuSlug),
     },
     appliances: await database
       .selectFrom('appliances')

@@ -1,0 +1,3 @@
+export function getMenuUrl(publicUrl: string, menuSlug: string): string {
+  return `${publicUrl}/m/${menuSlug}`;
+}
