@@ -1,5 +1,4 @@
 import { groupCorrections } from '@frimas/domain/corrections/resolveCorrections';
-import { sortDishes } from '@frimas/domain/menu/menuOrder';
 import {
   getOfferDateRange,
   listLotOffers,
@@ -12,7 +11,13 @@ import {
   type WithdrawnLot,
 } from '@frimas/domain/traceability/withdrawnLots';
 import { sql, type RawBuilder } from 'kysely';
-import { bindList, listRecords, selectRecords } from './records';
+import { listDishes } from './dishes';
+import {
+  bindList,
+  findRestaurant,
+  listRecords,
+  selectRecords,
+} from './records';
 import type { Database, LocalRecord } from './schema';
 
 const RECENT_DELIVERY_COUNT = 100;
@@ -59,7 +64,7 @@ export async function loadLotOffers(
   database: Database,
   nowMs: number,
 ): Promise<LotOffer[]> {
-  const [restaurant] = await listRecords(database, 'restaurant');
+  const restaurant = await findRestaurant(database);
   if (!restaurant) {
     return [];
   }
@@ -72,7 +77,7 @@ export async function loadLotOffers(
         database,
         sql`WHERE date >= ${startDate}`,
       ),
-      dishes: sortDishes(await listRecords(database, 'dish')),
+      dishes: await listDishes(database),
       latestAssignments: await listLatestAssignments(database),
     },
     nowMs,
@@ -92,7 +97,7 @@ export async function loadWithdrawnLots(
       database,
       sql`WHERE id IN ${bindList(deliveryIds)}`,
     ),
-    dishes: sortDishes(await listRecords(database, 'dish')),
+    dishes: await listDishes(database),
   });
 }
 

@@ -8,11 +8,11 @@ import {
   isSameDishContent,
   type DishContent,
 } from '@frimas/domain/menu/dishContent';
-import { getNextSortOrder } from '@frimas/domain/menu/menuOrder';
+import { getNextSortOrder, sortDishes } from '@frimas/domain/menu/menuOrder';
 import { v4 as createUuid } from 'uuid';
 import { findRecord, listRecords } from './records';
 import { readActor } from './saveRecords';
-import type { Database } from './schema';
+import type { Database, LocalRecord } from './schema';
 
 export interface DishEdit {
   dishId: string;
@@ -29,6 +29,13 @@ export class DishConflictError extends Error {
     super(`dish ${storedDish.id} differs from the edit's baseContent`);
     this.storedContent = getDishContent(storedDish);
   }
+}
+
+/** Returns every dish in menu order, archived ones included. */
+export async function listDishes(
+  database: Database,
+): Promise<LocalRecord<'dish'>[]> {
+  return sortDishes(await listRecords(database, 'dish'));
 }
 
 async function listChangesAsActor(

@@ -1,20 +1,11 @@
 import type { RejectionCode } from '@frimas/domain/api/sync';
-import {
-  ENTITY_TYPES,
-  type Change,
-  type EntityType,
-  type RecordKey,
-} from '@frimas/domain/records/entities';
-import {
-  formatRecordKey,
-  getOriginalKey,
-} from '@frimas/domain/sync/references';
+import { type Change, type RecordKey } from '@frimas/domain/records/entities';
+import { formatRecordKey } from '@frimas/domain/sync/references';
 import { sql, type Selectable } from 'kysely';
-import { getQueuedEditScope } from './editScope';
 import { loadChangesByKey } from './localChanges';
 import { detachPhoto } from './photos';
-import { bindList, upsertRecords } from './records';
-import type { Database, OutboxTable, SyncState } from './schema';
+import { bindList, setSyncState, upsertRecords } from './records';
+import type { Database, OutboxTable } from './schema';
 
 /** A record is `failed` after this many `rejected` results. */
 export const MAX_REJECTION_COUNT = 3;
@@ -31,28 +22,12 @@ export interface OutboxCounts {
   failedCount: number;
 }
 
-function getPushOrder(change: Change): number {
-  const isCorrection = getOriginalKey(change) !== null;
-  return ENTITY_TYPES.indexOf(change.entityType) * 2 + (isCorrection ? 1 : 0);
-}
-
 function getSyncState(rejectionCount: number): OutboxEntry['syncState'] {
   return rejectionCount < MAX_REJECTION_COUNT ? 'pending' : 'failed';
 }
 
 function getRecordKey({ entityType, recordId }: OutboxRow): RecordKey {
   return { entityType, id: recordId };
-}
-
-async function setSyncState(
-  database: Database,
-  entityType: EntityType,
-  ids: string[],
-  syncState: SyncState,
-): Promise<void> {
-  await sql`UPDATE ${sql.table(entityType)} SET syncState = ${syncState} WHERE id IN ${bindList(ids)}`.execute(
-    database,
-  );
 }
 
 async function attachChanges(
@@ -66,58 +41,6 @@ async function attachChanges(
       ? [{ ...row, change, syncState: getSyncState(row.rejectionCount) }]
       : [];
   });
-}
-
-/** Queues a saved record. `replaced` is the server's version unless the record is already queued. */
-export async function enqueueChange(
-  transaction: Database,
-  change: Change,
-  replaced: Change | undefined,
-  queuedAt: string,
-): Promise<void> {
-  const scope = await getQueuedEditScope(transaction, change, replaced);
-  const editScope = scope && JSON.stringify(scope);
-  await transaction
-    .insertInto('outbox')
-    .values({
-      entityType: change.entityType,
-      recordId: change.record.id,
-      pushOrder: getPushOrder(change),
-      queuedAt,
-      serverRecord: replaced ? JSON.stringify(replaced.record) : null,
-      editScope,
-    })
-    .onConflict(conflict =>
-      conflict.columns(['entityType', 'recordId']).doUpdateSet({
-        revision: sql`revision + 1`,
-        queuedAt,
-        rejectionCount: 0,
-        errorCode: null,
-        isRecovery: 0,
-        editScope,
-      }),
-    )
-    .execute();
-}
-
-/** Queues synced records of one type again, for a server that may have lost them. */
-export async function enqueueForRecovery(
-  transaction: Database,
-  entityType: EntityType,
-  changes: Change[],
-  queuedAt: string,
-): Promise<void> {
-  const rows = changes.map(change => [change.record.id, getPushOrder(change)]);
-  await sql`
-    INSERT INTO outbox (entityType, recordId, pushOrder, queuedAt, isRecovery)
-    SELECT ${entityType}, value ->> 0, value ->> 1, ${queuedAt}, 1
-    FROM json_each(${JSON.stringify(rows)})`.execute(transaction);
-  await setSyncState(
-    transaction,
-    entityType,
-    changes.map(change => change.record.id),
-    'pending',
-  );
 }
 
 export function countOutboxEntries(database: Database): Promise<OutboxCounts> {

@@ -1,4 +1,3 @@
-import { sortDishes } from '@frimas/domain/menu/menuOrder';
 import {
   buildRecallIndex,
   type RecallIndex,
@@ -10,6 +9,7 @@ import {
 } from '@frimas/domain/traceability/searchRecall';
 import { sql } from 'kysely';
 import { selectDeliveryRows } from './deliveries';
+import { listDishes } from './dishes';
 import {
   listCurrentAssignmentIds,
   listProductAssignmentIds,
@@ -21,7 +21,7 @@ import {
   listNamedDeliveries,
   listSupplierDeliveries,
 } from './recallCandidates';
-import { bindList, listRecords } from './records';
+import { bindList } from './records';
 import type { Database, LocalRecord } from './schema';
 
 export interface RecallRequest {
@@ -59,7 +59,7 @@ export async function searchStoredLots(
   database: Database,
   { query, limit }: RecallRequest,
 ): Promise<RecallPage> {
-  const dishes = sortDishes(await listRecords(database, 'dish'));
+  const dishes = await listDishes(database);
   const deliveries = await listNamedDeliveries(database, query, limit);
   const assignments = await listNamedAssignments(
     database,

@@ -82,6 +82,14 @@ export async function findRecord<Type extends EntityType>(
   return record ?? null;
 }
 
+/** Returns `null` until the restaurant has been pulled. */
+export async function findRestaurant(
+  database: Database,
+): Promise<LocalRecord<'restaurant'> | null> {
+  const [restaurant] = await listRecords(database, 'restaurant');
+  return restaurant ?? null;
+}
+
 /** Inserts or replaces `records` in one statement, then their search keys. */
 export async function upsertRecords<Type extends EntityType>(
   database: Database,
@@ -122,4 +130,15 @@ export async function upsertChanges(
       .map(change => change.record);
     await upsertRecords(database, entityType, records, syncState);
   }
+}
+
+export async function setSyncState(
+  database: Database,
+  entityType: EntityType,
+  ids: string[],
+  syncState: SyncState,
+): Promise<void> {
+  await sql`UPDATE ${sql.table(entityType)} SET syncState = ${syncState} WHERE id IN ${bindList(ids)}`.execute(
+    database,
+  );
 }

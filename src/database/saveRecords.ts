@@ -15,8 +15,8 @@ import {
   listReferencedKeys,
 } from '@frimas/domain/sync/references';
 import { getActor, readDeviceState } from './deviceState';
+import { enqueueChange } from './enqueueChanges';
 import { loadChangesByKey } from './localChanges';
-import { enqueueChange } from './outbox';
 import { attachPhoto } from './photos';
 import { listEntityTypes, upsertChanges } from './records';
 import type { Database } from './schema';

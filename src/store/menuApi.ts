@@ -1,10 +1,11 @@
 import { TABLE_CARD_FILE_NAME } from '@frimas/domain/api/menu';
 import type { DishContent } from '@frimas/domain/menu/dishContent';
-import { listReorderedDishes, sortDishes } from '@frimas/domain/menu/menuOrder';
+import { listReorderedDishes } from '@frimas/domain/menu/menuOrder';
 import {
   DishConflictError,
   listDishArchiveChanges,
   listDishEditChanges,
+  listDishes,
   type DishEdit,
 } from '../database/dishes';
 import { listRecords } from '../database/records';
@@ -38,9 +39,7 @@ export const menuApi = baseApi.injectEndpoints({
   endpoints: build => ({
     /** In menu order, including archived dishes. */
     listDishes: build.query<LocalRecord<'dish'>[], void>({
-      queryFn: createQueryFn(async ({ database }) =>
-        sortDishes(await listRecords(database, 'dish')),
-      ),
+      queryFn: createQueryFn(({ database }) => listDishes(database)),
       providesTags: ['dish'],
     }),
     /** `null` until the menu is first published. */

@@ -1,4 +1,4 @@
-import { listRecords } from '../database/records';
+import { findRestaurant, listRecords } from '../database/records';
 import type { RecordDraft } from '../database/saveRecords';
 import type { LocalRecord } from '../database/schema';
 import { baseApi, createQueryFn } from './baseApi';
@@ -9,10 +9,7 @@ export const recordsApi = baseApi.injectEndpoints({
       queryFn: createQueryFn(({ saveRecords }, drafts) => saveRecords(drafts)),
     }),
     getRestaurant: build.query<LocalRecord<'restaurant'> | null, void>({
-      queryFn: createQueryFn(async ({ database }) => {
-        const [restaurant] = await listRecords(database, 'restaurant');
-        return restaurant ?? null;
-      }),
+      queryFn: createQueryFn(({ database }) => findRestaurant(database)),
       providesTags: ['restaurant'],
     }),
     /** Includes removed members, whose names stay on their records. */

@@ -1,5 +1,5 @@
 import type { Restaurant } from '@frimas/domain/records/restaurant';
-import { listRecords } from '../database/records';
+import { findRestaurant } from '../database/records';
 import { baseApi, createQueryFn } from './baseApi';
 
 type RestaurantUpdater = (stored: Restaurant) => Partial<Restaurant>;
@@ -10,7 +10,7 @@ export const restaurantApi = baseApi.injectEndpoints({
     updateRestaurant: build.mutation<void, RestaurantUpdater>({
       queryFn: createQueryFn(({ saveRecords }, getUpdate) =>
         saveRecords(async transaction => {
-          const [stored] = await listRecords(transaction, 'restaurant');
+          const stored = await findRestaurant(transaction);
           if (!stored) {
             throw new Error('updateRestaurant requires a stored restaurant');
           }

@@ -9,7 +9,7 @@ import { checkPermission } from '@frimas/domain/sync/checkPermission';
 import type { Actor } from '@frimas/domain/sync/pushContext';
 import { sql } from 'kysely';
 import { readDeviceState, updateDeviceState } from '../database/deviceState';
-import { enqueueForRecovery } from '../database/outbox';
+import { enqueueForRecovery } from '../database/enqueueChanges';
 import { requeueUploadedPhotos } from '../database/photos';
 import { bindList, listRecords, selectRecords } from '../database/records';
 import type { Database } from '../database/schema';
