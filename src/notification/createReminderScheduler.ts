@@ -17,6 +17,7 @@ import {
   selectReminderSettings,
 } from '../store/remindersSlice';
 import type { StoreContext } from '../store/StoreContext';
+import { coalesceCalls } from '../sync/coalesceCalls';
 import { cancelAllNotifications } from './cancelAllNotifications';
 import type { PushMessage } from './PushGateway';
 import { reconcileNotifications } from './reconcileNotifications';
@@ -39,8 +40,6 @@ export function createReminderScheduler(
   const receivedKeys = new Set<string>();
   let shouldShowPastReminders = false;
   let hasScheduled = false;
-  let lastPromise = Promise.resolve();
-  let queuedPromise: Promise<void> | null = null;
 
   async function applyPlan(locale: Locale): Promise<void> {
     const snapshot = await loadScheduleSnapshot(database);
@@ -94,18 +93,9 @@ export function createReminderScheduler(
     }
   }
 
-  function reconcileReminders(): Promise<void> {
-    if (!queuedPromise) {
-      queuedPromise = lastPromise.then(() => {
-        queuedPromise = null;
-        return runReconciliation().catch(error =>
-          crashReporter.reportError(error),
-        );
-      });
-      lastPromise = queuedPromise;
-    }
-    return queuedPromise;
-  }
+  const reconcileReminders = coalesceCalls(() =>
+    runReconciliation().catch(error => crashReporter.reportError(error)),
+  );
 
   async function reconcileAfterBackgroundSync(): Promise<void> {
     shouldShowPastReminders = true;

@@ -1,6 +1,7 @@
 import { RequestError } from '../api/RequestError';
 import { getActor } from '../database/deviceState';
 import type { AccountManager } from '../session/createAccountManager';
+import { coalesceCalls } from './coalesceCalls';
 import type { SyncDependencies } from './SyncContext';
 import { uploadPhotos } from './uploadPhotos';
 
@@ -17,15 +18,12 @@ export function createPhotoWorker(
   onProgress: () => void,
 ): PhotoWorker {
   let abortController = new AbortController();
-  let lastPassPromise = Promise.resolve(true);
-  let isPassQueued = false;
 
   function abortUpload(): void {
     abortController.abort();
   }
 
   async function runPass(): Promise<boolean> {
-    isPassQueued = false;
     const session = accountManager.getSession();
     const actor = getActor(accountManager.getAccount());
     if (!actor || session.signal.aborted) {
@@ -55,13 +53,5 @@ export function createPhotoWorker(
     }
   }
 
-  function enqueueUpload(): Promise<boolean> {
-    if (!isPassQueued) {
-      isPassQueued = true;
-      lastPassPromise = lastPassPromise.then(runPass);
-    }
-    return lastPassPromise;
-  }
-
-  return { enqueueUpload, abortUpload };
+  return { enqueueUpload: coalesceCalls(runPass), abortUpload };
 }

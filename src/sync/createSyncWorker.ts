@@ -3,6 +3,7 @@ import { getActor } from '../database/deviceState';
 import type { AccountManager } from '../session/createAccountManager';
 import { syncProfile } from '../session/syncProfile';
 import { convertToFailure } from '../store/failure';
+import { coalesceCalls } from './coalesceCalls';
 import { runSync } from './runSync';
 import type { SyncDependencies } from './SyncContext';
 
@@ -20,8 +21,6 @@ export function createSyncWorker(
 ): SyncWorker {
   const { services, onStatusChange } = dependencies;
   let abortController = new AbortController();
-  let lastSyncPromise = Promise.resolve();
-  let queuedSyncPromise: Promise<void> | null = null;
 
   function abortSync(): void {
     abortController.abort();
@@ -63,16 +62,5 @@ export function createSyncWorker(
     }
   }
 
-  function enqueueSync(): Promise<void> {
-    if (!queuedSyncPromise) {
-      queuedSyncPromise = lastSyncPromise.then(() => {
-        queuedSyncPromise = null;
-        return syncCurrentAccount();
-      });
-      lastSyncPromise = queuedSyncPromise.catch(() => {});
-    }
-    return queuedSyncPromise;
-  }
-
-  return { enqueueSync, abortSync };
+  return { enqueueSync: coalesceCalls(syncCurrentAccount), abortSync };
 }
