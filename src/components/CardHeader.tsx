@@ -4,7 +4,7 @@ import type { Tone } from '../theme/colors';
 import { spacing } from '../theme/layout';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
+import { RowLabels } from './RowLabels';
 
 interface CardHeaderProps {
   icon: IconName;
@@ -24,14 +24,7 @@ export function CardHeader({
   return (
     <View style={styles.row}>
       <IconTile icon={icon} tone={tone} />
-      <View style={styles.labels}>
-        <Text variant="bodyStrong">{title}</Text>
-        {detail ? (
-          <Text variant="detail" color="textSecondary">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabels title={title} detail={detail} />
       {trailing}
     </View>
   );
@@ -39,5 +32,4 @@ export function CardHeader({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  labels: { flex: 1 },
 });

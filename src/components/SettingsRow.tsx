@@ -4,7 +4,7 @@ import type { Tone } from '../theme/colors';
 import { spacing } from '../theme/layout';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
+import { RowLabels } from './RowLabels';
 import { Touchable } from './Touchable';
 
 interface SettingsRowProps {
@@ -28,14 +28,7 @@ export function SettingsRow({
   const content = (
     <>
       <IconTile icon={icon} tone={tone} size={44} />
-      <View style={styles.labels}>
-        <Text variant="bodyStrong">{label}</Text>
-        {detail ? (
-          <Text variant="detail" color="textSecondary">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabels title={label} detail={detail} />
     </>
   );
 
@@ -68,5 +61,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  labels: { flex: 1 },
 });

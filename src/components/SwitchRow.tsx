@@ -8,7 +8,7 @@ import { colors } from '../theme/colors';
 import { ANIMATION_DURATION_MS, radii, sizes, spacing } from '../theme/layout';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Text } from './Text';
+import { RowLabels } from './RowLabels';
 import { Touchable } from './Touchable';
 
 const TRACK_WIDTH = 50;
@@ -55,14 +55,7 @@ export function SwitchRow({
       style={styles.row}
     >
       {icon && <IconTile icon={icon} size={44} />}
-      <View style={styles.labels}>
-        <Text variant="bodyStrong">{label}</Text>
-        {detail ? (
-          <Text variant="detail" color="textSecondary">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabels title={label} detail={detail} />
       <View style={[styles.track, value && styles.checkedTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>
@@ -78,7 +71,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.primaryTouchTarget,
     paddingVertical: spacing.md,
   },
-  labels: { flex: 1 },
   track: {
     width: TRACK_WIDTH,
     padding: TRACK_PADDING,

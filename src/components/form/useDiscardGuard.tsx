@@ -4,19 +4,19 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Dialog } from '../Dialog';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 
 interface DiscardGuard {
   /** The confirmation dialog, which the screen renders. */
   discardDialog: ReactElement | null;
   /** Lets the next navigation leave without confirmation. Call it after a save. */
   allowExit: () => void;
+  /** Goes back without confirmation, unless another screen has gained focus during the save. */
+  closeScreen: () => void;
 }
 
 /** While `isDirty`, asks for confirmation before the back arrow, back button or swipe removes the screen. */
 export function useDiscardGuard(isDirty: boolean): DiscardGuard {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isExitAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
@@ -31,14 +31,20 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
     }
   });
 
+  function allowExit(): void {
+    isExitAllowed.current = true;
+  }
+
+  function closeScreen(): void {
+    allowExit();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   return {
     discardDialog: blockedAction && (
-      <Dialog
-        isDestructive
-        title={t('common.discardChanges.title')}
-        message={t('common.discardChanges.message')}
-        confirmLabel={t('common.discardChanges.confirm')}
-        cancelLabel={t('common.discardChanges.cancel')}
+      <DiscardChangesDialog
         onConfirm={() => {
           setBlockedAction(null);
           navigation.dispatch(blockedAction);
@@ -46,8 +52,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
         onCancel={() => setBlockedAction(null)}
       />
     ),
-    allowExit: () => {
-      isExitAllowed.current = true;
-    },
+    allowExit,
+    closeScreen,
   };
 }

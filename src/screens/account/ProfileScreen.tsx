@@ -11,7 +11,6 @@ import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
-import type { StackScreenProps } from '../../navigation/routes';
 import { changeDisplayName } from '../../store/accountActions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsSharedDevice } from '../../store/selectIsSharedDevice';
@@ -23,9 +22,7 @@ import { OfflineBanner } from './OfflineBanner';
 
 const profileFormSchema = z.object({ displayName: nameSchema });
 
-export function ProfileScreen({
-  navigation,
-}: StackScreenProps<'Profile'>): ReactElement {
+export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -35,14 +32,13 @@ export function ProfileScreen({
   const { control, handleSubmit, formState } = useZodForm(profileFormSchema, {
     displayName: user?.displayName,
   });
-  const { discardDialog, allowExit } = useDiscardGuard(formState.isDirty);
+  const { discardDialog, closeScreen } = useDiscardGuard(formState.isDirty);
 
   const saveAction = useAsyncAction(
     handleSubmit(async ({ displayName }) => {
       await dispatch(changeDisplayName(displayName)).unwrap();
       showToast(t('account.profile.saved'));
-      allowExit();
-      navigation.goBack();
+      closeScreen();
     }),
   );
 

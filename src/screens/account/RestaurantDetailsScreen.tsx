@@ -40,16 +40,13 @@ function RestaurantDetailsForm({
     timezone,
   });
   const { field: timezoneField } = useController({ control, name: 'timezone' });
-  const { discardDialog, allowExit } = useDiscardGuard(formState.isDirty);
+  const { discardDialog, closeScreen } = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(details =>
     runSave({
       save: () => updateRestaurant(() => details),
       successMessage: t('account.restaurant.saved'),
-      onSaved() {
-        allowExit();
-        navigation.goBack();
-      },
+      onSaved: closeScreen,
     }),
   );
 

@@ -1,6 +1,7 @@
 import { createMaintenanceEvent } from '@frimas/domain/testing/factories';
 import { DAY_MS } from '@frimas/domain/time/calendar';
 import { act, screen } from '@testing-library/react-native';
+import { holdResponse } from '../../testing/holdResponse';
 import { renderApp } from '../../testing/renderApp';
 import {
   createFakeBackend,
@@ -35,6 +36,19 @@ test('a new display name appears in Settings', async () => {
   await pressButton('Enregistrer');
 
   expect(await screen.findByText('Marie Roy')).toBeVisible();
+});
+
+test('a slow profile save leaves open the screen that was opened meanwhile', async () => {
+  await openSetting(ownerDevice, /^Modifier le profil/);
+  const heldResponse = holdResponse(backend, 'PATCH /account');
+  await pressButton('Enregistrer');
+  const releaseResponse = await heldResponse;
+  await pressButton('Supprimer mon compte');
+
+  await act(async () => releaseResponse());
+  await screen.findByText('Profil enregistré');
+
+  expect(screen.getByLabelText('Supprimer le restaurant')).toBeVisible();
 });
 
 test('a region is saved as its IANA time zone', async () => {

@@ -13,7 +13,6 @@ import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
 import type { RecordDraft } from '../../database/saveRecords';
 import { useLocale } from '../../i18n/useLocale';
-import { useStackNavigation } from '../../navigation/stack';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { applianceFormSchema, getInitialFields } from './applianceFormSchema';
 import { ArchiveButton } from './ArchiveButton';
@@ -32,7 +31,6 @@ export function ApplianceForm({
   onAddAnother,
 }: ApplianceFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const { clock } = useServices();
   const runSave = useSaveAction();
   const [saveRecords] = useSaveRecordsMutation();
@@ -40,12 +38,9 @@ export function ApplianceForm({
     applianceFormSchema,
     getInitialFields(appliance, useLocale()),
   );
-  const { discardDialog, allowExit } = useDiscardGuard(form.formState.isDirty);
-
-  function closeScreen(): void {
-    allowExit();
-    navigation.goBack();
-  }
+  const { discardDialog, closeScreen } = useDiscardGuard(
+    form.formState.isDirty,
+  );
 
   function saveAppliance(
     record: RecordDraft<'appliance'>['record'],

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useToast } from '../../components/Toast';
-import { useStackNavigation } from '../../navigation/stack';
 import { useCorrection } from './useCorrection';
 
 interface CorrectionForm {
@@ -20,11 +19,10 @@ export function useCorrectionForm(
   isDirty: boolean,
 ): CorrectionForm {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const showToast = useToast();
   const { submitCorrection } = useCorrection(entry);
   // CorrectionReason removes this form after saving it, while the form is not focused.
-  const { discardDialog, allowExit } = useDiscardGuard(
+  const { discardDialog, closeScreen } = useDiscardGuard(
     useIsFocused() && isDirty,
   );
 
@@ -36,8 +34,7 @@ export function useCorrectionForm(
     } else if ((await submitCorrection(fields)) === 'deferred') {
       return 'deferred';
     }
-    allowExit();
-    navigation.goBack();
+    closeScreen();
   }
 
   return { saveFields, discardDialog };

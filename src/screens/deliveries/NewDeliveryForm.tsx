@@ -8,7 +8,6 @@ import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
-import { useStackNavigation } from '../../navigation/stack';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { DeliveryFields } from './DeliveryFields';
@@ -28,12 +27,13 @@ export function NewDeliveryForm({
   currentDate,
 }: NewDeliveryFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const { clock, haptics } = useServices();
   const showToast = useToast();
   const [saveRecords, { isSuccess: isSaved }] = useSaveRecordsMutation();
   const form = useZodForm(deliveryFormSchema, getBlankFields(currentDate));
-  const { discardDialog, allowExit } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog, closeScreen } = useDiscardGuard(
+    form.formState.isDirty,
+  );
   const [id] = useState(() => createUuid());
 
   async function saveDelivery(values: DeliveryValues): Promise<void> {
@@ -42,8 +42,7 @@ export function NewDeliveryForm({
     await saveRecords([{ entityType: 'delivery', record }]).unwrap();
     haptics.triggerFeedback('success');
     showToast(t('deliveries.saved', { supplier: values.supplier }));
-    allowExit();
-    navigation.goBack();
+    closeScreen();
   }
 
   const saveAction = useAsyncAction(form.handleSubmit(saveDelivery));

@@ -15,7 +15,6 @@ import { FormDateField } from '../../components/form/FormFields';
 import { useSaveAction } from '../../components/form/useSaveAction';
 import { useZodForm } from '../../components/form/useZodForm';
 import { useLocale } from '../../i18n/useLocale';
-import { getFailure } from '../../store/failure';
 import { useUpdateRestaurantMutation } from '../../store/restaurantApi';
 
 interface ClosureSheetProps {
@@ -78,7 +77,7 @@ export function ClosureSheet({
       onClose={onClose}
       footer={<Button label={t('common.add')} onPress={submitClosure} />}
     >
-      {error && <FailureBanner failure={getFailure(error)} />}
+      <FailureBanner failure={error} />
       <FormDateField
         control={control}
         name="startDate"

@@ -14,7 +14,6 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { useLocale } from '../../i18n/useLocale';
-import { useStackNavigation } from '../../navigation/stack';
 import { useUpdateRestaurantMutation } from '../../store/restaurantApi';
 import {
   getWeekdayFields,
@@ -32,14 +31,13 @@ export function OpeningHoursForm({
 }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const navigation = useStackNavigation();
   const { clock } = useServices();
   const [updateRestaurant] = useUpdateRestaurantMutation();
   const runSave = useSaveAction();
   const [editedHours, setEditedHours] = useState<OpeningHours | null>(null);
   const [sheetFields, setSheetFields] = useState<DailyHoursFields | null>(null);
   const weeklyHours = editedHours ?? storedHours;
-  const { discardDialog, allowExit } = useDiscardGuard(
+  const { discardDialog, closeScreen } = useDiscardGuard(
     !isSameOpeningHours(weeklyHours, storedHours),
   );
 
@@ -62,10 +60,7 @@ export function OpeningHoursForm({
           changeOpeningHours(stored, weeklyHours, clock.getNowMs()),
         ),
       successMessage: t('hours.saved'),
-      onSaved() {
-        allowExit();
-        navigation.goBack();
-      },
+      onSaved: closeScreen,
     });
   }
 

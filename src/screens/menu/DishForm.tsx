@@ -13,7 +13,6 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
-import { useStackNavigation } from '../../navigation/stack';
 import { AllergenChips } from './AllergenChips';
 import { AllergenConfirmationSheet } from './AllergenConfirmationSheet';
 import { ArchiveDishButton } from './ArchiveDishButton';
@@ -23,7 +22,6 @@ import { useDishEditor } from './useDishEditor';
 /** `dish` is absent for a new dish. */
 export function DishForm({ dish }: { dish?: Dish }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const showToast = useToast();
   const { haptics } = useServices();
   const editor = useDishEditor(dish, ({ name }) => {
@@ -32,14 +30,9 @@ export function DishForm({ dish }: { dish?: Dish }): ReactElement {
     closeScreen();
   });
   const { control, formState } = editor.form;
-  const { discardDialog, allowExit } = useDiscardGuard(formState.isDirty);
+  const { discardDialog, closeScreen } = useDiscardGuard(formState.isDirty);
   const { field: allergens } = useController({ control, name: 'allergens' });
   const { field: visible } = useController({ control, name: 'visible' });
-
-  function closeScreen(): void {
-    allowExit();
-    navigation.goBack();
-  }
 
   function handleAllergenToggle(allergen: Allergen): void {
     allergens.onChange(toggleAllergen(allergens.value, allergen));

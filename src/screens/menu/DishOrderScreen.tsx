@@ -9,36 +9,30 @@ import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
-import type { StackScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import {
   useListDishesQuery,
   useReorderDishesMutation,
 } from '../../store/menuApi';
-import { selectSyncStatus } from '../../store/syncSlice';
+import { selectIsOnline } from '../../store/syncSlice';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { DishOrderRow } from './DishOrderRow';
 
-export function DishOrderScreen({
-  navigation,
-}: StackScreenProps<'DishOrder'>): ReactElement {
+export function DishOrderScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { isOnline } = useAppSelector(selectSyncStatus);
+  const isOnline = useAppSelector(selectIsOnline);
   const query = useListDishesQuery();
   const [reorderDishes] = useReorderDishesMutation();
   const [editedOrder, setEditedOrder] = useState<Dish[] | null>(null);
   const dishes =
     editedOrder ?? (query.data ?? []).filter(dish => !dish.archived);
-  const { discardDialog, allowExit } = useDiscardGuard(editedOrder !== null);
+  const { discardDialog, closeScreen } = useDiscardGuard(editedOrder !== null);
 
   const saveOrder = useAsyncAction(async () => {
     await reorderDishes(dishes.map(({ id }) => id)).unwrap();
     showToast(t('menu.order.saved'));
-    if (navigation.isFocused()) {
-      allowExit();
-      navigation.goBack();
-    }
+    closeScreen();
   });
 
   function moveDish(movedDish: Dish, targetIndex: number): void {

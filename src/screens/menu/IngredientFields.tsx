@@ -1,6 +1,5 @@
 import { listRecentIngredients } from '@frimas/domain/menu/suggestions';
 import type { Ingredient, ingredientSchema } from '@frimas/domain/records/dish';
-import { DEFAULT_TIMEZONE } from '@frimas/domain/records/restaurant';
 import { getLocalDate } from '@frimas/domain/time/zonedTime';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
@@ -11,7 +10,7 @@ import { SuggestionChips } from '../../components/SuggestionChips';
 import { useNowMs } from '../../context/useNowMs';
 import { useGetDeliverySuggestionsQuery } from '../../store/deliveriesApi';
 import { useListDishesQuery } from '../../store/menuApi';
-import { useGetRestaurantQuery } from '../../store/recordsApi';
+import { useTimezone } from '../../store/useTimezone';
 
 export type IngredientInput = z.input<typeof ingredientSchema>;
 
@@ -27,11 +26,7 @@ export function IngredientFields({
   isNew,
 }: IngredientFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { data: restaurant } = useGetRestaurantQuery();
-  const today = getLocalDate(
-    useNowMs(),
-    restaurant?.timezone ?? DEFAULT_TIMEZONE,
-  );
+  const currentDate = getLocalDate(useNowMs(), useTimezone());
   const { data: dishes } = useListDishesQuery();
   const { data: knownNames } = useGetDeliverySuggestionsQuery();
   const {
@@ -107,8 +102,8 @@ export function IngredientFields({
         name="receivedOn"
         label={t('menu.ingredient.receivedOn')}
         isOptional
-        initialDate={today}
-        maximumDate={today}
+        initialDate={currentDate}
+        maximumDate={currentDate}
       />
     </>
   );

@@ -2,9 +2,9 @@ import { formatDate } from '@frimas/domain/format/dateTime';
 import { joinLabels } from '@frimas/domain/format/joinLabels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { RowLabels } from '../../components/RowLabels';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../i18n/useLocale';
 import { spacing } from '../../theme/layout';
@@ -34,12 +34,7 @@ export function IngredientRow({
       onPress={() => onPress()}
       style={styles.row}
     >
-      <View style={styles.labels}>
-        <Text variant="bodyStrong">{name}</Text>
-        <Text variant="detail" color="textSecondary">
-          {detail}
-        </Text>
-      </View>
+      <RowLabels title={name} detail={detail} />
       <Icon name="create-outline" size={20} color="controlOutline" />
     </Touchable>
   );
@@ -52,5 +47,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  labels: { flex: 1 },
 });

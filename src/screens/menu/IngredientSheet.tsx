@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Dialog } from '../../components/Dialog';
+import { DiscardChangesDialog } from '../../components/form/DiscardChangesDialog';
 import { useZodForm } from '../../components/form/useZodForm';
 import { IngredientFields, type IngredientInput } from './IngredientFields';
 
@@ -76,16 +76,12 @@ export function IngredientSheet({
           onPress={onRemove}
         />
       )}
-      <Dialog
-        isVisible={isConfirmingDiscard}
-        isDestructive
-        title={t('common.discardChanges.title')}
-        message={t('common.discardChanges.message')}
-        confirmLabel={t('common.discardChanges.confirm')}
-        cancelLabel={t('common.discardChanges.cancel')}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
+      {isConfirmingDiscard && (
+        <DiscardChangesDialog
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -6,7 +6,7 @@ import { useRef, useState } from 'react';
 import { getFailure } from '../../store/failure';
 import { useAppSelector } from '../../store/hooks';
 import { useReadPhotoQuery } from '../../store/photosApi';
-import { selectSyncStatus } from '../../store/syncSlice';
+import { selectIsOnline } from '../../store/syncSlice';
 import { useDraftCleanup } from './useDraftCleanup';
 
 export type ReadFailureReason = 'unreadable' | 'offline' | 'slow' | 'refused';
@@ -78,7 +78,7 @@ export function useReadingPhoto(): ReadingPhoto {
   const [selectedUnit, selectUnit] = useState<DisplayUnit>('C');
   // A ref, because confirming saves before the next render.
   const acceptedMediaId = useRef<string | null>(null);
-  const isOnline = useAppSelector(state => selectSyncStatus(state).isOnline);
+  const isOnline = useAppSelector(selectIsOnline);
   const { currentData, error } = useReadPhotoQuery(mediaId ?? skipToken);
   const response =
     currentData && selectedUnit === 'F'

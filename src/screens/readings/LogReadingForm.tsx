@@ -11,7 +11,6 @@ import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
 import { useLocale } from '../../i18n/useLocale';
-import { useStackNavigation } from '../../navigation/stack';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { spacing } from '../../theme/layout';
 import { PhotoReadButton } from '../photo/PhotoReadButton';
@@ -38,22 +37,16 @@ export function LogReadingForm({
 }: LogReadingFormProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const navigation = useStackNavigation();
   const { clock } = useServices();
   const showToast = useToast();
   const [saveRecords] = useSaveRecordsMutation();
   const entry = useReadingEntry(appliance, saveReading);
   const photo = useReadingPhoto();
   const isDirty = entry.form.formState.isDirty || photo.mediaId !== null;
-  const { discardDialog, allowExit } = useDiscardGuard(
+  const { discardDialog, closeScreen } = useDiscardGuard(
     isDirty && photo.step === null,
   );
   const afterSave = useRef(closeScreen);
-
-  function closeScreen(): void {
-    allowExit();
-    navigation.goBack();
-  }
 
   function submitReading(onSaved: () => void): void {
     afterSave.current = onSaved;

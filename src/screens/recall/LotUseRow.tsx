@@ -1,5 +1,4 @@
 import { formatDate } from '@frimas/domain/format/dateTime';
-import { DEFAULT_TIMEZONE } from '@frimas/domain/records/restaurant';
 import { getLocalDate } from '@frimas/domain/time/zonedTime';
 import type { LotUse } from '@frimas/domain/traceability/lotUses';
 import type { ReactElement } from 'react';
@@ -7,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n/useLocale';
-import { useGetRestaurantQuery } from '../../store/recordsApi';
+import { useTimezone } from '../../store/useTimezone';
 import { LotText } from './LotText';
 
 export function LotUseRow({ lotUse }: { lotUse: LotUse }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const timezone = useGetRestaurantQuery().data?.timezone ?? DEFAULT_TIMEZONE;
+  const timezone = useTimezone();
   const { product, lotOrOrigin, supplier, startedAt, endedAt } = lotUse;
 
   function formatInstantDate(instant: string): string {

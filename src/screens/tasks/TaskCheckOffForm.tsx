@@ -44,7 +44,9 @@ export function TaskCheckOffForm({
   const [saveRecords] = useSaveRecordsMutation();
   const runSave = useSaveAction();
   const form = useZodForm(checkOffSchema, { note: '' });
-  const { discardDialog, allowExit } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog, closeScreen } = useDiscardGuard(
+    form.formState.isDirty,
+  );
   const { task, latestCompletion } = state;
   const isDone =
     getTaskStatus(snapshot.restaurant, state, agenda.nowMs) === 'done';
@@ -53,11 +55,6 @@ export function TaskCheckOffForm({
     latestCompletion,
     isDone,
   );
-
-  function closeScreen(): void {
-    allowExit();
-    navigation.goBack();
-  }
 
   function createSubmitHandler(onSaved: () => void): () => void {
     return form.handleSubmit(({ note }) => {

@@ -19,7 +19,6 @@ import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../context/ServicesContext';
 import { useLocale } from '../../i18n/useLocale';
-import { useStackNavigation } from '../../navigation/stack';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 
 const taskFormSchema = cleaningTaskSchema.pick({
@@ -33,7 +32,6 @@ const taskFormSchema = cleaningTaskSchema.pick({
 export function TaskForm({ task }: { task?: CleaningTask }): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const navigation = useStackNavigation();
   const { clock } = useServices();
   const [saveRecords] = useSaveRecordsMutation();
   const runSave = useSaveAction();
@@ -45,7 +43,7 @@ export function TaskForm({ task }: { task?: CleaningTask }): ReactElement {
   });
   const frequencyField = useController({ control, name: 'frequency' }).field;
   const activeField = useController({ control, name: 'active' }).field;
-  const { discardDialog, allowExit } = useDiscardGuard(formState.isDirty);
+  const { discardDialog, closeScreen } = useDiscardGuard(formState.isDirty);
 
   const submitTask = handleSubmit(values => {
     const record = {
@@ -56,10 +54,7 @@ export function TaskForm({ task }: { task?: CleaningTask }): ReactElement {
     return runSave({
       save: () => saveRecords([{ entityType: 'cleaningTask', record }]),
       successMessage: t('tasks.edit.saved', { name: record.name }),
-      onSaved() {
-        allowExit();
-        navigation.goBack();
-      },
+      onSaved: closeScreen,
     });
   });
 

@@ -1,10 +1,10 @@
 import type { Member } from '@frimas/domain/records/member';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { RowLabels } from '../../components/RowLabels';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/stack';
 import { useAppSelector } from '../../store/hooks';
@@ -27,14 +27,7 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
       style={styles.row}
     >
       <Avatar name={member.displayName} />
-      <View style={styles.labels}>
-        <Text variant="bodyStrong">{name}</Text>
-        {role !== null && (
-          <Text variant="detail" color="textSecondary">
-            {role}
-          </Text>
-        )}
-      </View>
+      <RowLabels title={name} detail={role} />
       <Icon name="chevron-forward" size={20} color="controlOutline" />
     </Touchable>
   );
@@ -47,5 +40,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  labels: { flex: 1 },
 });
