@@ -17,7 +17,7 @@ import { syncStatusChanged, syncStatusReset } from './store/syncSlice';
 import { createSyncScheduler } from './sync/createSyncScheduler';
 
 /** Everything below the screens. It needs no React tree, so that a background task can use it. */
-export interface Runtime extends StoreContext {
+interface Runtime extends StoreContext {
   store: AppStore;
   /** Migrates the database and fills the store, once. A failure sets the session status `loadFailed`, and the next call tries again. */
   loadState(): Promise<void>;
@@ -28,7 +28,7 @@ export interface Runtime extends StoreContext {
   reconcileReminders(): Promise<void>;
 }
 
-export function createRuntime(services: DeviceServices): Runtime {
+function createRuntime(services: DeviceServices): Runtime {
   const database = createDatabase(services.sqlConnection);
   const publicClient = createApiClient(services);
   let loadPromise: Promise<void> | null = null;

@@ -5,7 +5,7 @@ import { getLocalDate, getTimeMs } from '@frimas/domain/time/zonedTime';
 import type { LoginName } from './testLogins';
 
 /** Days are counted backward from today, which has the age 0. */
-export const SETUP_AGE_DAYS = 31;
+const SETUP_AGE_DAYS = 31;
 export const CLOSED_AGE_DAYS = 12;
 
 /** The age of each day with records, oldest first. */
@@ -16,7 +16,7 @@ export const OPEN_DAY_AGES = Array.from(
   .filter(ageDays => ageDays !== CLOSED_AGE_DAYS)
   .reverse();
 
-export interface Author {
+interface Author {
   memberId: string;
   /** The account that pushes this member's records. */
   loginName: LoginName;

@@ -13,7 +13,7 @@ import type { ServerDependencies } from '../../server/src/dependencies';
 
 const TOKEN_EXPIRY_MARGIN_MS = 60_000;
 
-export type PushedChange = {
+type PushedChange = {
   [Type in EntityType]: { entityType: Type; record: RecordInput<Type> };
 }[EntityType];
 

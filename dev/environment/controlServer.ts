@@ -14,12 +14,12 @@ const pictureRequestSchema = z.object({
   seed: z.int(),
 });
 
-export interface ControlServer {
+interface ControlServer {
   url: string;
   stop(): Promise<void>;
 }
 
-export interface ControlServerOptions {
+interface ControlServerOptions {
   databaseId: string;
   secondDevicePort: number;
   saveClockOffset?: (offsetMs: number) => Promise<void>;

@@ -10,7 +10,7 @@ import { SetupError } from './SetupError';
 const UNDEFINED_DATABASE_CODE = '3D000';
 
 /** The one row of `development_state`, a table that only `npm run dev` creates. */
-export interface DevelopmentState {
+interface DevelopmentState {
   databaseId: string;
   clockOffsetMs: number;
   isSeeded: boolean;

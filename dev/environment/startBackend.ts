@@ -12,7 +12,7 @@ import { createApiClient, type ApiClient } from './apiClient';
 import { startMailInbox, type MailInbox } from './mailInbox';
 import { createOffsetClock, type OffsetClock } from './offsetClock';
 
-export interface BackendOptions {
+interface BackendOptions {
   databaseUrl: string;
   host: string;
   port: number;

@@ -9,7 +9,7 @@ import { createFakeKeystore } from './fakeKeystore';
 import { createFakeLifecycle, type FakeLifecycle } from './fakeLifecycle';
 import { createFakePushGateway, type FakePushGateway } from './fakePushGateway';
 
-export interface FakeServices extends DeviceServices {
+interface FakeServices extends DeviceServices {
   connectivity: FakeConnectivity;
   lifecycle: FakeLifecycle;
   files: FakeFileStore;

@@ -16,7 +16,7 @@ const KEY_COLUMNS = ['productKey', 'supplierKey', 'lotOrOriginKey'];
 
 type Fragment = RawBuilder<unknown>;
 
-export interface Candidates {
+interface Candidates {
   ids: string[];
   /** `limit` excluded some candidates. */
   hasMore: boolean;

@@ -16,7 +16,7 @@ export function bindList<Value extends string | number>(
 }
 
 /** Converts a complete row of the `entityType` table to its record. */
-export function decodeRow<Type extends EntityType>(
+function decodeRow<Type extends EntityType>(
   entityType: Type,
   row: RecordRow<Type>,
 ): LocalRecord<Type> {

@@ -62,7 +62,7 @@ export interface PhotoTable {
 }
 
 /** The search keys of each delivery line and lot assignment, because SQLite cannot ignore accents. */
-export interface LotKeyTable {
+interface LotKeyTable {
   entityType: 'delivery' | 'lotAssignment';
   recordId: string;
   lineIndex: number;

@@ -22,7 +22,7 @@ import { cancelAllNotifications } from './cancelAllNotifications';
 import type { PushMessage } from './PushGateway';
 import { reconcileNotifications } from './reconcileNotifications';
 
-export interface ReminderScheduler {
+interface ReminderScheduler {
   /** Settles with a reconciliation that starts after this call, and never rejects. Calls made during one share the next. */
   reconcileReminders(): Promise<void>;
   /** Also shows each item's latest past reminder, unless this device has. A closed app gets none from the server. */

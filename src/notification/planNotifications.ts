@@ -20,7 +20,7 @@ interface NotificationInputs {
   nowMs: number;
 }
 
-export interface NotificationPlan {
+interface NotificationPlan {
   immediateReminders: PlannedReminder[];
   futureGroups: ReminderGroup[];
   fireTimes: FireTimes;

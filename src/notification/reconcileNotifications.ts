@@ -12,7 +12,7 @@ import { createNotification } from './notificationContent';
 import { planNotifications } from './planNotifications';
 import type { LocalReminder, PushGateway } from './PushGateway';
 
-export interface ReconcileContext {
+interface ReconcileContext {
   pushGateway: PushGateway;
   clock: Clock;
   database: Database;

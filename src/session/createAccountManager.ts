@@ -26,9 +26,7 @@ export type SignInResult =
   | { outcome: 'signedIn' }
   | { outcome: 'needsConfirmation'; queuedCount: number };
 
-export type ProfileUpdate = Partial<
-  Pick<User, 'displayName' | 'locale' | 'role'>
->;
+type ProfileUpdate = Partial<Pick<User, 'displayName' | 'locale' | 'role'>>;
 
 /** Decides which account the device's data belongs to. */
 export interface AccountManager {

@@ -8,7 +8,7 @@ import {
 import { resolveLocale } from '../i18n/resolveLocale';
 import { createAppThunk } from './createAppThunk';
 
-export interface PreferencesState extends Preferences {
+interface PreferencesState extends Preferences {
   systemLocale: Locale;
 }
 

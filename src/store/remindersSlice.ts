@@ -13,7 +13,7 @@ interface NotificationAccess {
   hasExactAlarmAccess: boolean;
 }
 
-export interface RemindersState extends NotificationAccess {
+interface RemindersState extends NotificationAccess {
   /** The reminders of a tapped notification, until navigation handles them. */
   openedReminders: Reminder[] | null;
 }

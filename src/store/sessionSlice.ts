@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Account } from '../database/deviceState';
 
 /** With `sessionExpired` and `membershipRevoked`, the user, the records and the outbox are still on the device. */
-export type SessionStatus =
+type SessionStatus =
   | 'loading'
   | 'loadFailed'
   | 'signedOut'
@@ -12,7 +12,7 @@ export type SessionStatus =
   | 'sessionExpired'
   | 'membershipRevoked';
 
-export interface SessionState {
+interface SessionState {
   status: SessionStatus;
   user: User | null;
 }

@@ -8,7 +8,7 @@ export function getRetryDelayMs(retryCount: number): number {
   return Math.min(MIN_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
 }
 
-export interface Backoff {
+interface Backoff {
   /** Schedules the next retry, unless one is scheduled. */
   scheduleRetry(): void;
   /** Cancels the scheduled retry and returns to the shortest delay. */

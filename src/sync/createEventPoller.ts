@@ -6,7 +6,7 @@ import type { Session } from '../session/createSession';
 import { createBackoff } from './backoff';
 import type { SyncDependencies } from './SyncContext';
 
-export interface EventPoller {
+interface EventPoller {
   /** Polls `GET /events` until the server has changes or a request fails, then calls `requestSync`. Does nothing while polling. */
   startPolling(session: Session): void;
   stopPolling(): void;

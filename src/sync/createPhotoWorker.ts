@@ -6,7 +6,7 @@ import type { SyncDependencies } from './SyncContext';
 import { uploadPhotos } from './uploadPhotos';
 
 /** Runs one pass over the photo queue at a time, concurrently with the sync worker. */
-export interface PhotoWorker {
+interface PhotoWorker {
   /** Resolves to whether a pass that starts after this call left no photo pending. It never rejects. */
   enqueueUpload(): Promise<boolean>;
   abortUpload(): void;

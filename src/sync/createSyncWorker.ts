@@ -8,7 +8,7 @@ import { runSync } from './runSync';
 import type { SyncDependencies } from './SyncContext';
 
 /** Runs one sync at a time, and reports its status. */
-export interface SyncWorker {
+interface SyncWorker {
   /** Settles with a sync that starts after this call. Calls made during a sync share the next one. */
   enqueueSync(): Promise<void>;
   abortSync(): void;

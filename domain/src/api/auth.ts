@@ -18,7 +18,7 @@ export const emailSchema = z
   .max(MAX_EMAIL_LENGTH, { abort: true })
   .check(z.email());
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .overwrite(normalizeCode)
   .length(SIGN_IN_CODE_LENGTH)

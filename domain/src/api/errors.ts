@@ -30,4 +30,3 @@ export const errorResponseSchema = z.object({
   errorCode: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]),
   message: z.string(),
 });
-export type ErrorResponse = z.output<typeof errorResponseSchema>;

@@ -9,7 +9,7 @@ import { cursorSchema } from './sync';
 
 export const EVENTS_POLL_TIMEOUT_MS = 25_000;
 
-export const deviceTokenSchema = createTextSchema(500).min(1);
+const deviceTokenSchema = createTextSchema(500).min(1);
 
 /** `PUT /devices` */
 export const deviceRegistrationSchema = z.object({
@@ -24,7 +24,7 @@ export const eventsQuerySchema = z.object({
 });
 
 /** `targetId` names a cleaning task for the kind `task`, and an appliance otherwise. */
-export const reminderSchema = z.object({
+const reminderSchema = z.object({
   kind: z.enum(['reading', 'task', 'maintenance']),
   targetId: idSchema,
   dueAt: instantSchema,

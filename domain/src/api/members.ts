@@ -3,7 +3,7 @@ import { idSchema, instantSchema } from '../records/fields';
 import { roleSchema } from '../records/member';
 
 /** An active member as an owner sees it. `email` is `null` for a name-only member. */
-export const memberDetailsSchema = z.object({
+const memberDetailsSchema = z.object({
   id: idSchema,
   displayName: z.string(),
   role: roleSchema,

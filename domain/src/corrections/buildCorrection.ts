@@ -17,7 +17,7 @@ export type CorrectedFields = Partial<
     Pick<Delivery, 'supplier' | 'status' | 'mediaId' | 'lines' | 'temperatureC'>
 >;
 
-export interface CorrectionMetadata {
+interface CorrectionMetadata {
   id: string;
   authorId: string;
   createdAt: string;

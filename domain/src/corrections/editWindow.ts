@@ -1,4 +1,4 @@
-export const EDIT_WINDOW_MS = 15 * 60 * 1000;
+const EDIT_WINDOW_MS = 15 * 60 * 1000;
 
 export function isWithinEditWindow(
   originalInstant: string,

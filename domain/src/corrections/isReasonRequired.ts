@@ -3,7 +3,7 @@ import type { Change, CorrectableType } from '../records/entities';
 import type { Role } from '../records/member';
 import { isWithinEditWindow } from './editWindow';
 
-export interface CorrectionAttempt {
+interface CorrectionAttempt {
   authorId: string;
   role: Role;
   isVoid: boolean;

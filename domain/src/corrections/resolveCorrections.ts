@@ -15,7 +15,7 @@ export interface CorrectableRecord {
  * - `voided`: as `amended`, and the record no longer counts.
  * - `deleted`: omitted from History and exports.
  */
-export type CorrectionStatus =
+type CorrectionStatus =
   'original' | 'edited' | 'amended' | 'voided' | 'deleted';
 
 export interface CorrectedRecord<Row extends CorrectableRecord> {

@@ -20,7 +20,7 @@ const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 // Constructing a formatter costs far more than using one.
 const formatterCache = new Map<string, Intl.DateTimeFormat>();

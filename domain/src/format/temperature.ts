@@ -22,7 +22,7 @@ export function formatTemperature(valueC: number, locale: Locale): string {
 }
 
 /** Formats a limit, with a decimal only when it has one: `4 °C`. */
-export function formatLimit(limitC: number, locale: Locale): string {
+function formatLimit(limitC: number, locale: Locale): string {
   return `${localizeNumber(String(limitC), locale)}\u00a0°C`;
 }
 

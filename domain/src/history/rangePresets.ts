@@ -8,7 +8,7 @@ export const RANGE_PRESETS = [
   'previousMonth',
   'last12Months',
 ] as const;
-export type RangePreset = (typeof RANGE_PRESETS)[number];
+type RangePreset = (typeof RANGE_PRESETS)[number];
 
 export function getPresetRange(
   preset: RangePreset,

@@ -31,7 +31,7 @@ import {
   type GridEntry,
 } from './gridCell';
 
-export interface MonthGridInput {
+interface MonthGridInput {
   /** A month, or part of one. */
   range: DateRange;
   restaurant: RestaurantHours;
@@ -46,7 +46,7 @@ export interface MonthGridInput {
   nowMs: number;
 }
 
-export interface ApplianceRow {
+interface ApplianceRow {
   appliance: Appliance;
   /** The distinct limits of the row's readings, oldest first; the appliance's own when it has no reading. */
   safeRanges: SafeRange[];

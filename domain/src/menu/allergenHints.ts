@@ -9,7 +9,7 @@ import {
   TERMS_BY_ALLERGEN,
 } from './allergenTerms';
 
-export interface AllergenHint {
+interface AllergenHint {
   allergen: Allergen;
   /** The names that suggest `allergen`. */
   names: string[];

@@ -5,9 +5,9 @@ const MINUS_PATTERN = /[\u2010-\u2014\u2212]/;
 const UNIT_PATTERN = /[°º]?\s*c?$/i;
 const DECIMAL_NUMBER_PATTERN = /^[+-]?\s*(\d+\.?\d*|\.\d+)$/;
 
-export type TemperatureError = 'empty' | 'notNumeric' | 'implausible';
+type TemperatureError = 'empty' | 'notNumeric' | 'implausible';
 
-export type TemperatureParseResult =
+type TemperatureParseResult =
   { valueC: number; error: null } | { valueC: null; error: TemperatureError };
 
 /** Parses a Celsius temperature as users type it: `4,9`, `−18`, `3.5 °C`. */

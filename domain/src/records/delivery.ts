@@ -16,7 +16,7 @@ import {
 export const DELIVERY_STATUSES = ['accepted', 'refused'] as const;
 export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
 
-export const deliveryLineSchema = z.object({
+const deliveryLineSchema = z.object({
   product: nameSchema,
   lotOrOrigin: shortTextSchema.default(''),
   quantity: shortTextSchema.default(''),

@@ -10,7 +10,7 @@ import {
   type AppendOnlyServerFields,
 } from './fields';
 
-export const CORRECTIVE_ACTIONS = [
+const CORRECTIVE_ACTIONS = [
   'doorClosed',
   'thermostatAdjusted',
   'foodMoved',

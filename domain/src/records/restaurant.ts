@@ -28,9 +28,7 @@ export const timezoneSchema = nameSchema.refine(
 );
 
 /** Seven entries, Monday first; `null` is a closed weekday. */
-export const openingHoursSchema = z
-  .array(dailyHoursSchema.nullable())
-  .length(7);
+const openingHoursSchema = z.array(dailyHoursSchema.nullable()).length(7);
 export type OpeningHours = z.output<typeof openingHoursSchema>;
 
 export const restaurantSchema = z.object({

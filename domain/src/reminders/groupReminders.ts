@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '../time/calendar';
 import type { PlannedReminder } from './plannedReminder';
 
-export const GROUPING_WINDOW_MS = 15 * MINUTE_MS;
+const GROUPING_WINDOW_MS = 15 * MINUTE_MS;
 /** iOS keeps 64 scheduled notifications, and the Android library 50. */
-export const MAX_NOTIFICATION_COUNT = 50;
+const MAX_NOTIFICATION_COUNT = 50;
 
 export interface ReminderGroup {
   /** The time of the last of `reminders`, so that none is announced early. */

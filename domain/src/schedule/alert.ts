@@ -7,7 +7,7 @@ import { findUnarchivedAtMs } from './previousSchedules';
 import type { ApplianceState } from './snapshot';
 import { findNextUsageTimeMs } from './usageTime';
 
-export const RECHECK_DELAY_MS = 30 * MINUTE_MS;
+const RECHECK_DELAY_MS = 30 * MINUTE_MS;
 
 export interface Alert {
   appliance: Appliance;

@@ -12,7 +12,7 @@ import type { Receipt } from './parseReceipt';
 import type { PushContext } from './pushContext';
 import { formatRecordKey } from './references';
 
-export interface PushInput extends Omit<PushContext, 'findChange'> {
+interface PushInput extends Omit<PushContext, 'findChange'> {
   parseResults: ParseResult[];
   /** The records named by `listReferencedKeys` that exist, as the actor would pull them. */
   storedChanges: Change[];
@@ -20,7 +20,7 @@ export interface PushInput extends Omit<PushContext, 'findChange'> {
   receipts?: (Receipt | undefined)[];
 }
 
-export interface PushDecision {
+interface PushDecision {
   /** One result per change, in request order. */
   results: PushResult[];
   /** The records to store, at most one per key. */

@@ -11,8 +11,8 @@ import { getSearchKey } from './searchKey';
 const MIN_QUERY_LENGTH = 2;
 
 /** Every reason but `match` means "possibly affected". */
-export type DeliveryReason = 'match' | 'corrected' | 'similar' | 'missingLot';
-export type DishReason = 'match' | 'similar' | 'sameProduct';
+type DeliveryReason = 'match' | 'corrected' | 'similar' | 'missingLot';
+type DishReason = 'match' | 'similar' | 'sameProduct';
 
 export interface DeliveryResult {
   delivery: IndexedDelivery;

@@ -5,7 +5,7 @@ import type { LotAssignment } from '../records/lotAssignment';
 import { getDeliveredLot } from './lotOffers';
 import { getSearchKey } from './searchKey';
 
-export type WithdrawalReason = 'voided' | 'refused' | 'corrected';
+type WithdrawalReason = 'voided' | 'refused' | 'corrected';
 
 /** A lot that a dish still shows, although the delivery that it was applied from no longer supplies it. */
 export interface WithdrawnLot {

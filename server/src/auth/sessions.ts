@@ -18,7 +18,7 @@ export interface Session {
   restaurantId: string | null;
 }
 
-export interface SessionGrant {
+interface SessionGrant {
   session: Session;
   refreshToken: string;
 }

@@ -1,11 +1,11 @@
 import { ApiError } from '../http/ApiError';
 
 /** Each export runs one query at a time, so these leave part of the connection pool to other requests. */
-export const MAX_EXPORT_COUNT = 6;
+const MAX_EXPORT_COUNT = 6;
 export const MAX_EXPORT_COUNT_PER_RESTAURANT = 4;
 const RETRY_AFTER_SECONDS = 10;
 
-export interface ExportSlots {
+interface ExportSlots {
   /** Returns the function that releases the slot. Throws `export_busy` when none is free. */
   acquireSlot(restaurantId: string): () => void;
 }

@@ -14,7 +14,7 @@ import { rotateInviteCode } from './inviteCodes';
 /** Keeps most pulls free of writes. */
 const SYNC_TIME_RESOLUTION_MS = 60_000;
 
-export type MemberKey = Pick<Member, 'restaurantId' | 'id'>;
+type MemberKey = Pick<Member, 'restaurantId' | 'id'>;
 
 export function listActiveMembers(
   database: Database,

@@ -9,7 +9,7 @@ import { queueOwnerMails } from './mailQueue';
 /** A backlog arrives as consecutive pushes, so the mail waits for a pause in the restaurant's changes. */
 export const ALERT_DEBOUNCE_MS = 3000;
 /** Applies after a large push, whose successor may be slow to upload. */
-export const BACKLOG_DEBOUNCE_MS = 30_000;
+const BACKLOG_DEBOUNCE_MS = 30_000;
 export const MAX_ALERT_DELAY_MS = 5 * MINUTE_MS;
 const LARGE_BATCH_SIZE = MAX_PUSH_CHANGE_COUNT / 2;
 

@@ -12,7 +12,7 @@ import { getColumnName, RECORD_TABLES, type ColumnType } from './recordTables';
 const ISO_INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
 /** Determines which records are read, and the restaurant's `inviteCode` and `menuUrl`. */
-export interface ReadScope {
+interface ReadScope {
   restaurantId: string;
   role: Role;
   publicUrl: string;

@@ -22,10 +22,7 @@ export interface TestServer extends ServerDependencies {
   close(): Promise<void>;
 }
 
-export interface TestServerOptions extends Pick<
-  ServerDependencies,
-  'logStream'
-> {
+interface TestServerOptions extends Pick<ServerDependencies, 'logStream'> {
   /** Restored before the migrations run. */
   backup?: Buffer;
   clock?: TestClock;

@@ -4,14 +4,17 @@ import { applianceSchema } from '@frimas/domain/records/appliance';
 import { nameSchema } from '@frimas/domain/records/fields';
 import { getTranslator } from '../../i18n/instances';
 import { describeIssue } from './describeIssue';
-import { integerTextSchema, temperatureTextSchema } from './textSchemas';
+import {
+  integerTextSchema,
+  optionalTemperatureTextSchema,
+} from './textSchemas';
 
 const SCHEMAS = {
   name: nameSchema,
   email: emailSchema,
   inviteCode: inviteCodeSchema,
   interval: integerTextSchema.pipe(applianceSchema.shape.readingEveryHours),
-  temperature: temperatureTextSchema,
+  temperature: optionalTemperatureTextSchema,
 };
 
 test.each([
@@ -24,7 +27,6 @@ test.each([
   ['interval', '0', 'The minimum is 1.'],
   ['interval', '25', 'The maximum is 24.'],
   ['interval', '1,5', 'Enter a whole number.'],
-  ['temperature', '', 'This field is required.'],
   ['temperature', '1e2', 'Enter a number, such as 3.5.'],
   ['temperature', '301', 'Value out of plausible range'],
 ])('%s %j gives the error "%s"', (schemaName, text, expected) => {

@@ -17,10 +17,6 @@ export const optionalTemperatureTextSchema = z
     return valueC;
   });
 
-export const temperatureTextSchema = optionalTemperatureTextSchema.pipe(
-  z.number(),
-);
-
 /** Blank text becomes `null`. Pipe it into the domain's field schema, which holds the limits. */
 export const integerTextSchema = z
   .string()

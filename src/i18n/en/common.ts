@@ -16,9 +16,7 @@ export const commonEn: typeof commonFr = {
   retry: 'Try again',
   save: 'Save',
   saveFailed: 'Saving failed. What you entered is still here: try again.',
-  search: 'Search',
   select: 'Choose',
-  share: 'Share',
   toggleSign: 'Change sign: {{label}}',
   loadFailed: {
     title: 'Can’t show this',

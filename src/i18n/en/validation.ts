@@ -14,7 +14,6 @@ export const validationEn: typeof validationFr = {
   maxDate: 'Choose {{date}} or earlier.',
   notInteger: 'Enter a whole number.',
   temperature: {
-    empty: 'Enter a temperature.',
     notNumeric: 'Enter a number, such as 3.5.',
     implausible: 'Value out of plausible range',
   },

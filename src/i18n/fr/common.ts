@@ -15,9 +15,7 @@ export const commonFr = {
   save: 'Enregistrer',
   saveFailed:
     'L’enregistrement a échoué. Votre saisie est conservée : réessayez.',
-  search: 'Rechercher',
   select: 'Choisir',
-  share: 'Partager',
   toggleSign: 'Changer le signe : {{label}}',
   loadFailed: {
     title: 'Affichage impossible',

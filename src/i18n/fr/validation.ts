@@ -12,7 +12,6 @@ export const validationFr = {
   maxDate: 'Choisissez le {{date}} au plus tard.',
   notInteger: 'Entrez un nombre entier.',
   temperature: {
-    empty: 'Entrez une température.',
     notNumeric: 'Entrez un nombre, par exemple 3,5.',
     implausible: 'Valeur hors de la plage plausible',
   },

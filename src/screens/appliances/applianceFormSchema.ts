@@ -43,8 +43,8 @@ export const applianceFormSchema = z
     usageHours: hasUsageHours ? usageHours : null,
   }));
 
-export type ApplianceFields = z.input<typeof applianceFormSchema>;
-export type ApplianceValues = z.output<typeof applianceFormSchema>;
+type ApplianceFields = z.input<typeof applianceFormSchema>;
+type ApplianceValues = z.output<typeof applianceFormSchema>;
 
 export interface ApplianceFieldsProps {
   form: UseFormReturn<ApplianceFields, unknown, ApplianceValues>;

@@ -26,7 +26,7 @@ export const deliveryFormSchema = z
     error: 'deliveries.contentRequired',
   });
 
-export type DeliveryFormFields = z.input<typeof deliveryFormSchema>;
+type DeliveryFormFields = z.input<typeof deliveryFormSchema>;
 export type DeliveryValues = z.output<typeof deliveryFormSchema>;
 export type DeliveryForm = UseFormReturn<
   DeliveryFormFields,

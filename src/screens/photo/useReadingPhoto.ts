@@ -15,7 +15,7 @@ type DisplayUnit = NonNullable<PhotoReadResponse['displayUnit']>;
 
 export type Proposal = PhotoReadResponse & { valueC: number };
 
-export type ReadState =
+type ReadState =
   | { status: 'inProgress' }
   | { status: 'proposed'; proposal: Proposal }
   | { status: 'failed'; reason: ReadFailureReason };

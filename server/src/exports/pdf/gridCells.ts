@@ -10,7 +10,7 @@ import type { Locale } from '@frimas/domain/locale';
 import type { PdfCanvas } from './PdfCanvas';
 import { COLORS, CONTENT_LEFT, TEXT_STYLES, type TextStyle } from './theme';
 
-export interface Box {
+interface Box {
   x: number;
   y: number;
   width: number;
