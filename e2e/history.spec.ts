@@ -158,7 +158,7 @@ test('the shared CSV is in the chosen language', async ({
   expect(String(await readSharedFile(page))).toMatch(/Walk-in.*,3\.5,/);
 });
 
-test('Export warns about a record that the server did not take', async ({
+test('Export warns about a record that the server did not accept', async ({
   openDevice,
   owner,
 }) => {

@@ -50,7 +50,7 @@ async function searchRecall(page, query) {
     .fill(query);
 }
 
-test('an offline search finds a delivered lot after the dish has moved on to another', async ({
+test('an offline search finds a delivered lot after the dish is assigned another', async ({
   openDevice,
   environment,
   owner,

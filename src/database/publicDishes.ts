@@ -3,7 +3,7 @@ import { listRecords } from './records';
 import type { Database } from './schema';
 
 /** A dish with no known server version may still have reached the server, if its push response was lost. */
-function mayBeVisible(serverRecord: string | null): boolean {
+function mayBePublic(serverRecord: string | null): boolean {
   return serverRecord === null || isDishPublic(JSON.parse(serverRecord));
 }
 
@@ -24,6 +24,6 @@ export async function listQueuedPublicDishIds(
     .where('entityType', '=', 'dish')
     .execute();
   return entries
-    .filter(({ serverRecord }) => mayBeVisible(serverRecord))
+    .filter(({ serverRecord }) => mayBePublic(serverRecord))
     .map(({ recordId }) => recordId);
 }

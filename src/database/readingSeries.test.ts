@@ -3,14 +3,14 @@ import {
   createAppliance,
   createReading,
 } from '@frimas/domain/testing/factories';
-import { toInstant } from '@frimas/domain/testing/schedule';
+import { convertToInstant } from '@frimas/domain/testing/schedule';
 import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
 import { createDatabase } from './createDatabase';
 import { migrateDatabase } from './migrations';
 import { loadReadingSeries } from './readingSeries';
 import { upsertRecords } from './records';
 
-const TAKEN_AT = toInstant('2027-03-03T09:00-05:00');
+const TAKEN_AT = convertToInstant('2027-03-03T09:00-05:00');
 
 async function loadPoints(readings) {
   const database = createDatabase(createNodeSqlConnection());
@@ -27,8 +27,14 @@ async function loadPoints(readings) {
 
 test('the series starts at local midnight of its first date', async () => {
   const points = await loadPoints([
-    createReading({ valueC: 1, takenAt: toInstant('2027-02-28T23:59-05:00') }),
-    createReading({ valueC: 2, takenAt: toInstant('2027-03-01T00:00-05:00') }),
+    createReading({
+      valueC: 1,
+      takenAt: convertToInstant('2027-02-28T23:59-05:00'),
+    }),
+    createReading({
+      valueC: 2,
+      takenAt: convertToInstant('2027-03-01T00:00-05:00'),
+    }),
   ]);
 
   expect(points).toMatchObject([{ valueC: 2 }]);
@@ -64,10 +70,16 @@ test('a corrected reading is one point with its current value', async () => {
 test('a corrected reading keeps its position in time order', async () => {
   const original = createReading({ valueC: 3, takenAt: TAKEN_AT });
   const points = await loadPoints([
-    createReading({ valueC: 3, takenAt: toInstant('2027-03-04T09:00-05:00') }),
+    createReading({
+      valueC: 3,
+      takenAt: convertToInstant('2027-03-04T09:00-05:00'),
+    }),
     original,
     createReading({ valueC: 2, takenAt: TAKEN_AT, amendsId: original.id }),
-    createReading({ valueC: 1, takenAt: toInstant('2027-03-02T09:00-05:00') }),
+    createReading({
+      valueC: 1,
+      takenAt: convertToInstant('2027-03-02T09:00-05:00'),
+    }),
   ]);
 
   expect(points.map(({ valueC }) => valueC)).toEqual([1, 2, 3]);
@@ -86,7 +98,7 @@ test('a void reading is omitted', async () => {
 
 test('a reading from a fast clock is at its receivedAt', async () => {
   const reading = createReading({
-    takenAt: toInstant('2027-03-20T09:00-04:00'),
+    takenAt: convertToInstant('2027-03-20T09:00-04:00'),
     receivedAt: TAKEN_AT,
   });
 

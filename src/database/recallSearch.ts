@@ -33,7 +33,7 @@ export interface RecallRequest {
 
 export interface RecallPage extends RecallResults<LocalRecord<'dish'>> {
   query: string;
-  /** Which kinds of candidate `limit` cut short. */
+  /** Which candidate lists `limit` truncated. */
   hasOlder: Record<
     'matches' | 'supplierDeliveries' | 'unverifiedDeliveries',
     boolean

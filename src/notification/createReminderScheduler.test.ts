@@ -254,7 +254,7 @@ describe('two readings due 10 minutes apart', () => {
     ]);
   });
 
-  test('the one that is done silently leaves the displayed notification', async () => {
+  test('the completed one is silently removed from the displayed notification', async () => {
     await addFreezer();
     device.clock.advanceTime(HOUR_MS);
 
@@ -379,7 +379,7 @@ describe('after the owner shortens the frequency, background sync', () => {
     await staffDevice.runtime.runBackgroundTask();
   }
 
-  test('schedules the reminder at a new due time that is ahead', async () => {
+  test('schedules the reminder at a new due time in the future', async () => {
     await shortenFrequency(3);
 
     expect(await staffGateway.listScheduled()).toContainEqual(

@@ -23,8 +23,8 @@ interface ReconcileContext {
   locale: Locale;
 }
 
-/** Takes the items that are no longer planned out of the displayed notifications. */
-async function updateDisplayed({
+/** Removes the items that are no longer planned from the displayed notifications. */
+async function updateDisplayedNotifications({
   pushGateway,
   plan,
   locale,
@@ -47,7 +47,7 @@ async function updateDisplayed({
   }
 }
 
-async function updateScheduled(
+async function updateScheduledNotifications(
   { pushGateway, shouldRescheduleAll, locale }: ReconcileContext,
   scheduled: LocalReminder[],
   groups: ReminderGroup[],
@@ -92,8 +92,8 @@ export async function reconcileNotifications(
   if (!shallowEqual(fireTimes, stored.fireTimes)) {
     await updateDeviceState(database, 'reminders', { fireTimes });
   }
-  await updateScheduled(context, scheduled, futureGroups);
-  await updateDisplayed(context);
+  await updateScheduledNotifications(context, scheduled, futureGroups);
+  await updateDisplayedNotifications(context);
   const [firstReminder] = immediateReminders;
   if (firstReminder) {
     await pushGateway.displayNotification(

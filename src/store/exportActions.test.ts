@@ -50,7 +50,7 @@ describe('prepareExport', () => {
     expect(await runAction(prepareExport(MARCH))).toBe(0);
   });
 
-  test('counts a reading that the server failed to take', async () => {
+  test('counts a reading that the server failed to store', async () => {
     await saveReading(device);
     device.network.setFaults({
       url: '/sync/push',
@@ -114,7 +114,7 @@ describe('prepareExport', () => {
 });
 
 describe('downloadExport', () => {
-  test('remembers the file after a restart', async () => {
+  test('keeps lastExport after a restart', async () => {
     await downloadRange(MARCH);
 
     await device.restartApp();

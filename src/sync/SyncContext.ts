@@ -18,7 +18,7 @@ export interface SyncContext extends SyncDependencies {
   actor: Actor;
   client: ApiClient;
   signal: AbortSignal;
-  /** Called when part of the work is done for good, so that a flaky link is not treated as a dead one. */
+  /** Called after each committed step. It resets the backoff, so that an intermittent connection keeps the shortest retry delay. */
   onProgress: () => void;
 }
 

@@ -43,7 +43,7 @@ async function uploadPhoto(
   }
 }
 
-/** Uploads the queued photos one at a time, until none is pending or a request fails. Pending records get the link first: their sync resumes the uploads. */
+/** Uploads the queued photos one at a time, until none is pending or a request fails. Pending records have priority: their sync resumes the uploads. */
 export async function uploadPhotos(context: SyncContext): Promise<void> {
   while (true) {
     const { pendingCount } = await countOutboxEntries(context.database);

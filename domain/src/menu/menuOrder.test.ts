@@ -15,7 +15,7 @@ test('dishes with the same sortOrder are ordered by id', () => {
   expect(sortDishes(tiedDishes).map(({ id }) => id)).toEqual(['a', 'b']);
 });
 
-test('a new dish goes last', () => {
+test('a new dish gets the highest sortOrder', () => {
   expect(getNextSortOrder(dishes)).toBe(3);
 });
 

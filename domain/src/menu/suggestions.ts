@@ -3,7 +3,7 @@ import type { Dish, Ingredient } from '../records/dish';
 
 const MAX_SUGGESTION_COUNT = 6;
 
-/** Lists the distinct `candidates` that contain `text`, those that start with it first. `text` itself is left out. */
+/** Lists the distinct `candidates` that contain `text`, those that start with it first. `text` itself is omitted. */
 export function listSuggestions(
   candidates: readonly string[],
   text: string,

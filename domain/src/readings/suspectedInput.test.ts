@@ -20,7 +20,7 @@ test.each([
   ).toBe(expected);
 });
 
-test('a fryer with minC above 100 is not suspected of Fahrenheit', () => {
+test('a fryer with minC above 100 has no suspected Fahrenheit error', () => {
   expect(
     getSuspectedInputError(180, { type: 'cooking', minC: 160 }),
   ).toBeNull();

@@ -12,7 +12,7 @@ import {
 import {
   createOpeningHours,
   createSnapshot,
-  toInstant,
+  convertToInstant,
 } from '../testing/schedule';
 import { getLocalDate, getLocalTime } from '../time/zonedTime';
 import { planReminders } from './planReminders';
@@ -111,8 +111,8 @@ describe('readings', () => {
 
   test('clock skew: a reading from a phone one day ahead does not postpone the reminder', () => {
     const reading = createReading({
-      takenAt: toInstant('2026-03-03T09:00-05:00'),
-      receivedAt: toInstant(NOW),
+      takenAt: convertToInstant('2026-03-03T09:00-05:00'),
+      receivedAt: convertToInstant(NOW),
     });
 
     const plan = describePlan('reading', {
@@ -157,7 +157,7 @@ describe('tasks', () => {
 
   test('a task created after the reminder time is first reminded the next day', () => {
     const now = '2026-03-02T21:00-05:00';
-    const tasks = [createCleaningTask({ createdAt: toInstant(now) })];
+    const tasks = [createCleaningTask({ createdAt: convertToInstant(now) })];
 
     expect(describePlan('task', { tasks }, now)[0]).toBe('03-03 20:00 due');
   });
@@ -200,7 +200,9 @@ describe('tasks', () => {
       'task',
       {
         tasks: [createCleaningTask({ id: TASK_ID, frequency: 'monthly' })],
-        latestCompletions: [createTaskCompletion({ doneAt: toInstant(now) })],
+        latestCompletions: [
+          createTaskCompletion({ doneAt: convertToInstant(now) }),
+        ],
       },
       now,
     );

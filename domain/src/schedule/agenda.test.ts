@@ -9,7 +9,7 @@ import {
 import {
   createOpeningHours,
   createSnapshot,
-  toInstant,
+  convertToInstant,
 } from '../testing/schedule';
 import { computeAgenda } from './agenda';
 
@@ -24,10 +24,12 @@ const snapshot = createSnapshot({
   }),
   appliances: [appliance, createAppliance()],
   latestReadings: [
-    createReading({ takenAt: toInstant('2027-03-01T11:00-05:00') }),
+    createReading({ takenAt: convertToInstant('2027-03-01T11:00-05:00') }),
   ],
   tasks: [
-    createCleaningTask({ createdAt: toInstant('2027-03-01T11:00-05:00') }),
+    createCleaningTask({
+      createdAt: convertToInstant('2027-03-01T11:00-05:00'),
+    }),
   ],
 });
 
@@ -50,7 +52,7 @@ test('a missed reading still counts after closing', () => {
   ).toBe(3);
 });
 
-test('a closed day expects nothing', () => {
+test('a closed day has no expected item', () => {
   expect(
     computeAgenda(snapshot, Date.parse('2027-03-02T12:00-05:00')).totalCount,
   ).toBe(0);

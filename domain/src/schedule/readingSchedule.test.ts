@@ -8,7 +8,7 @@ import {
 import {
   createOpeningHours,
   createSnapshot,
-  toInstant,
+  convertToInstant,
 } from '../testing/schedule';
 import { listDates } from '../time/calendar';
 import { getReadingSchedule } from './readingSchedule';
@@ -18,7 +18,7 @@ const DAYTIME = { opensAt: '10:00', closesAt: '22:00' };
 const openingHours = createOpeningHours(DAYTIME);
 
 function createReadingAt(time, overrides = {}) {
-  return createReading({ takenAt: toInstant(time), ...overrides });
+  return createReading({ takenAt: convertToInstant(time), ...overrides });
 }
 
 function getSchedule(
@@ -41,7 +41,8 @@ test('a new appliance’s first reading is due at once', () => {
   const now = '2027-03-01T09:00-05:00';
 
   expect(
-    getSchedule(now, { appliance: { createdAt: toInstant(now) } }).status,
+    getSchedule(now, { appliance: { createdAt: convertToInstant(now) } })
+      .status,
   ).toBe('due');
 });
 
@@ -179,7 +180,7 @@ describe('out of service', () => {
     const inService = createMaintenanceEvent({
       kind: 'inService',
       date: '2027-03-01',
-      createdAt: toInstant(now),
+      createdAt: convertToInstant(now),
     });
 
     expect(getSchedule(now, { events: [inService, outOfService] }).status).toBe(
@@ -205,7 +206,9 @@ describe('out of service', () => {
 test('a clock one day ahead does not postpone the due time', () => {
   const now = '2027-03-01T09:00-05:00';
   const readings = [
-    createReadingAt('2027-03-02T09:00-05:00', { receivedAt: toInstant(now) }),
+    createReadingAt('2027-03-02T09:00-05:00', {
+      receivedAt: convertToInstant(now),
+    }),
   ];
 
   expect(getSchedule(now, { readings }).dueAtMs).toBe(
@@ -234,7 +237,7 @@ test.each([
     appliance: {
       previousSchedules: [
         {
-          endedAt: toInstant('2027-03-01T09:00-05:00'),
+          endedAt: convertToInstant('2027-03-01T09:00-05:00'),
           schedule: { archived: true, usageHours: null },
         },
       ],

@@ -7,7 +7,7 @@ import {
 import {
   createOpeningHours,
   createSnapshot,
-  toInstant,
+  convertToInstant,
 } from '../testing/schedule';
 import { listTaskStates } from './snapshot';
 import { getTaskReminderTimeMs } from './taskReminderTime';
@@ -27,7 +27,7 @@ function createTaskState({ task = {}, doneAt }) {
     createSnapshot({
       tasks: [createCleaningTask({ id: TASK_ID, ...task })],
       latestCompletions: doneAt
-        ? [createTaskCompletion({ doneAt: toInstant(doneAt) })]
+        ? [createTaskCompletion({ doneAt: convertToInstant(doneAt) })]
         : [],
     }),
   );
@@ -56,7 +56,7 @@ describe('getTaskStatus', () => {
     'on 2027-03-02, a task %s on %s, after %j, is %s',
     (_edit, date, schedule, expected) => {
       const previousSchedules = [
-        { endedAt: toInstant(`${date}T09:00-05:00`), schedule },
+        { endedAt: convertToInstant(`${date}T09:00-05:00`), schedule },
       ];
 
       expect(
@@ -109,7 +109,7 @@ describe('getTaskStatus', () => {
   );
 
   test('a task created during the previous period is not overdue', () => {
-    const task = { createdAt: toInstant('2027-02-28T15:00-05:00') };
+    const task = { createdAt: convertToInstant('2027-02-28T15:00-05:00') };
 
     expect(getStatus('2027-03-01T12:00-05:00', { task })).toBe('due');
   });

@@ -28,6 +28,6 @@ export function createOpeningHours(
 }
 
 /** Normalizes an ISO 8601 time with an offset to the stored form. */
-export function toInstant(time: string): string {
+export function convertToInstant(time: string): string {
   return new Date(time).toISOString();
 }

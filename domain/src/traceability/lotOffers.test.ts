@@ -142,7 +142,7 @@ test('a dish created with no lot after the delivery gets the offer', () => {
   expect(listOfferedLots({ dishes: [dish] })).toEqual(['L-2231']);
 });
 
-test('the delivery date outranks the order of logging', () => {
+test('the delivery date takes precedence over the order of logging', () => {
   const backdatedDelivery = createDelivery({
     date: '2026-02-27',
     lines: createLines('L-2000'),

@@ -52,7 +52,7 @@ export async function enforceRateLimit(
   }
 }
 
-/** Uncounts a request that failed through no fault of `subject`. */
+/** Decrements the request count of `subject`, after a server-side failure. */
 export async function refundRateLimit(
   { database, configuration }: ServerDependencies,
   limit: RateLimit,

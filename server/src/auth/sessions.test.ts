@@ -98,7 +98,7 @@ test('a refresh token is refused once its successor has been used', async () => 
   );
 });
 
-test('a refresh picks up a restaurant created on another device', async () => {
+test('a refresh returns a restaurant created on another device', async () => {
   const { restaurant } = await signUpOwner(testServer, {
     email: session.user.email,
   });

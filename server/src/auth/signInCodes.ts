@@ -45,7 +45,7 @@ export async function storeSignInCode(
     .execute();
 }
 
-/** Deletes the code if it is right, and returns the locale in which it was requested. */
+/** Deletes the code if it matches, and returns the locale in which it was requested. */
 export async function consumeSignInCode(
   { database, clock, configuration }: ServerDependencies,
   signInCode: SignInCode,

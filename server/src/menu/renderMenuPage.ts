@@ -13,12 +13,12 @@ import type { PublicMenu } from './publicMenu';
 
 const TEMPLATE_DIRECTORY = path.join(__dirname, 'templates');
 
-/** A ticked allergen sets the custom properties by which `menu.css` marks a dish and its label. */
+/** A checked allergen sets the custom properties by which `menu.css` marks a dish and its label. */
 function createMatchRules(allergen: Allergen): string {
-  const tickedScope = `main:has(#${allergen}:checked)`;
+  const checkedSelector = `main:has(#${allergen}:checked)`;
   return `
-${tickedScope} .dish.${allergen} { --match-display: flex; --dish-outline: var(--danger); }
-${tickedScope} .allergen.${allergen} { --label-background: var(--danger); --label-color: var(--surface); --label-icon-display: block; }`;
+${checkedSelector} .dish.${allergen} { --match-display: flex; --dish-outline: var(--danger); }
+${checkedSelector} .allergen.${allergen} { --label-background: var(--danger); --label-color: var(--surface); --label-icon-display: block; }`;
 }
 
 const STYLE_SHEET =

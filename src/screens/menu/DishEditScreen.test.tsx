@@ -58,13 +58,13 @@ describe('a new dish', () => {
     ]);
   });
 
-  test('does not take a hinted allergen by itself', async () => {
+  test('does not declare a hinted allergen automatically', async () => {
     await addIngredient('Tahini');
 
     expect(await saveWithConfirmation()).toMatchObject([{ allergens: [] }]);
   });
 
-  test('takes a hinted allergen that the owner ticks', async () => {
+  test('declares a hinted allergen that the owner selects', async () => {
     await addIngredient('Tahini');
     await pressButton('Enregistrer');
     await pressButton(/^Sésame, Possible dans\s: Tahini$/);
@@ -162,7 +162,7 @@ describe('an existing dish', () => {
     ]);
   });
 
-  test('a suggested ingredient brings its lot', async () => {
+  test('copies the lot of a suggested ingredient', async () => {
     await pressButton('Ajouter un ingrédient');
     await fillField('Ingrédient', 'feve');
     await pressButton('Fèves germées');

@@ -171,7 +171,7 @@ test('a false offline flag does not prevent the read', async () => {
 });
 
 test.each(['image_invalid', 'payload_too_large', 'unsupported_media_type'])(
-  'after %s, the reading is saved by hand',
+  'after %s, the reading is saved from the keypad',
   async errorCode => {
     device.network.setFaults({ errorCode, url: '/media' });
     await takePhoto();

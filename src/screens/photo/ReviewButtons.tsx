@@ -13,7 +13,7 @@ export interface PhotoReadProps {
   onSaveAndNext?: () => void;
 }
 
-/** The bottom row keeps its place in every state, so that a press meant for manual entry cannot confirm a proposal. */
+/** The bottom row keeps its position in every state, so that a press meant for manual entry cannot confirm a proposal. */
 export function ReviewButtons({
   photo,
   entry,

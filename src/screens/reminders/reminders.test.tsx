@@ -105,7 +105,7 @@ describe('with notifications denied', () => {
     expect(openAppSettings).toHaveBeenCalledTimes(1);
   });
 
-  test('the banner goes on a return to the foreground with the permission', async () => {
+  test('the banner is hidden on a return to the foreground with the permission', async () => {
     await renderApp(device);
     await screen.findByText('Notifications désactivées');
 

@@ -125,7 +125,7 @@ test('a delivery amended to another month is exported once, with its original', 
   ]);
 });
 
-test("another restaurant's records are left out", async () => {
+test("another restaurant's records are omitted", async () => {
   const otherLogbook = await createTestLogbook(testServer);
   await otherLogbook.addRecords('reading', createReading());
   await otherLogbook.addRecords('taskCompletion', createTaskCompletion());

@@ -152,7 +152,7 @@ describe('corrections', () => {
     );
   });
 
-  test('a deleted reading is left out', async () => {
+  test('a deleted reading is omitted', async () => {
     await addCorrectedReading({ isVoid: true });
 
     expect(await exportText()).toContain('No records in this period.');
@@ -224,7 +224,7 @@ describe('pages', () => {
     );
   });
 
-  test('an empty range says so', async () => {
+  test('an empty range prints that it has no records', async () => {
     const text = await exportText({
       startDate: '2020-01-01',
       endDate: '2020-12-31',
