@@ -26,7 +26,8 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   usePreventRemove(isDirty, ({ data }) => {
     if (isExitAllowed.current) {
       navigation.dispatch(data.action);
-    } else {
+    } else if (data.action.type !== 'POP_TO') {
+      // A tapped notification sends POP_TO, possibly over an open sheet, and iOS cannot present a second modal.
       setBlockedAction(data.action);
     }
   });

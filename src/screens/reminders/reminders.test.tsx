@@ -73,6 +73,19 @@ describe('a tap on a notification', () => {
     expect(await screen.findByText('Premier relevé')).toBeVisible();
   });
 
+  test('for several items does not interrupt a half-filled form', async () => {
+    const user = await renderApp(device);
+    await user.press(await screen.findByText('Premier relevé'));
+    await user.press(await screen.findByLabelText('3'));
+
+    await act(async () =>
+      gateway.emitMessage({ type: 'opened', reminders: [READING, TASK] }),
+    );
+
+    expect(screen.getByLabelText('Température : 3 °C')).toBeVisible();
+    expect(screen.queryByText('Quitter sans enregistrer?')).toBeNull();
+  });
+
   test('that launched the app opens its item', async () => {
     const pushGateway: typeof gateway = {
       ...gateway,
