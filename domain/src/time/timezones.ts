@@ -1,6 +1,7 @@
 /** moment-timezone with the years of `npm run generate:timezones`, in place of its 700 kB of data. */
 
 import moment from 'moment-timezone/moment-timezone';
+import { memoize } from '../memoize';
 import timezoneData from './timezoneData.json';
 
 moment.tz.load(timezoneData);
@@ -10,10 +11,10 @@ export function isTimezoneName(name: string): boolean {
 }
 
 // Exports and Today convert times in loops, where the zone's offsets cost far less than moment objects.
-export function getZone(timezone: string): moment.MomentZone {
+export const getZone = memoize((timezone: string): moment.MomentZone => {
   const zone = moment.tz.zone(timezone);
   if (!zone) {
     throw new RangeError(`timezone must be an IANA name, received ${timezone}`);
   }
   return zone;
-}
+});

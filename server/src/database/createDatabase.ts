@@ -5,6 +5,7 @@ import {
   type Transaction,
 } from 'kysely';
 import { Pool, TypeOverrides, types, type ClientConfig } from 'pg';
+import { parseInstant } from './parseInstant';
 import { enablePreparedStatements } from './preparedStatements';
 import type { Tables } from './tables';
 
@@ -18,12 +19,8 @@ export type DatabaseTransaction = Transaction<Tables>;
 /** Reads columns in the form that records use: ISO instants, `YYYY-MM-DD` dates and numbers. */
 function createTypeParsers(): TypeOverrides {
   const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = types.builtins;
-  const parseTimestamp: (text: string) => Date =
-    types.getTypeParser(TIMESTAMPTZ);
   const parsers = new TypeOverrides();
-  parsers.setTypeParser(TIMESTAMPTZ, text =>
-    parseTimestamp(text).toISOString(),
-  );
+  parsers.setTypeParser(TIMESTAMPTZ, parseInstant);
   parsers.setTypeParser(DATE, String);
   parsers.setTypeParser(INT8, Number);
   parsers.setTypeParser(NUMERIC, Number);

@@ -25,6 +25,7 @@ import {
   type MonthGrid,
 } from '@frimas/domain/inspection/monthGrid';
 import { getLocalDate } from '@frimas/domain/time/zonedTime';
+import { setImmediate } from 'node:timers/promises';
 import { EXPORT_LABELS } from '../exportLabels';
 import type { ExportSource } from '../exportSource';
 import { drawMonthGrid } from './drawMonthGrid';
@@ -110,6 +111,8 @@ export async function* drawGridPages(
       nowMs: source.exportedAtMs,
     });
     if (hasContent(grid, currentDate)) {
+      // Building and drawing a grid are the longest steps, so other requests run between them.
+      await setImmediate();
       drawMonthGrid(
         canvas,
         grid,
