@@ -23,6 +23,9 @@ async function readDirectory(directory: string): Promise<Result[]> {
   const labels = parseLabels(
     await readFile(path.join(directory, 'labels.csv')),
   );
+  if (labels.length === 0) {
+    throw new Error(`labels.csv in ${directory} has no rows`);
+  }
   const reader = createPhotoReader();
   try {
     const results: Result[] = [];

@@ -53,6 +53,8 @@ function parseLabel(row: Record<string, string>, lineNumber: number): Label {
 export function parseLabels(csv: Buffer | string): Label[] {
   return parse<Label, Record<string, string>>(csv, {
     bom: true,
+    delimiter: [',', ';', '\t'],
+    record_delimiter: ['\r\n', '\n', '\r'],
     trim: true,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
