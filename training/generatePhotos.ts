@@ -35,7 +35,7 @@ async function generatePhotos({
       const content = CONTENT_PICKERS[mix](random);
       const difficulty = Math.min(
         1,
-        random.getFloat(0, mix === 'training' ? 1.5 : 1),
+        random.getFloat(0, mix === 'training' ? 1.2 : 1),
       );
       const { jpeg, box, unitExtent } = await generateDisplayPhoto({
         ...content,

@@ -20,7 +20,7 @@ def orthogonalize_matrix(matrix: Tensor) -> Tensor:
 
 
 class Muon:
-    def __init__(self, kernels: list[torch.nn.Parameter]) -> None:
+    def __init__(self, kernels: list[Tensor]) -> None:
         self.momenta = {kernel: torch.zeros_like(kernel) for kernel in kernels}
 
     @torch.no_grad()

@@ -6,6 +6,8 @@ export interface DisplayContent extends RowOpacities {
   /** A number, a time or a word. `''` is a blank display, and `null` a scene with no display. */
   text: string | null;
   unit: DisplayUnit | null;
+  /** By default the seed picks `lcd` or `led`. */
+  technology?: 'lcd' | 'led' | 'unfiltered-led';
 }
 
 const WORDS = (
@@ -126,9 +128,27 @@ function pickTrainingContent(random: Random): DisplayContent {
   };
 }
 
+/** A temperature whose decimal point or minus sign is faint. */
+function pickFaintContent(random: Random): DisplayContent {
+  const unit = random.pickItem(['C', null] as const);
+  const opacity = random.getFloat(0.22, 0.5);
+  const max = random.pickItem([9, 9, 40]);
+  return random.getBoolean(0.7)
+    ? {
+        text: random.getFloat(-max / 2, max).toFixed(1),
+        unit,
+        pointOpacity: opacity,
+      }
+    : { text: pickTemperature(random, -max, -1), unit, minusOpacity: opacity };
+}
+
 /** The mixes of displays that a labelled directory can hold. */
 export const CONTENT_PICKERS = {
   training: pickTrainingContent,
+  'unfiltered-led': random => ({
+    ...pickTrainingContent(random),
+    technology: 'unfiltered-led',
+  }),
   positive: random => ({
     text: pickTemperature(random, 0, random.pickItem([9, 95])),
     unit: random.pickItem(['C', null]),
@@ -141,13 +161,6 @@ export const CONTENT_PICKERS = {
     text: pickTemperature(random, -20, random.pickItem([45, 200])),
     unit: 'F',
   }),
-  faint: random => ({
-    text: random.getFloat(-30, -1).toFixed(1),
-    unit: random.pickItem(['C', null]),
-    [random.pickItem(['pointOpacity', 'minusOpacity'])]: random.getFloat(
-      0.25,
-      0.5,
-    ),
-  }),
+  faint: pickFaintContent,
   'no-value': pickNoValueContent,
 } satisfies Record<string, (random: Random) => DisplayContent>;

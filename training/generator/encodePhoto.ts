@@ -1,6 +1,6 @@
 import sharp, { type Kernel } from 'sharp';
-import type { Scene } from './paintDisplay';
 import type { Random } from './random';
+import type { Scene } from './scene';
 
 const CHANNEL_COUNT = 3;
 /** The least that sharp accepts. */

@@ -4,18 +4,24 @@ import { encodePhoto } from './encodePhoto';
 import { createLayer, pickFraming, projectBox } from './framing';
 import { layOutPanel } from './layOutPanel';
 import { getRight } from './marks';
-import { paintLcd, paintLed, type Scene } from './paintDisplay';
+import { paintLcd } from './paintLcd';
+import { paintLed, paintUnfilteredLed } from './paintLed';
 import { paintLighting } from './paintLighting';
 import { paintBackground, paintDial } from './paintSurroundings';
 import { createRandom } from './random';
+import type { Scene } from './scene';
+
+const DEVICE_PAINTERS = {
+  lcd: paintLcd,
+  led: paintLed,
+  'unfiltered-led': paintUnfilteredLed,
+};
 
 export interface DisplayPhotoOptions extends DisplayContent {
   /** Decides the device, the framing and the light. The same options give the same photo. */
   seed: number;
   /** From 0, a careful photo in good light (the default), to 1, with glare, condensation, blur and tilt. */
   difficulty?: number;
-  /** By default the seed decides. */
-  technology?: 'lcd' | 'led';
   /** By default a few hundred pixels, which is enough for the reader. */
   widthPx?: number;
 }
@@ -53,8 +59,7 @@ export async function generateDisplayPhoto(
 
   paintBackground(scene.context, random);
   if (options.text !== null) {
-    const paintDevice = technology === 'lcd' ? paintLcd : paintLed;
-    paintDevice(scene, panel);
+    DEVICE_PAINTERS[technology](scene, panel);
   } else if (random.getBoolean(0.35)) {
     paintDial(scene.context, random);
   }

@@ -4,6 +4,7 @@ import { createCaption, createIcon } from './icons';
 import { layOutRow } from './layOutRow';
 import {
   createBar,
+  getBottom,
   getRight,
   groupMarks,
   hasOverlap,
@@ -102,7 +103,13 @@ function createSecondaryMarks(
   const marks: Mark[] = [];
   function addMark(mark: Mark, side: Side, gap: number): void {
     const movedMark = moveBeside(random, mark, reading, side, gap);
-    if (!marks.some(other => hasOverlap(other, movedMark))) {
+    // Blurred, a caption at this height is a minus sign, and would teach the recognizer to ignore one.
+    const resemblesMinus =
+      side === 'left' &&
+      mark.width > 2 * mark.height &&
+      movedMark.y > 0.2 &&
+      getBottom(movedMark) < 0.75;
+    if (!resemblesMinus && !marks.some(other => hasOverlap(other, movedMark))) {
       marks.push(movedMark);
     }
   }
@@ -177,7 +184,7 @@ export function layOutPanel(random: Random, content: DisplayContent): Panel {
   const row = layOutRow(random, typeface, text, content);
   const textMark = { ...groupMarks(row.litMarks), y: 0, height: 1 };
   const unitSign =
-    content.unit || random.getBoolean(0.25)
+    content.unit || random.getBoolean(0.4)
       ? layOutUnitSign(random, typeface, row, content.unit)
       : null;
   const housingMarks = unitSign?.isOnHousing ? [unitSign.mark] : [];

@@ -4,6 +4,7 @@ import {
   emboldenMark,
   fadeMark,
   getRight,
+  groupMarks,
   moveMark,
   type Mark,
 } from './marks';
@@ -62,6 +63,28 @@ function createMinus(
   );
 }
 
+/** Some fridge panels mark a value above zero. Only its vertical bar tells this sign from a minus. */
+function createPlus(random: Random, { strokeWidth }: Typeface): Mark {
+  const side = random.getFloat(0.26, 0.48);
+  const thickness = Math.min(strokeWidth, side * 0.27);
+  const centerX = -random.getFloat(0.05, 0.25) - side / 2;
+  const square = createSquare(centerX, 0.5, side);
+  return groupMarks([
+    createBar({ ...square, y: 0.5 - thickness / 2, height: thickness }),
+    createBar({ ...square, x: centerX - thickness / 2, width: thickness }),
+  ]);
+}
+
+function createComma(point: Mark): Mark {
+  const tail = createBar({
+    x: point.x + point.width * 0.3,
+    y: point.y + point.height * 0.8,
+    width: point.width * 0.5,
+    height: point.height,
+  });
+  return groupMarks([point, tail]);
+}
+
 /** Lays out a number, a time or a word, one unit high. */
 export function layOutRow(
   random: Random,
@@ -116,10 +139,11 @@ export function layOutRow(
   characters.forEach((character, index) => {
     if (character === '.' || character === ':') {
       const dotYs = character === '.' ? [pointY] : [0.3, 0.7];
+      const dots = groupMarks(dotYs.map(y => createDot(cursorX - spacing, y)));
+      const isComma =
+        character === '.' && random.getBoolean(unlitCell ? 0.02 : 0.2);
       row.litMarks.push(
-        ...dotYs.map(y =>
-          fadeMark(createDot(cursorX - spacing, y), pointOpacity),
-        ),
+        fadeMark(isComma ? createComma(dots) : dots, pointOpacity),
       );
       cursorX += pointGap - spacing;
       return;
@@ -164,6 +188,9 @@ export function layOutRow(
     leadingCellCount = isInOwnCell
       ? Math.round(-minus.x / (cellWidth + spacing))
       : 0;
+  } else if (/^[\d.]+$/.test(text) && random.getBoolean(0.04)) {
+    row.litMarks.push(createPlus(random, typeface));
+    leadingCellCount = 0;
   }
   for (let cellIndex = 1; cellIndex <= leadingCellCount; cellIndex++) {
     addUnlitCell(-cellIndex * (cellWidth + spacing), 0, 1);

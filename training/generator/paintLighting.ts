@@ -7,8 +7,8 @@ import {
   type Color,
 } from './colors';
 import { createBar } from './marks';
-import type { Scene } from './paintDisplay';
 import { createClutter, scatterMark } from './paintSurroundings';
+import type { Scene } from './scene';
 
 /** Paints a soft-edged ellipse near the number. Radii are in digit heights. */
 function paintSpot(

@@ -108,6 +108,25 @@ export function paintBackground(context: Context, random: Random): void {
       2.5,
     );
   }
+  if (random.getBoolean(0.12)) {
+    paintTexture(context, random);
+  }
+}
+
+/** Fine, dense detail: frost, stains, small print or a patterned surface. */
+function paintTexture(context: Context, random: Random): void {
+  const colors = [pickSurfaceColor(random), pickSurfaceColor(random)];
+  const maxSide = random.getLogFloat(0.1, 0.5);
+  const fleckCount = random.getInteger(60, 300);
+  for (let index = 0; index < fleckCount; index++) {
+    const fleck = createBar({
+      x: 1 + random.getGaussian(1.8),
+      y: 0.5 + random.getGaussian(1),
+      width: random.getLogFloat(0.02, maxSide),
+      height: random.getLogFloat(0.02, maxSide),
+    });
+    paintMarks(context, [fleck], formatColor(random.pickItem(colors), 0.7));
+  }
 }
 
 function createButton(random: Random): Mark {
@@ -148,6 +167,9 @@ export function paintHousing(
     [createBar(body, random.getLogFloat(0.05, 1.5))],
     formatColor(color),
   );
+  if (!isFlush && panel.housingMarks.length === 0 && random.getBoolean(0.12)) {
+    paintTexture(context, random);
+  }
 
   const bezelCount = isFlush ? 0 : random.getInteger(0, 2);
   for (let index = 0; index < bezelCount; index++) {

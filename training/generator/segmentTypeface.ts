@@ -127,6 +127,58 @@ function mirrorPolygons(
   };
 }
 
+/** The outline of an 8 whose strokes bend around corners of `radius`. Its two holes need the even-odd rule. */
+function createCurvedOutline(
+  { width, strokeX, strokeY }: Geometry,
+  radius: number,
+): Path2D {
+  const holeRadius = Math.max(0, radius - strokeX);
+  const outline = new Path2D();
+  outline.roundRect(0, 0, width, 1, radius);
+  for (const y of [strokeY, 0.5 + strokeY / 2]) {
+    outline.roundRect(
+      strokeX,
+      y,
+      width - 2 * strokeX,
+      0.5 - 1.5 * strokeY,
+      holeRadius,
+    );
+  }
+  return outline;
+}
+
+/** Returns the segments, and the outline that clips them. */
+function pickSegmentShapes(
+  random: Random,
+  geometry: Geometry,
+): { basePolygons: BasePolygons; outline: Path2D } {
+  const { width, strokeX, strokeY } = geometry;
+  const style = random.pickWeighted({ mitred: 68, butted: 18, curved: 14 });
+  if (style === 'curved') {
+    const radius = width * random.getFloat(0.22, 0.45);
+    return {
+      // The outline trims these thicker segments back to the stroke width.
+      basePolygons: createMitredPolygons(random, {
+        ...geometry,
+        strokeX: strokeX + 0.25 * radius,
+        strokeY: strokeY + 0.25 * radius,
+      }),
+      outline: createCurvedOutline(geometry, radius),
+    };
+  }
+  const createPolygons =
+    style === 'mitred' ? createMitredPolygons : createButtedPolygons;
+  const outline = new Path2D();
+  outline.roundRect(
+    0,
+    0,
+    width,
+    1,
+    random.getBoolean(0.4) ? strokeX * random.getFloat(0.6, 1.6) : 0,
+  );
+  return { basePolygons: createPolygons(random, geometry), outline };
+}
+
 export function createSegmentTypeface(random: Random): Typeface {
   const width = (random.getFloat(0.28, 0.7) + random.getFloat(0.3, 0.7)) / 2;
   const strokeX = Math.min(random.getFloat(0.04, 0.18), width * 0.31);
@@ -138,14 +190,9 @@ export function createSegmentTypeface(random: Random): Typeface {
       ? 0
       : random.getFloat(0.006, width * random.pickItem([0.04, 0.09])),
   };
-  const createPolygons = random.getBoolean(0.8)
-    ? createMitredPolygons
-    : createButtedPolygons;
-  const polygons = mirrorPolygons(createPolygons(random, geometry), width);
+  const { basePolygons, outline } = pickSegmentShapes(random, geometry);
+  const polygons = mirrorPolygons(basePolygons, width);
   const slant = random.getBoolean(0.35) ? 0 : random.getFloat(0.03, 0.2);
-  const cornerRadius = random.getBoolean(0.4)
-    ? strokeX * random.getFloat(0.6, 1.6)
-    : 0;
 
   function createSegmentMark(segments: string): Mark {
     const path = new Path2D();
@@ -164,11 +211,7 @@ export function createSegmentTypeface(random: Random): Typeface {
       draw(context) {
         context.save();
         context.transform(1, 0, -slant, 1, slant / 2, 0);
-        if (cornerRadius > 0) {
-          context.beginPath();
-          context.roundRect(0, 0, width, 1, cornerRadius);
-          context.clip();
-        }
+        context.clip(outline, 'evenodd');
         context.fill(path);
         context.restore();
       },

@@ -10,9 +10,6 @@ const GENERATED_DISPLAYS: PicturedDisplay[] = [
   { text: 'dEF', unit: null },
 ];
 
-/** Draws a plain red LED panel. */
-const FIRST_SEED = 8;
-
 interface CameraPanelProps {
   settings: DeviceSettings;
   sendCommand: (command: DeviceCommand) => void;
@@ -22,7 +19,7 @@ export function CameraPanel({
   settings,
   sendCommand,
 }: CameraPanelProps): ReactElement {
-  const nextSeed = useRef(FIRST_SEED);
+  const nextSeed = useRef(1);
 
   function sendPicture(picture: Blob): void {
     const reader = new FileReader();

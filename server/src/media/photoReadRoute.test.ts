@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  generateDisplayPhoto,
-  type DisplayPhotoOptions,
-} from '../../../training/generator/generateDisplayPhoto';
+import type { DisplayContent } from '../../../training/generator/displayContent';
+import { generateDisplayPhoto } from '../../../training/generator/generateDisplayPhoto';
 import { signUpOwner, type TestMember } from '../testing/accounts';
 import { uploadMedia } from '../testing/media';
 import {
@@ -28,19 +26,19 @@ async function requestRead(mediaId: string) {
   ).json();
 }
 
-async function uploadDisplay(options: DisplayPhotoOptions): Promise<string> {
-  const { jpeg } = await generateDisplayPhoto(options);
+async function uploadDisplay(content: DisplayContent): Promise<string> {
+  const { jpeg } = await generateDisplayPhoto({ ...content, seed: 1 });
   return (await uploadMedia(testServer, owner, jpeg)).json().id;
 }
 
 test('an uploaded display is read', async () => {
-  const mediaId = await uploadDisplay({ text: '2.8', unit: 'C', seed: 8 });
+  const mediaId = await uploadDisplay({ text: '2.8', unit: 'C' });
 
   expect(await requestRead(mediaId)).toMatchObject({ valueC: 2.8 });
 });
 
 test('the response for a °F display includes the displayed number', async () => {
-  const mediaId = await uploadDisplay({ text: '38', unit: 'F', seed: 4 });
+  const mediaId = await uploadDisplay({ text: '38', unit: 'F' });
 
   expect(await requestRead(mediaId)).toMatchObject({
     valueC: 3.3,
@@ -50,7 +48,7 @@ test('the response for a °F display includes the displayed number', async () =>
 });
 
 test('valueC is null for a photo with no display', async () => {
-  const mediaId = await uploadDisplay({ text: null, unit: null, seed: 1 });
+  const mediaId = await uploadDisplay({ text: null, unit: null });
 
   expect(await requestRead(mediaId)).toMatchObject({ valueC: null });
 });

@@ -2,7 +2,9 @@ import { MAX_TEMPERATURE_C, MIN_TEMPERATURE_C } from '@frimas/domain/limits';
 import { convertFahrenheitToCelsius } from '@frimas/domain/readings/fahrenheit';
 import type { Recognition } from './recognizeText';
 
-const MIN_CONFIDENCE = 0.9;
+// Both thresholds are calibrated on generated displays: see docs/photo-reader.md.
+const MIN_CONFIDENCE = 0.7;
+const MAX_OMISSION_PROBABILITY = 0.1;
 
 /** Kitchen thermometers show at most one decimal, so a second one suggests a misread. */
 const TEMPERATURE_PATTERN = /^-?\d{1,3}(\.\d)?$/;
@@ -37,6 +39,20 @@ function getMeanProbability(
   );
 }
 
+/** Unlike the arithmetic mean, it is close to 0 when a single crop rules `key` out. */
+function getGeometricMeanProbability(
+  distributions: Map<string, number>[],
+  key: string,
+): number {
+  return (
+    distributions.reduce(
+      (product, distribution) => product * (distribution.get(key) ?? 0),
+      1,
+    ) **
+    (1 / distributions.length)
+  );
+}
+
 function findMostProbable(distributions: Map<string, number>[]): string {
   return distributions
     .flatMap(distribution => [...distribution.keys()])
@@ -46,6 +62,34 @@ function findMostProbable(distributions: Map<string, number>[]): string {
         ? key
         : best,
     );
+}
+
+/** The probability that the display has a minus sign or a decimal point that `text` lacks. */
+function getOmissionProbability(
+  distributions: Map<string, number>[],
+  text: string,
+): number {
+  const pointVariants = [...text].map(
+    (_, index) => `${text.slice(0, index)}.${text.slice(index)}`,
+  );
+  return [`-${text}`, ...pointVariants].reduce(
+    (sum, variant) => sum + getMeanProbability(distributions, variant),
+    0,
+  );
+}
+
+/** Digits alone can be valid upside down, as 6 and 9 are. A sign, a point or a unit shows which way is up. */
+export function hasOrientationCue(recognitions: Recognition[]): boolean {
+  const text = findMostProbable(
+    recognitions.map(recognition => recognition.textProbabilities),
+  );
+  const unit = findMostProbable(
+    recognitions.map(recognition => recognition.unitProbabilities),
+  );
+  return (
+    TEMPERATURE_PATTERN.test(text) &&
+    (/[-.]/.test(text) || unit === 'C' || unit === 'F')
+  );
 }
 
 /** Proposes a temperature only if the crops agree on both its text and its scale. */
@@ -66,17 +110,16 @@ export function decideProposal(recognitions: Recognition[]): DisplayProposal {
     return NO_PROPOSAL;
   }
 
-  // "°C" and no unit give the same value, so doubt between those two does not count.
-  const scaleProbability =
-    unit === 'F'
-      ? getMeanProbability(units, 'F')
-      : getMeanProbability(units, 'C') + getMeanProbability(units, '');
+  // Only °F changes the value, so doubt among the other units does not count.
+  const fahrenheitProbability = getMeanProbability(units, 'F');
   const confidence = Math.min(
-    getMeanProbability(texts, text),
-    scaleProbability,
-    1,
+    getGeometricMeanProbability(texts, text),
+    unit === 'F' ? fahrenheitProbability : 1 - fahrenheitProbability,
   );
-  if (confidence < MIN_CONFIDENCE) {
+  if (
+    confidence < MIN_CONFIDENCE ||
+    getOmissionProbability(texts, text) > MAX_OMISSION_PROBABILITY
+  ) {
     return { ...NO_PROPOSAL, confidence };
   }
   return {

@@ -35,7 +35,7 @@ async function loadNetwork(
   );
   const size = modelFormat[name];
   return async (photo, view) => {
-    const pixels = new Tensor(cropView(photo, view, size), [
+    const pixels = new Tensor(await cropView(photo, view, size), [
       1,
       size.height,
       size.width,

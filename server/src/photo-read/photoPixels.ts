@@ -1,7 +1,9 @@
 import sharp from 'sharp';
 import { getPhotoPoint, type RotatedBox } from './rotatedBox';
 
-const MAX_SIDE_PX = 960;
+const MAX_SIDE_PX = 640;
+/** With a longer step, a thin stroke could fall between two samples. */
+const MAX_SAMPLE_STEP_PX = 1.4;
 export const CHANNEL_COUNT = 3;
 
 export interface Size {
@@ -75,31 +77,41 @@ function interpolateChannel(
   return top * (1 - bottomWeight) + bottom * bottomWeight;
 }
 
-/** Resamples `view` to `size`. A larger view is supersampled, so that no thin stroke falls between samples. */
-export function cropView(
+async function shrinkPhoto(photo: Photo, scale: number): Promise<Photo> {
+  const width = Math.ceil(photo.width * scale);
+  const height = Math.ceil(photo.height * scale);
+  const pixels = await sharp(photo.pixels, {
+    raw: { width: photo.width, height: photo.height, channels: CHANNEL_COUNT },
+  })
+    .resize(width, height, { fit: 'fill', kernel: 'cubic' })
+    .raw()
+    .toBuffer();
+  return { ...photo, pixels, width, height };
+}
+
+/** Resamples `view` to `size`. */
+export async function cropView(
   photo: Photo,
   view: RotatedBox,
   size: Size,
-): Float32Array {
-  const supersampling = Math.max(1, Math.round(view.height / size.height));
-  const columnCount = size.width * supersampling;
-  const rowCount = size.height * supersampling;
+): Promise<Float32Array> {
+  const scale = (MAX_SAMPLE_STEP_PX * size.height) / view.height;
+  const source = scale < 1 ? await shrinkPhoto(photo, scale) : photo;
   const crop = new Float32Array(size.width * size.height * CHANNEL_COUNT);
-  const sampleWeight = 1 / supersampling ** 2;
-  for (let row = 0; row < rowCount; row++) {
-    const offsetY = ((row + 0.5) / rowCount - 0.5) * view.height;
+  for (let row = 0; row < size.height; row++) {
+    const offsetY = ((row + 0.5) / size.height - 0.5) * view.height;
     const start = getPhotoPoint(view, -view.width / 2, offsetY);
     const end = getPhotoPoint(view, view.width / 2, offsetY);
-    for (let column = 0; column < columnCount; column++) {
-      const fraction = (column + 0.5) / columnCount;
-      const x = start.x + (end.x - start.x) * fraction;
-      const y = start.y + (end.y - start.y) * fraction;
-      const pixelIndex =
-        Math.floor(row / supersampling) * size.width +
-        Math.floor(column / supersampling);
+    for (let column = 0; column < size.width; column++) {
+      const fraction = (column + 0.5) / size.width;
+      const x =
+        ((start.x + (end.x - start.x) * fraction) * source.width) / photo.width;
+      const y =
+        ((start.y + (end.y - start.y) * fraction) * source.height) /
+        photo.height;
       for (let channel = 0; channel < CHANNEL_COUNT; channel++) {
-        crop[pixelIndex * CHANNEL_COUNT + channel]! +=
-          interpolateChannel(photo, x, y, channel) * sampleWeight;
+        crop[(row * size.width + column) * CHANNEL_COUNT + channel] =
+          interpolateChannel(source, x, y, channel);
       }
     }
   }

@@ -1,5 +1,6 @@
 import {
   decideProposal,
+  hasOrientationCue,
   NO_PROPOSAL,
   type DisplayProposal,
 } from './decideProposal';
@@ -9,18 +10,25 @@ import { decodePhoto, type Photo } from './photoPixels';
 import { recognizeText } from './recognizeText';
 import { getPhotoPoint, type RotatedBox } from './rotatedBox';
 
-const MIN_LOCATION_PROBABILITY = 0.6;
+const MIN_LOCATION_PROBABILITY = 0.75;
 
-/** In digit heights. */
-const MIN_EDGE_MARGIN = 0.05;
+/** In digit heights. The left margin is wide enough to show the end of a minus sign. */
+const MIN_LEFT_MARGIN = 0.25;
+const MIN_RIGHT_MARGIN = 0.08;
 
-/** Text that reaches a side of the photo may have lost a digit or its minus sign. */
+/** Text near a side of the photo may have lost a digit or its minus sign. */
 function isCutOff(box: RotatedBox, photo: Photo): boolean {
-  const reach = box.width / 2 + MIN_EDGE_MARGIN * box.height;
-  return (
-    getPhotoPoint(box, -reach, 0).x < 0 ||
-    getPhotoPoint(box, reach, 0).x > photo.width
+  const left = getPhotoPoint(
+    box,
+    -box.width / 2 - MIN_LEFT_MARGIN * box.height,
+    0,
   );
+  const right = getPhotoPoint(
+    box,
+    box.width / 2 + MIN_RIGHT_MARGIN * box.height,
+    0,
+  );
+  return left.x < 0 || right.x > photo.width;
 }
 
 /** Reads one photo on the calling thread. */
@@ -36,5 +44,14 @@ export async function readDisplay(
   if (probability < MIN_LOCATION_PROBABILITY || isCutOff(box, photo)) {
     return NO_PROPOSAL;
   }
-  return decideProposal(await recognizeText(networks, photo, box));
+  const recognitions = await recognizeText(networks, photo, box);
+  const isUpsideDown =
+    !hasOrientationCue(recognitions) &&
+    hasOrientationCue(
+      await recognizeText(networks, photo, {
+        ...box,
+        angle: box.angle + Math.PI,
+      }),
+    );
+  return isUpsideDown ? NO_PROPOSAL : decideProposal(recognitions);
 }
