@@ -202,3 +202,48 @@ test.each([
     expectedTypes,
   );
 });
+
+describe('maxScheduledDate', () => {
+  const maxScheduledDate = '2026-03-02';
+
+  test('keeps maintenance scheduled on that date', async () => {
+    const events = await storeRecords('maintenanceEvent', [
+      createMaintenanceEvent({ kind: 'scheduled', date: maxScheduledDate }),
+    ]);
+
+    expect(listIds(await listAllEntries({ maxScheduledDate }))).toEqual(
+      listIds(events),
+    );
+  });
+
+  test.each([
+    ['reading', createReading({ takenAt: '2026-03-09T14:00:00.000Z' })],
+    ['maintenanceEvent', createMaintenanceEvent({ date: '2026-03-09' })],
+  ])(
+    'keeps a %s that a skewed clock dated later',
+    async (entityType, record) => {
+      await storeRecords(entityType, [record]);
+
+      expect(listIds(await listAllEntries({ maxScheduledDate }))).toEqual([
+        record.id,
+      ]);
+    },
+  );
+
+  test('omits maintenance that a correction postponed beyond it', async () => {
+    const original = createMaintenanceEvent({
+      kind: 'scheduled',
+      date: maxScheduledDate,
+    });
+    await storeRecords('maintenanceEvent', [
+      original,
+      createMaintenanceEvent({
+        kind: 'scheduled',
+        date: '2026-03-09',
+        amendsId: original.id,
+      }),
+    ]);
+
+    expect(await listAllEntries({ maxScheduledDate })).toEqual([]);
+  });
+});

@@ -35,15 +35,22 @@ export interface HistoryPage {
   nextEndDate: string | null;
 }
 
-interface PageQuery extends HistoryFilter {
+export interface HistoryQuery extends HistoryFilter {
+  /** Omits the maintenance scheduled after this date. */
+  maxScheduledDate?: string;
+}
+
+interface PageQuery extends HistoryQuery {
   range: DateRange;
   timezone: string;
 }
 
 function buildFilterCondition(
   entityType: CorrectableType,
-  { range, applianceId, isOutOfRangeOnly, timezone }: PageQuery,
+  query: PageQuery,
 ): RawBuilder<unknown> {
+  const { range, applianceId, isOutOfRangeOnly, maxScheduledDate, timezone } =
+    query;
   const conditions = [buildRangeCondition(entityType, range, timezone)];
   if (applianceId !== null) {
     conditions.push(sql`applianceId = ${applianceId}`);
@@ -52,7 +59,18 @@ function buildFilterCondition(
     // A literal, because SQLite matches it against the partial indexes' own condition.
     conditions.push(sql`inRange = 0`);
   }
+  if (entityType === 'maintenanceEvent' && maxScheduledDate !== undefined) {
+    conditions.push(sql`(kind != 'scheduled' OR date <= ${maxScheduledDate})`);
+  }
   return sql.join(conditions, sql` AND `);
+}
+
+function isScheduledAfter(entry: LocalEntry, date: string): boolean {
+  return (
+    entry.entityType === 'maintenanceEvent' &&
+    entry.current.kind === 'scheduled' &&
+    entry.date > date
+  );
 }
 
 /** Returns the date of the `PAGE_ROW_COUNT`th newest matching row, or `undefined` when there are fewer. It reads only indexes. */
@@ -82,7 +100,7 @@ async function listMatchingEntries(
   database: Database,
   query: PageQuery,
 ): Promise<LocalEntry[]> {
-  const { range, isOutOfRangeOnly, timezone } = query;
+  const { range, isOutOfRangeOnly, maxScheduledDate, timezone } = query;
   const entriesByType: LocalEntry[][] = [];
   for (const entityType of listFilteredTypes(query)) {
     const condition = buildFilterCondition(entityType, query);
@@ -95,6 +113,9 @@ async function listMatchingEntries(
     .flat()
     .filter(({ date }) => range.startDate <= date && date <= range.endDate)
     .filter(entry => !isOutOfRangeOnly || isOutOfRangeEntry(entry))
+    .filter(
+      entry => !maxScheduledDate || !isScheduledAfter(entry, maxScheduledDate),
+    )
     .sort((first, second) => compareEntries(second, first));
 }
 
@@ -122,16 +143,16 @@ async function readPage(
       });
 }
 
-/** Returns the newest entries that match `filter`, up to `endDate`, which is `null` for the first page. */
+/** Returns the newest entries that match `query`, up to `endDate`, which is `null` for the first page. */
 export function loadHistoryPage(
   database: Database,
-  filter: HistoryFilter,
+  query: HistoryQuery,
   endDate: string | null,
 ): Promise<HistoryPage> {
-  const range = filter.range ?? UNBOUNDED_RANGE;
+  const range = query.range ?? UNBOUNDED_RANGE;
   return database.transaction().execute(async transaction =>
     readPage(transaction, {
-      ...filter,
+      ...query,
       range: { ...range, endDate: endDate ?? range.endDate },
       timezone: await readTimezone(transaction),
     }),

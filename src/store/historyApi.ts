@@ -1,5 +1,4 @@
 import type { NamedRecords } from '@frimas/domain/history/describeEntry';
-import type { HistoryFilter } from '@frimas/domain/history/historyFilter';
 import { CORRECTABLE_TYPES } from '@frimas/domain/records/entities';
 import {
   findEntry,
@@ -9,14 +8,18 @@ import {
   type EntryKey,
   type LocalEntry,
 } from '../database/historyEntries';
-import { loadHistoryPage, type HistoryPage } from '../database/historyPage';
+import {
+  loadHistoryPage,
+  type HistoryPage,
+  type HistoryQuery,
+} from '../database/historyPage';
 import { baseApi, createQueryFn } from './baseApi';
 
 export const historyApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listHistory: build.infiniteQuery<
       HistoryPage,
-      HistoryFilter,
+      HistoryQuery,
       { endDate: string | null }
     >({
       infiniteQueryOptions: {

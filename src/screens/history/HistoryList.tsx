@@ -55,7 +55,11 @@ export function HistoryList({
 }: HistoryListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const query = useListHistoryInfiniteQuery(filter);
+  const query = useListHistoryInfiniteQuery({
+    ...filter,
+    // Otherwise the scheduled maintenance of every appliance would precede today's entries.
+    maxScheduledDate: isEmptyFilter(filter) ? context.currentDate : undefined,
+  });
   const rows = useMemo(() => listRows(query.data?.pages ?? []), [query.data]);
   const requestNextPage = useNextPageRequest(query);
 

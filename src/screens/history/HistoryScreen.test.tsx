@@ -1,5 +1,6 @@
 import {
   createAppliance,
+  createMaintenanceEvent,
   createReading,
 } from '@frimas/domain/testing/factories';
 import { HOUR_MS } from '@frimas/domain/time/calendar';
@@ -69,4 +70,40 @@ test('an entry flagged for clock skew gives the size of the skew', async () => {
   await user.press(await screen.findByText('Horloge décalée'));
 
   expect(await screen.findByText('En retard de 1 h 30 min')).toBeOnTheScreen();
+});
+
+describe('maintenance scheduled after today', () => {
+  const description = 'Visite du frigoriste';
+
+  beforeEach(() =>
+    upsertRecords(
+      device.runtime.database,
+      'maintenanceEvent',
+      [
+        createMaintenanceEvent({
+          kind: 'scheduled',
+          date: '2026-03-03',
+          description,
+        }),
+      ],
+      'synced',
+    ),
+  );
+
+  test('is omitted while no filter is set', async () => {
+    await openHistory();
+
+    await screen.findByText('3,5 °C');
+
+    expect(screen.queryByText(description)).toBeNull();
+  });
+
+  test('is listed under the maintenance filter', async () => {
+    const user = await openHistory();
+
+    await user.press(await screen.findByLabelText('Type'));
+    await user.press(await screen.findByLabelText('Entretien'));
+
+    expect(await screen.findByText(description)).toBeOnTheScreen();
+  });
 });
