@@ -1,7 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { DefaultHeaderActionContext } from '../../components/DefaultHeaderActionContext';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import type { CropRegion } from '../../services/Camera';
@@ -24,6 +25,7 @@ const PHOTO_HEIGHT_FRACTION = 0.26;
 export function PhotoReadScreen(props: PhotoReadProps): ReactElement {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
+  const defaultHeaderAction = useContext(DefaultHeaderActionContext);
   const { photo, entry } = props;
   usePreventRemove(true, () => photo.setStep(null));
 
@@ -48,11 +50,14 @@ export function PhotoReadScreen(props: PhotoReadProps): ReactElement {
       backgroundColor="surface"
       contentStyle={styles.content}
       headerAction={
-        <IconButton
-          icon="trash-outline"
-          label={t('photo.remove')}
-          onPress={photo.removePhoto}
-        />
+        <>
+          {defaultHeaderAction}
+          <IconButton
+            icon="trash-outline"
+            label={t('photo.remove')}
+            onPress={photo.removePhoto}
+          />
+        </>
       }
       footer={<ReviewButtons {...props} />}
     >

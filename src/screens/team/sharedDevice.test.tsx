@@ -142,6 +142,19 @@ test('a change of author keeps the typed value', async () => {
   await waitForRecord('reading', { takenBy: LUIS.id, valueC: 3 });
 });
 
+test('the photo review shows the selected member', async () => {
+  await openFromToday('Chambre froide');
+  await pressButton('Amina');
+
+  await pressButton('Lire par photo');
+  await pressButton('Prendre la photo');
+  await screen.findByText('Lecture par photo');
+
+  expect(
+    await screen.findByLabelText('Amina, changer de personne'),
+  ).toBeVisible();
+});
+
 test('the next round asks for the author again', async () => {
   await openFromToday('Assainir les comptoirs');
   await pressButton('Amina');
