@@ -29,6 +29,11 @@ export function hasErrorCode(
   );
 }
 
+/** The server may or may not have handled an unanswered request. */
+export function isUnanswered(error: unknown): boolean {
+  return error instanceof RequestError && error.failure.kind !== 'refused';
+}
+
 /** React Native's `AbortSignal` has no `throwIfAborted`. */
 export function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) {

@@ -14,6 +14,7 @@ import { countQueuedItems } from '../database/queueCounts';
 import type { Database } from '../database/schema';
 import type { DeviceServices } from '../services/DeviceServices';
 import { clearDeviceContent } from './clearDeviceContent';
+import { createAccountDeleter } from './createAccountDeleter';
 import { createSession, type Session } from './createSession';
 import {
   createCredentials,
@@ -45,6 +46,8 @@ export interface AccountManager {
   updateProfile(update: ProfileUpdate): Promise<void>;
   /** Deletes the restaurant's data from the device. The user stays signed in, with no restaurant. */
   clearRestaurant(): Promise<void>;
+  /** Deletes the account on the server. The device keeps its data until `signOut`. */
+  deleteAccount(): Promise<void>;
   signOut(): Promise<void>;
 }
 
@@ -66,6 +69,7 @@ export function createAccountManager({
   onDataClear,
 }: AccountManagerOptions): AccountManager {
   const { keystore, clock, crashReporter } = services;
+  const deleteAccount = createAccountDeleter();
   let account = DEFAULT_DEVICE_STATE.account;
   let session = createAccountSession();
   let unconfirmedResponse: SessionResponse | null = null;
@@ -209,6 +213,8 @@ export function createAccountManager({
           account.user && { ...account.user, restaurantId: null, role: null },
         ),
       ),
+
+    deleteAccount: () => deleteAccount(session),
 
     signOut: () =>
       replaceSession(async () => {

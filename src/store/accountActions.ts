@@ -1,4 +1,4 @@
-import { patchAccount, requestAccountDeletion } from '../api/account';
+import { patchAccount } from '../api/account';
 import { requestRestaurantDeletion } from '../api/restaurants';
 import { createAppThunk } from './createAppThunk';
 
@@ -17,7 +17,7 @@ export const changeDisplayName = createAppThunk(
 export const deleteAccount = createAppThunk(
   'account/deleteAccount',
   async ({ accountManager }) => {
-    await requestAccountDeletion(accountManager.getSession().accountClient);
+    await accountManager.deleteAccount();
     await accountManager.signOut();
   },
 );

@@ -1,12 +1,12 @@
-import { ENTITY_TYPES } from '@frimas/domain/records/entities';
+import { sql } from 'kysely';
 import { getInstant } from '../clock';
-import { RECORD_TABLES } from '../sync/recordTables';
 import {
   signIn,
   signUpOwner,
   signUpStaff,
   type TestMember,
 } from '../testing/accounts';
+import { SMALL_PNG, uploadMedia } from '../testing/media';
 import { createSampleChanges } from '../testing/sampleChanges';
 import { pullPage, pushChanges } from '../testing/sync';
 import {
@@ -108,25 +108,33 @@ describe('deleting the restaurant', () => {
     return sendRequest(testServer, owner, 'DELETE /restaurant');
   }
 
-  test('deletes its records of every type', async () => {
+  async function listTablesWithRestaurantRows() {
+    const { database } = testServer;
+    const tableNames: string[] = [];
+    for (const { name } of await database.introspection.getTables()) {
+      const { rows } = await sql`
+        select from ${sql.table(name)} as record
+        where record::text like ${`%${owner.restaurant.id}%`}`.execute(
+        database,
+      );
+      if (rows.length > 0) {
+        tableNames.push(name);
+      }
+    }
+    return tableNames;
+  }
+
+  test('leaves its id in no table but sessions', async () => {
     await pushChanges(
       testServer,
       owner,
       createSampleChanges(owner, getInstant(testServer.clock)),
     );
+    await uploadMedia(testServer, owner, SMALL_PNG);
 
     await deleteRestaurant();
 
-    const rows = await Promise.all(
-      ENTITY_TYPES.map(entityType =>
-        testServer.database
-          .selectFrom(RECORD_TABLES[entityType].tableName)
-          .selectAll()
-          .where('restaurantId', '=', owner.restaurant.id)
-          .execute(),
-      ),
-    );
-    expect(rows.flat()).toEqual([]);
+    expect(await listTablesWithRestaurantRows()).toEqual(['sessions']);
   });
 
   test("ends its staff's access", async () => {
