@@ -59,3 +59,12 @@ test('the Offline switch disconnects the app', async ({ page, demo }) => {
 
   await expect(app.getByText('Hors ligne')).toBeVisible();
 });
+
+test('the tablet login asks who is logging', async ({ page, demo }) => {
+  const app = page.getByTitle('Device 1').contentFrame();
+  await page.getByRole('button', { name: demo.tablet.user.email }).click();
+
+  await app.getByRole('button', { name: 'Frigo du bar' }).first().click();
+
+  await expect(app.getByText('Qui remplit le registre?')).toBeVisible();
+});

@@ -198,3 +198,23 @@ test("a staff member's out-of-range reading reaches the owner's inbox", async ({
     }),
   );
 });
+
+test('an app restart does not repeat the banner of a notification', async ({
+  openDevice,
+  owner,
+  clock,
+}) => {
+  const device = await openDevice(owner);
+  const banner = device.page.locator('.notifications button');
+  await logReading(device.page, 'Walk-in', '3');
+  await expect(getTodayRow(device.page, 'Walk-in')).toContainText(
+    'Synchronisé',
+  );
+  await clock.advanceTime(HOUR_MS);
+  await banner.waitFor({ state: 'attached' });
+
+  await device.restartApp();
+  await device.page.getByRole('tab', { name: 'Aujourd’hui' }).waitFor();
+
+  await expect(banner).toHaveCount(0);
+});

@@ -43,6 +43,8 @@ export interface DeviceState {
   isInForeground: boolean;
   cameraPictureUri: string | null;
   displayedNotifications: ReminderNotification[];
+  /** The notifications displayed before the app was last opened. They get no banner over it. */
+  backgroundNotificationIds: string[];
   scheduledNotifications: LocalReminder[];
   /** The content of the open share sheet. */
   sharedItem: SharedItem | null;

@@ -12,6 +12,10 @@ export function SystemOverlay({
   runCommand,
 }: Pick<PreviewDevice, 'runCommand'>): ReactElement {
   const state = useDeviceState();
+  const visibleNotifications = state.displayedNotifications.filter(
+    ({ id }) =>
+      !state.isInForeground || !state.backgroundNotificationIds.includes(id),
+  );
   const openApp = (): Promise<void> =>
     runCommand({ type: 'setForeground', isInForeground: true });
 
@@ -23,7 +27,7 @@ export function SystemOverlay({
         </div>
       )}
       <div className="notifications" data-transient={state.isInForeground}>
-        {state.displayedNotifications.map(({ id, title, body }) => (
+        {visibleNotifications.map(({ id, title, body }) => (
           <button
             key={id}
             onClick={() => runCommand({ type: 'openNotification', id })}

@@ -22,6 +22,7 @@ let deviceState: DeviceState = {
   isInForeground: true,
   cameraPictureUri: null,
   displayedNotifications: [],
+  backgroundNotificationIds: [],
   scheduledNotifications: [],
   sharedItem: null,
   requestedPermission: null,

@@ -5,6 +5,8 @@ import iconFontUri from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'
 import { createRoot } from 'react-dom/client';
 import App from '../../../App';
 import { getRuntime } from '../../../src/runtime';
+import { updatePreferences } from '../../../src/store/preferencesSlice';
+import { TEST_LOGINS } from '../../demo/testLogins';
 import { fetchEnvironmentState } from '../controlApi';
 import {
   PENDING_SESSION_STORAGE_KEY,
@@ -58,6 +60,9 @@ async function startPhone(): Promise<void> {
     const runtime = getRuntime(services);
     await runtime.loadState();
     await runtime.accountManager.signIn(pendingSession);
+    if (pendingSession.user.email === TEST_LOGINS.tablet.email) {
+      await runtime.store.dispatch(updatePreferences({ isSharedDevice: true }));
+    }
   }
 
   const device: PreviewDevice = {

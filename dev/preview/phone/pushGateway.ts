@@ -44,6 +44,13 @@ async function restoreNotifications(
   }
 }
 
+async function dismissBanners(gateway: FakePushGateway): Promise<void> {
+  const notifications = await gateway.listDisplayed();
+  updateDeviceState({
+    backgroundNotificationIds: notifications.map(({ id }) => id),
+  });
+}
+
 /** The fake gateway, with this device's permission and with notifications that survive an app restart. */
 export async function createPreviewPushGateway(
   clock: Clock,
@@ -58,6 +65,10 @@ export async function createPreviewPushGateway(
   );
   gateway.subscribe(() => saveNotifications(gateway));
   await restoreNotifications(gateway, clock);
+  observeDeviceState(
+    ({ isInForeground }) => isInForeground,
+    () => dismissBanners(gateway),
+  );
   return {
     ...gateway,
     requestPermission: () => requestPermission('notificationPermission'),
