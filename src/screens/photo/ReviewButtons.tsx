@@ -60,7 +60,7 @@ export function ReviewButtons({
 
   return (
     <>
-      <ButtonRow>
+      <ButtonRow isSingleRow>
         <Button
           variant={onSaveAndNext ? 'secondary' : 'primary'}
           label={t('common.confirm')}

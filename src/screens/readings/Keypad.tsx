@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: sizes.touchTarget,
+    // `hitSlop` adds the gap back to the touch target.
+    minHeight: sizes.touchTarget - KEY_GAP,
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colors.border,

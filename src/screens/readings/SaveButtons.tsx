@@ -26,7 +26,7 @@ export function SaveButtons({
   const isDisabled = !isValueValid || entry.step.name === 'question';
 
   return (
-    <ButtonRow>
+    <ButtonRow isSingleRow>
       <Button
         label={t('common.save')}
         variant={onSaveAndNext ? 'secondary' : 'primary'}

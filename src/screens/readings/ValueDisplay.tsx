@@ -7,7 +7,8 @@ import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -15,6 +16,13 @@ import { useLocale } from '../../i18n/useLocale';
 import { colors, tones, type Tone } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
 import type { MeasuredAppliance, ReadingFields } from './useReadingEntry';
+
+/** Below this safe-area height, the value shrinks so that the whole keypad fits. */
+const COMPACT_HEIGHT_PX = 600;
+const VALUE_SIZES = {
+  regular: { fontSize: 64, lineHeight: 72 },
+  compact: { fontSize: 44, lineHeight: 50 },
+};
 
 interface ValueStatus {
   tone: Tone;
@@ -71,6 +79,10 @@ export function ValuePanel({
   const valueLabel = value
     ? t('readings.valueLabel', { value })
     : t('readings.emptyValueLabel');
+  const insets = useSafeAreaInsets();
+  const heightPx = useWindowDimensions().height - insets.top - insets.bottom;
+  const valueSize =
+    heightPx < COMPACT_HEIGHT_PX ? VALUE_SIZES.compact : VALUE_SIZES.regular;
   useAnnouncement(value && `${valueLabel}, ${t(labelKey)}`);
 
   return (
@@ -79,9 +91,13 @@ export function ValuePanel({
         accessible
         role="img"
         aria-label={valueLabel}
-        style={styles.valueRow}
+        style={[styles.valueRow, { height: valueSize.lineHeight }]}
       >
-        <Text color={foreground} allowFontScaling={false} style={styles.value}>
+        <Text
+          color={foreground}
+          allowFontScaling={false}
+          style={[styles.value, valueSize]}
+        >
           {value}
         </Text>
         {value === '' && <View style={styles.caret} />}
@@ -118,8 +134,6 @@ export function ValueDisplay({
   return <ValuePanel valueText={valueText} appliance={appliance} />;
 }
 
-const VALUE_LINE_HEIGHT = 72;
-
 const styles = StyleSheet.create({
   display: {
     flexGrow: 1,
@@ -133,11 +147,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    height: VALUE_LINE_HEIGHT,
   },
   value: {
-    fontSize: 64,
-    lineHeight: VALUE_LINE_HEIGHT,
     fontWeight: '700',
     fontVariant: ['tabular-nums'],
   },
