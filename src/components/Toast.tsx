@@ -21,11 +21,15 @@ import {
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-type ToastTone = 'success' | 'danger';
+type ToastTone = 'success' | 'warning' | 'danger';
 type ShowToast = (message: string, tone?: ToastTone) => void;
 
-const DURATIONS_MS = { success: 2000, danger: 5000 };
-const ICONS = { success: 'checkmark-circle', danger: 'alert-circle' } as const;
+const DURATIONS_MS = { success: 2000, warning: 3000, danger: 5000 };
+const ICONS = {
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+} as const;
 
 const ToastContext = createContext<ShowToast | null>(null);
 

@@ -20,6 +20,7 @@ export const readingsEn: typeof readingsFr = {
   noteAdded: 'Note added',
   saveAndNext: 'Save and next',
   saved: '{{name}}: {{value}} saved',
+  savedOutOfRange: '{{name}}: {{value}} (out of range) saved',
   correctiveAction: {
     title: 'Corrective action',
     message: '{{value}} is out of range ({{range}}). What did you do?',

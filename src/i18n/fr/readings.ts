@@ -14,6 +14,7 @@ export const readingsFr = {
   noteAdded: 'Note ajoutée',
   saveAndNext: 'Enregistrer et suivant',
   saved: '{{name}} : {{value}} enregistré',
+  savedOutOfRange: '{{name}} : {{value}} (hors limites) enregistré',
   correctiveAction: {
     title: 'Mesure corrective',
     message: '{{value}} est hors limites ({{range}}). Qu’avez-vous fait?',

@@ -1,4 +1,5 @@
 import { formatTemperature } from '@frimas/domain/format/temperature';
+import { isInRange } from '@frimas/domain/readings/safeRange';
 import type { Appliance } from '@frimas/domain/records/appliance';
 import { getRecordTimeMs } from '@frimas/domain/time/clockSkew';
 import { useRef, type ReactElement } from 'react';
@@ -53,6 +54,18 @@ export function LogReadingForm({
     entry.submitValue();
   }
 
+  function showSavedToast(valueC: number): void {
+    const texts = {
+      name: appliance.name,
+      value: formatTemperature(valueC, locale),
+    };
+    if (isInRange(valueC, appliance)) {
+      showToast(t('readings.saved', texts));
+    } else {
+      showToast(t('readings.savedOutOfRange', texts), 'warning');
+    }
+  }
+
   async function saveReading(values: ReadingValues): Promise<void> {
     const nowMs = clock.getNowMs();
     const takenAtMs = getRecordTimeMs(nowMs, latestReadingAtMs);
@@ -72,12 +85,7 @@ export function LogReadingForm({
         },
       },
     ]).unwrap();
-    showToast(
-      t('readings.saved', {
-        name: appliance.name,
-        value: formatTemperature(values.valueC, locale),
-      }),
-    );
+    showSavedToast(values.valueC);
     afterSave.current();
   }
 

@@ -100,6 +100,18 @@ test('Retype clears a suspected value', async () => {
   expect(screen.getByLabelText('Aucune température saisie')).toBeVisible();
 });
 
+test('the confirmation of an out-of-range reading says so', async () => {
+  await openLogReading();
+  await submitTemperature('7');
+
+  await pressButton('Aliments jetés');
+  await pressButton('Enregistrer');
+
+  expect(
+    await screen.findByText(/\(hors limites\) enregistré$/),
+  ).toBeOnTheScreen();
+});
+
 test('the corrective action "other" requires text', async () => {
   await openLogReading();
   await submitTemperature('7');
