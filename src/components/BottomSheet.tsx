@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -17,6 +17,7 @@ import {
   sizes,
   spacing,
 } from '../theme/layout';
+import { DiscardChangesDialog } from './form/DiscardChangesDialog';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { ModalOverlay } from './ModalOverlay';
@@ -36,12 +37,25 @@ interface SheetContentProps {
 
 interface BottomSheetProps extends SheetContentProps {
   isVisible?: boolean;
+  /** Asks for confirmation before the user closes the sheet. */
+  isDirty?: boolean;
 }
 
 export function BottomSheet({
   isVisible = true,
+  isDirty = false,
+  onClose,
+  children,
   ...contentProps
 }: BottomSheetProps): ReactElement | null {
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = isDirty ? () => setIsConfirmingDiscard(true) : onClose;
+
+  function confirmDiscard(): void {
+    setIsConfirmingDiscard(false);
+    onClose();
+  }
+
   if (!isVisible) {
     return null;
   }
@@ -49,9 +63,17 @@ export function BottomSheet({
     <ModalOverlay
       label={contentProps.title}
       justifyContent="flex-end"
-      onClose={contentProps.onClose}
+      onClose={requestClose}
     >
-      <SheetContent {...contentProps} />
+      <SheetContent {...contentProps} onClose={requestClose}>
+        {children}
+        {isConfirmingDiscard && (
+          <DiscardChangesDialog
+            onConfirm={confirmDiscard}
+            onCancel={() => setIsConfirmingDiscard(false)}
+          />
+        )}
+      </SheetContent>
     </ModalOverlay>
   );
 }

@@ -56,9 +56,12 @@ export function ClosureSheet({
         params: { limit: MAX_CLOSED_DATE_COUNT },
       },
     );
-  const { control, handleSubmit, watch } = useZodForm(closureSchema, {
-    endDate: null,
-  });
+  const { control, formState, handleSubmit, watch } = useZodForm(
+    closureSchema,
+    {
+      endDate: null,
+    },
+  );
 
   const submitClosure = handleSubmit(closure =>
     runSave({
@@ -74,6 +77,7 @@ export function ClosureSheet({
   return (
     <BottomSheet
       title={t('hours.closures.add')}
+      isDirty={formState.isDirty}
       onClose={onClose}
       footer={<Button label={t('common.add')} onPress={submitClosure} />}
     >

@@ -33,7 +33,7 @@ export function DailyHoursSheet({
 }: DailyHoursSheetProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { control, handleSubmit, watch } = useZodForm(
+  const { control, formState, handleSubmit, watch } = useZodForm(
     dailyHoursFormSchema,
     initialFields,
   );
@@ -44,6 +44,7 @@ export function DailyHoursSheet({
   return (
     <BottomSheet
       title={t('hours.sheet.title')}
+      isDirty={formState.isDirty}
       onClose={onClose}
       footer={
         <Button

@@ -76,6 +76,15 @@ describe('opening hours', () => {
     ).toBeOnTheScreen();
   });
 
+  test('closing an edited sheet asks for confirmation', async () => {
+    await pressButton('Régler toute la semaine');
+    await pickValue(user, device, /^Fermeture/, '23:00');
+
+    await pressButton('Fermer');
+
+    expect(await screen.findByText('Quitter sans enregistrer?')).toBeVisible();
+  });
+
   test('saving keeps a setting that changed while the form was open', async () => {
     await pressButton('Régler toute la semaine');
     await pressButton('Appliquer');
@@ -119,6 +128,23 @@ describe('closed dates', () => {
       expect(await screen.findByText(expectedError)).toBeOnTheScreen();
     },
   );
+
+  test('closing a half-filled closure asks for confirmation', async () => {
+    await pressButton('Ajouter une fermeture');
+    await pickValue(user, device, /^Premier jour/, '2027-12-24');
+
+    await pressButton('Fermer');
+
+    expect(await screen.findByText('Quitter sans enregistrer?')).toBeVisible();
+  });
+
+  test('an empty closure closes without confirmation', async () => {
+    await pressButton('Ajouter une fermeture');
+
+    await pressButton('Fermer');
+
+    expect(screen.queryByText('Quitter sans enregistrer?')).toBeNull();
+  });
 
   test('a closure with no date is refused', async () => {
     await pressButton('Ajouter une fermeture');

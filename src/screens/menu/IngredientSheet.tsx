@@ -1,10 +1,9 @@
 import { ingredientSchema, type Ingredient } from '@frimas/domain/records/dish';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { DiscardChangesDialog } from '../../components/form/DiscardChangesDialog';
 import { useZodForm } from '../../components/form/useZodForm';
 import { IngredientFields, type IngredientInput } from './IngredientFields';
 
@@ -30,7 +29,6 @@ export function IngredientSheet({
     reset,
     formState: { isDirty },
   } = form;
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   // A `key` would remount the modal, which iOS cannot present while it dismisses the previous one.
   useEffect(() => reset(ingredient), [reset, ingredient]);
@@ -49,7 +47,8 @@ export function IngredientSheet({
       title={t(
         onRemove ? 'menu.ingredient.editTitle' : 'menu.ingredient.newTitle',
       )}
-      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={
         <ButtonRow>
           {onAddAnother && (
@@ -74,12 +73,6 @@ export function IngredientSheet({
           icon="trash-outline"
           isCompact
           onPress={onRemove}
-        />
-      )}
-      {isConfirmingDiscard && (
-        <DiscardChangesDialog
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
         />
       )}
     </BottomSheet>
