@@ -96,3 +96,17 @@ test.describe('on a tablet', () => {
       .toBe(owner.restaurant.menuUrl);
   });
 });
+
+test('a tablet shows every allergen of the filter without scrolling', async ({
+  openDevice,
+  demo,
+}) => {
+  const { page } = await openDevice(demo.staff);
+  await page.setViewportSize({ width: 1024, height: 768 });
+
+  await page.getByRole('tab', { name: 'Menu' }).click();
+
+  await expect(page.getByRole('checkbox', { name: 'Sulfites' })).toBeInViewport(
+    { ratio: 1 },
+  );
+});

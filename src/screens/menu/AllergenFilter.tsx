@@ -2,8 +2,10 @@ import { formatAllergens } from '@frimas/domain/menu/allergens';
 import type { Allergen } from '@frimas/domain/records/dish';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { useLocale } from '../../i18n/useLocale';
+import { sizes } from '../../theme/layout';
 import { AllergenChips } from './AllergenChips';
 
 interface AllergenFilterProps {
@@ -18,6 +20,7 @@ export function AllergenFilter({
 }: AllergenFilterProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
+  const { width: windowWidth } = useWindowDimensions();
 
   function handleToggle(allergen: Allergen): void {
     onChange(
@@ -30,7 +33,7 @@ export function AllergenFilter({
   return (
     <>
       <AllergenChips
-        isScrollable
+        isScrollable={windowWidth <= sizes.maxContentWidth}
         selectedAllergens={selectedAllergens}
         onToggle={handleToggle}
       />
