@@ -22,12 +22,12 @@ export async function createRestaurant(page: Page, name = 'Chez Marie') {
 }
 
 export async function joinRestaurant(page: Page, inviteCode: string) {
-  await page.getByRole('radio', { name: 'Joindre une équipe' }).click();
+  await page.getByRole('radio', { name: 'Se joindre à une équipe' }).click();
   await page.getByLabel('Votre nom').fill('Samuel');
   await page
     .getByRole('textbox', { name: 'Code d’invitation' })
     .fill(inviteCode);
-  await page.getByRole('button', { name: 'Joindre l’équipe' }).click();
+  await page.getByRole('button', { name: 'Se joindre à l’équipe' }).click();
 }
 
 /** Signs out from any tab, discarding queued records. */

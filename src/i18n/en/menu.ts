@@ -63,7 +63,7 @@ export const menuEn: typeof menuFr = {
     name: 'Ingredient',
     supplier: 'Supplier',
     lotOrOrigin: 'Lot or origin',
-    lotPlaceholder: 'e.g. A-1042 or Charlevoix',
+    lotPlaceholder: 'E.g. A-1042 or Charlevoix',
     receivedOn: 'Date received',
     noLot: 'No lot or origin',
     saveAndAdd: 'Add another',

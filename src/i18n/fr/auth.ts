@@ -22,7 +22,7 @@ export const authFr = {
   setup: {
     title: 'Votre restaurant',
     create: 'Créer un restaurant',
-    join: 'Joindre une équipe',
+    join: 'Se joindre à une équipe',
     displayName: 'Votre nom',
     displayNameHint: 'Il figurera sur vos relevés.',
     restaurantName: 'Nom du restaurant',
@@ -31,7 +31,7 @@ export const authFr = {
     inviteCode: 'Code d’invitation',
     inviteCodeHint: 'L’exploitant le trouve dans ses réglages.',
     submitCreate: 'Créer le restaurant',
-    submitJoin: 'Joindre l’équipe',
+    submitJoin: 'Se joindre à l’équipe',
     account: 'Compte : {{email}}',
   },
   switchAccount: {

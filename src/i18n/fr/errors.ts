@@ -12,7 +12,8 @@ export const errorsFr = {
     unauthenticated: 'Reconnectez-vous pour continuer.',
     session_expired: 'Votre session a expiré. Reconnectez-vous.',
     forbidden: 'Cette action est réservée à l’exploitant.',
-    restaurant_required: 'Créez d’abord un restaurant ou joignez une équipe.',
+    restaurant_required:
+      'Créez d’abord un restaurant ou joignez-vous à une équipe.',
     membership_revoked: 'Vous ne faites plus partie de ce restaurant.',
     not_found: 'Cet élément est introuvable.',
     invite_code_invalid:

@@ -12,7 +12,7 @@ export const teamFr = {
     detail: 'Votre personnel l’entre à sa première connexion.',
     share: 'Partager le code',
     message:
-      'Joignez l’équipe de {{restaurantName}} dans l’application Frimas avec le code d’invitation {{inviteCode}}',
+      'Joignez-vous à l’équipe de {{restaurantName}} dans l’application Frimas avec le code d’invitation {{inviteCode}}',
   },
   rotation: {
     action: 'Changer le code',
@@ -88,7 +88,7 @@ export const teamFr = {
           'Sur la tablette, connectez-vous avec un courriel réservé à la cuisine.',
       },
       join: {
-        title: '2. Joignez l’équipe',
+        title: '2. Ajoutez-la à l’équipe',
         detail:
           'Entrez le nom « Tablette » et le code d’invitation {{inviteCode}}.',
       },
