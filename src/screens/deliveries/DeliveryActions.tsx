@@ -11,6 +11,7 @@ export function DeliveryActions(): ReactElement {
   const navigation = useStackNavigation();
   return (
     <>
+      <WithdrawnLotNotice />
       <Button
         isCompact
         variant="secondary"
@@ -18,7 +19,6 @@ export function DeliveryActions(): ReactElement {
         label={t('deliveries.log')}
         onPress={() => navigation.navigate('Delivery')}
       />
-      <WithdrawnLotNotice />
       <LotOfferCard />
     </>
   );

@@ -12,7 +12,7 @@ import { useInstantFormatter } from './useInstantFormatter';
 const ENTITY_ICONS: Record<EntityType, IconName> = {
   restaurant: 'storefront-outline',
   member: 'person-outline',
-  appliance: 'snow-outline',
+  appliance: 'thermometer-outline',
   cleaningTask: 'sparkles-outline',
   dish: 'restaurant-outline',
   menuPublication: 'qr-code-outline',
