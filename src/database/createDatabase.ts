@@ -37,6 +37,10 @@ function createDriver(sqlConnection: SqlConnection): Driver {
       await executeStatement('PRAGMA journal_mode = WAL');
       // FULL flushes each commit, so that a saved record survives a power loss.
       await executeStatement('PRAGMA synchronous = FULL');
+      // Large sorts and statement journals would use files, and an Android app may have no writable /tmp.
+      await executeStatement('PRAGMA temp_store = MEMORY');
+      // 16 MB holds the index pages that one pulled page changes; the default is 2 MB.
+      await executeStatement('PRAGMA cache_size = -16000');
     },
     acquireConnection: async () => connection,
     beginTransaction: () => executeStatement('BEGIN'),

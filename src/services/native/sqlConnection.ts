@@ -20,10 +20,7 @@ function closeStaleConnection(): void {
 
 function openDatabase(): NitroSQLiteConnection {
   closeStaleConnection();
-  const connection = open({ name: DATABASE_NAME });
-  // An Android app may have no writable /tmp or TMPDIR, which large sorts and statement journals would need.
-  connection.execute('PRAGMA temp_store = MEMORY');
-  return connection;
+  return open({ name: DATABASE_NAME });
 }
 
 export const sqlConnection: SqlConnection = {
