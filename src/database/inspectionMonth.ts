@@ -15,7 +15,7 @@ import {
   createLocalEntries,
   type LocalEntry,
 } from './historyEntries';
-import { listRecords, selectRecords } from './records';
+import { findRestaurant, listRecords, selectRecords } from './records';
 import type { Database } from './schema';
 
 export interface InspectionMonth {
@@ -31,7 +31,7 @@ export function loadInspectionMonth(
   nowMs: number,
 ): Promise<InspectionMonth> {
   return database.transaction().execute(async transaction => {
-    const [restaurant] = await listRecords(transaction, 'restaurant');
+    const restaurant = await findRestaurant(transaction);
     if (!restaurant) {
       throw new Error('loadInspectionMonth requires a pulled restaurant');
     }

@@ -1,6 +1,11 @@
 import type { ScheduleSnapshot } from '@frimas/domain/schedule/snapshot';
 import { sql } from 'kysely';
-import { bindList, listRecords, selectRecords } from './records';
+import {
+  bindList,
+  findRestaurant,
+  listRecords,
+  selectRecords,
+} from './records';
 import type { Database, LocalRecord, SyncState } from './schema';
 
 export interface LocalSnapshot extends ScheduleSnapshot {
@@ -82,7 +87,7 @@ export function loadScheduleSnapshot(
 ): Promise<LocalSnapshot | null> {
   // The transaction prevents a pull from committing between the queries.
   return database.transaction().execute(async transaction => {
-    const [restaurant] = await listRecords(transaction, 'restaurant');
+    const restaurant = await findRestaurant(transaction);
     if (!restaurant) {
       return null;
     }

@@ -26,7 +26,6 @@ import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { useNowMs } from '../../context/useNowMs';
 import { useLocale } from '../../i18n/useLocale';
-import { useStackNavigation } from '../../navigation/stack';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { APPLIANCE_ICONS } from '../appliances/applianceIcons';
 
@@ -48,7 +47,6 @@ export function MaintenanceForm({
 }: MaintenanceFormProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
-  const navigation = useStackNavigation();
   const { clock } = useServices();
   const currentDate = getLocalDate(useNowMs(), timezone);
   const dateLimits = getMaintenanceDateLimits(kind, currentDate);
@@ -61,7 +59,7 @@ export function MaintenanceForm({
     }),
     { date: kind === 'scheduled' ? undefined : currentDate, description: '' },
   );
-  const { discardDialog, allowExit } = useDiscardGuard(formState.isDirty);
+  const { discardDialog, closeScreen } = useDiscardGuard(formState.isDirty);
 
   const submitEvent = handleSubmit(({ date, description }) => {
     const createdAtMs = getRecordTimeMs(clock.getNowMs(), latestEventAtMs);
@@ -77,10 +75,7 @@ export function MaintenanceForm({
     return runSave({
       save: () => saveRecords([{ entityType: 'maintenanceEvent', record }]),
       successMessage: MAINTENANCE_KIND_LABELS[kind][locale],
-      onSaved() {
-        allowExit();
-        navigation.goBack();
-      },
+      onSaved: closeScreen,
     });
   });
 

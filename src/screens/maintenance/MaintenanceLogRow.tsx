@@ -1,4 +1,5 @@
 import { formatDate } from '@frimas/domain/format/dateTime';
+import { joinLabels } from '@frimas/domain/format/joinLabels';
 import { MAINTENANCE_KIND_LABELS } from '@frimas/domain/labels/recordLabels';
 import type { MaintenanceKind } from '@frimas/domain/records/maintenanceEvent';
 import type { ReactElement } from 'react';
@@ -47,9 +48,7 @@ export function MaintenanceLogRow({
       <CardHeader
         {...KIND_ICONS[current.kind]}
         title={MAINTENANCE_KIND_LABELS[current.kind][locale]}
-        detail={[formatDate(current.date, locale), authorName]
-          .filter(Boolean)
-          .join(' · ')}
+        detail={joinLabels(formatDate(current.date, locale), authorName)}
         trailing={
           <Icon name="chevron-forward" size={20} color="controlOutline" />
         }

@@ -1,4 +1,5 @@
 import { formatDate } from '@frimas/domain/format/dateTime';
+import { joinLabels } from '@frimas/domain/format/joinLabels';
 import type { MaintenanceKind } from '@frimas/domain/records/maintenanceEvent';
 import { getMaintenanceStatus } from '@frimas/domain/schedule/maintenanceStatus';
 import type { RestaurantHours } from '@frimas/domain/schedule/openingHours';
@@ -37,13 +38,11 @@ export function NextMaintenanceCard({
     ? 'inService'
     : 'outOfService';
   const titleKey = isOverdue ? 'maintenance.overdue' : 'maintenance.next';
-  const detail = [
+  const detail = joinLabels(
     nextMaintenanceDue && formatDate(nextMaintenanceDue, locale),
     appliance.maintenanceEveryDays &&
       t('maintenance.interval', { count: appliance.maintenanceEveryDays }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   return (
     <Card>
