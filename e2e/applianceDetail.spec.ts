@@ -17,7 +17,7 @@ test.beforeEach(async ({ environment, owner }) => {
     {
       takenAt: '2027-02-11T14:00:00.000Z',
       valueC: 7,
-      correctiveAction: 'doorClosed',
+      correctiveAction: 'doorClosed' as const,
     },
     { takenAt: '2027-02-17T13:00:00.000Z', valueC: 3.5 },
   ].map(fields =>
@@ -29,7 +29,7 @@ test.beforeEach(async ({ environment, owner }) => {
   );
   await environment.api.pushChanges(owner, [
     { entityType: 'appliance', record: appliance },
-    ...readings.map(record => ({ entityType: 'reading', record })),
+    ...readings.map(record => ({ entityType: 'reading' as const, record })),
   ]);
 });
 
@@ -78,7 +78,7 @@ test('a horizontal drag on the chart shows the nearest reading', async ({
   const { page } = await openDevice(owner);
   await openApplianceDetail(page);
   await getChart(page).hover();
-  const { x, y, height } = await getChart(page).boundingBox();
+  const { x, y, height } = (await getChart(page).boundingBox())!;
 
   await page.mouse.down();
   await page.mouse.move(x + 50, y + height / 2, { steps: 5 });

@@ -1,3 +1,4 @@
+import type { Change } from '@frimas/domain/records/entities';
 import {
   APPLIANCE_ID,
   createAppliance,
@@ -10,7 +11,11 @@ import { readPdfPages } from '../server/src/exports/testing/readPdfPages';
 import { getTodayRow, logReading, typeTemperature } from './flows/readings';
 import { expect, test } from './support/fixtures';
 
-function createReadingChange(takenBy: string, takenAt: string, valueC: number) {
+function createReadingChange(
+  takenBy: string,
+  takenAt: string,
+  valueC: number,
+): Change {
   return {
     entityType: 'reading',
     record: createReading({ takenBy, takenAt, createdAt: takenAt, valueC }),

@@ -42,7 +42,7 @@ test('acceptance check 10: the QR code opens the menu until it is unpublished', 
   const { page } = await openDevice(owner);
   await publishPeanutDish(page);
 
-  await dinerPage.goto(await decodeQrCode(await page.screenshot()));
+  await dinerPage.goto((await decodeQrCode(await page.screenshot()))!);
 
   const dish = dinerPage.getByRole('article');
   await expect(dish.getByText('Poulet satay')).toBeVisible();
@@ -83,7 +83,7 @@ test.describe('on a tablet', () => {
 
     await page.getByRole('button', { name: 'Imprimer' }).click();
 
-    const sheet = await page.getByTestId('pdf-page').boundingBox();
+    const sheet = (await page.getByTestId('pdf-page').boundingBox())!;
     const firstCard = {
       ...sheet,
       width: sheet.width / 2,

@@ -23,7 +23,7 @@ test.beforeEach(async ({ environment, owner }) => {
     createDish({ name: '<script>alert(1)</script>', allergens: [] }),
   ];
   await environment.api.pushChanges(owner, [
-    ...dishes.map(record => ({ entityType: 'dish', record })),
+    ...dishes.map(record => ({ entityType: 'dish' as const, record })),
     {
       entityType: 'menuPublication',
       record: createMenuPublication({ id: owner.restaurant.id }),
@@ -68,7 +68,7 @@ test('a visit with a ticked allergen makes one request', async ({
   page,
   owner,
 }) => {
-  const requestedUrls = [];
+  const requestedUrls: string[] = [];
   page.on('request', request => requestedUrls.push(request.url()));
 
   await page.goto(owner.restaurant.menuUrl);

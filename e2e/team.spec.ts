@@ -49,7 +49,7 @@ test("a promotion reaches the member's open app", async ({
 
   await clickButton(staffPage, /^Membres/);
   await expect(staffPage.getByTestId('invite-code')).toHaveText(
-    owner.restaurant.inviteCode,
+    owner.restaurant.inviteCode!,
   );
 });
 
@@ -63,7 +63,7 @@ test('the code shown after a rotation admits a new member', async ({
   await clickButton(page, 'Changer le code');
   await clickButton(page, 'Créer un nouveau code');
   const inviteCode = page.getByTestId('invite-code');
-  await expect(inviteCode).not.toHaveText(owner.restaurant.inviteCode);
+  await expect(inviteCode).not.toHaveText(owner.restaurant.inviteCode!);
 
   const { page: staffPage } = await openDevice();
   await signIn(staffPage, 'samuel@example.com', readSignInCode);

@@ -1,9 +1,18 @@
+import type { SessionResponse } from '@frimas/domain/api/auth';
+import type { Restaurant } from '@frimas/domain/records/restaurant';
 import { createDish } from '@frimas/domain/testing/factories';
 import { createIngredient } from '@frimas/domain/testing/ingredients';
 import { DAY_MS } from '@frimas/domain/time/calendar';
+import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
+import type { TestEnvironment } from './support/testEnvironment';
 
-async function publishPadThai({ api }, owner, instant, lotOrOrigin) {
+async function publishPadThai(
+  { api }: TestEnvironment,
+  owner: SessionResponse & { restaurant: Restaurant },
+  instant: string,
+  lotOrOrigin: string,
+) {
   const dish = createDish({
     name: 'Pad thaï',
     ingredients: [
@@ -27,7 +36,7 @@ async function publishPadThai({ api }, owner, instant, lotOrOrigin) {
   ]);
 }
 
-async function logPeanutDelivery(page, lot) {
+async function logPeanutDelivery(page: Page, lot: string) {
   await page.getByRole('button', { name: 'Inscrire une livraison' }).click();
   await page.getByRole('button', { name: 'Noix du Nord', exact: true }).click();
   await page.getByRole('button', { name: 'Ajouter un produit' }).click();
@@ -36,13 +45,13 @@ async function logPeanutDelivery(page, lot) {
   await page.getByRole('button', { name: 'Enregistrer' }).click();
 }
 
-async function applyOfferedLot(page) {
+async function applyOfferedLot(page: Page) {
   await page.getByRole('button', { name: 'Lots à mettre à jour' }).click();
   await page.getByRole('button', { name: 'Appliquer à 1 plat' }).click();
   await expect(page.getByText('Lots à mettre à jour')).toHaveCount(0);
 }
 
-async function searchRecall(page, query) {
+async function searchRecall(page: Page, query: string) {
   await page.getByRole('tab', { name: 'Menu' }).click();
   await page.getByRole('button', { name: 'Rappel d’aliments' }).click();
   await page

@@ -9,7 +9,7 @@ const parser = new XMLParser({
   isArray: name => ['uses-permission', 'receiver', 'action'].includes(name),
 });
 
-function readManifest(manifestPath) {
+function readManifest(manifestPath: string) {
   return parser.parse(readFileSync(manifestPath, 'utf8')).manifest;
 }
 

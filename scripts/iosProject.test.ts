@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import xcode from 'xcode';
 import { version } from '../package.json';
 
-function readAppFile(relativePath) {
+function readAppFile(relativePath: string) {
   return readFileSync(
     path.join(__dirname, '../ios/Frimas', relativePath),
     'utf8',
@@ -58,7 +58,9 @@ test.each([
     project.getFirstTarget().uuid,
   );
 
-  expect(files.map(file => file.comment)).toContain(`${fileName} in Resources`);
+  expect(files).toContainEqual(
+    expect.objectContaining({ comment: `${fileName} in Resources` }),
+  );
 });
 
 test('MARKETING_VERSION is the version in package.json', () => {

@@ -1,4 +1,8 @@
-import { ENTITY_TYPES } from '@frimas/domain/records/entities';
+import {
+  ENTITY_TYPES,
+  type Change,
+  type EntityType,
+} from '@frimas/domain/records/entities';
 import {
   APPLIANCE_ID,
   CREATED_AT,
@@ -27,10 +31,14 @@ function getClient(device: TestDevice) {
   return device.runtime.accountManager.getSession().restaurantClient;
 }
 
-async function pushRecords(device: TestDevice, entityType, records) {
+async function pushRecords(
+  device: TestDevice,
+  entityType: EntityType,
+  records: object[],
+) {
   const { results } = await postChanges(getClient(device), {
     deviceId: 'test-device',
-    changes: records.map(record => ({ entityType, record })),
+    changes: records.map(record => ({ entityType, record }) as Change),
     writeCursor: null,
     getSentAt: () => CREATED_AT,
   });
@@ -78,7 +86,7 @@ describe.each([
     const [restaurant] = await ownerDevice.listRecords('restaurant');
     const { user } = ownerDevice.getState().session;
     await ownerDevice.runtime.saveRecords(
-      createSampleChanges({ restaurant, user }, CREATED_AT),
+      createSampleChanges({ restaurant, user: user! }, CREATED_AT),
     );
     await ownerDevice.sync();
 

@@ -34,7 +34,7 @@ type SetTimer = (...parameters: Parameters<Clock['setTimer']>) => unknown;
 export function createResponse(
   config: InternalAxiosRequestConfig,
   status: number,
-  body: string,
+  body: string | Uint8Array,
 ): AxiosResponse {
   return { config, status, statusText: '', headers: {}, data: body };
 }

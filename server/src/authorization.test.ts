@@ -200,9 +200,9 @@ async function callRoute(
 }
 
 test('ROUTE_CASES covers every route', () => {
-  const routes = Object.entries(testServer.server.swagger().paths).flatMap(
+  const routes = Object.entries(testServer.server.swagger().paths!).flatMap(
     ([path, operations]) =>
-      Object.keys(operations).map(method => `${method.toUpperCase()} ${path}`),
+      Object.keys(operations!).map(method => `${method.toUpperCase()} ${path}`),
   );
 
   expect(Object.keys(ROUTE_CASES).sort()).toEqual(routes.sort());

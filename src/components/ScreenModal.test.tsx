@@ -2,6 +2,7 @@ import { APPLIANCE_ID, CREATED_AT } from '@frimas/domain/testing/factories';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal } from 'react-native';
 import { openMenuTab } from '../testing/menuActions';
+import { pressButton } from '../testing/pressButton';
 import { createOwnerDevice, type TestDevice } from '../testing/testDevice';
 import { saveAppliance } from '../testing/testRecords';
 
@@ -9,10 +10,6 @@ const DISCARD_TITLE = 'Quitter sans enregistrer?';
 
 let device: TestDevice;
 let user: Awaited<ReturnType<typeof openMenuTab>>;
-
-async function pressButton(label: string | RegExp) {
-  await user.press(await screen.findByLabelText(label));
-}
 
 async function tapReadingNotification() {
   await act(async () =>

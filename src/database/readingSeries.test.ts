@@ -1,3 +1,4 @@
+import type { Reading } from '@frimas/domain/records/reading';
 import {
   APPLIANCE_ID,
   createAppliance,
@@ -12,7 +13,7 @@ import { upsertRecords } from './records';
 
 const TAKEN_AT = convertToInstant('2027-03-03T09:00-05:00');
 
-async function loadPoints(readings) {
+async function loadPoints(readings: Reading[]) {
   const database = createDatabase(createNodeSqlConnection());
   await migrateDatabase(database);
   await upsertRecords(database, 'reading', readings, 'synced');

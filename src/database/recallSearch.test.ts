@@ -1,4 +1,6 @@
 import { sortDishes } from '@frimas/domain/menu/menuOrder';
+import type { EntityType, RecordByType } from '@frimas/domain/records/entities';
+import type { LotAssignment } from '@frimas/domain/records/lotAssignment';
 import {
   createDelivery,
   createDish,
@@ -18,34 +20,42 @@ import { createOwnerDevice } from '../testing/testDevice';
 import { listRecordedUses } from './lotUses';
 import { searchStoredLots } from './recallSearch';
 import { listRecords, upsertRecords } from './records';
+import type { Database } from './schema';
 
 const INGREDIENT_ID = createUuid();
 const MARCH_2 = '2026-03-02T14:00:00.000Z';
 const MARCH_9 = '2026-03-09T14:00:00.000Z';
 
-let database;
+let database: Database;
 
 beforeEach(async () => {
   ({ database } = (await createOwnerDevice()).runtime);
 });
 
-async function replaceRecords(recordsByType) {
-  for (const [entityType, records] of Object.entries(recordsByType)) {
+async function replaceRecords(recordsByType: {
+  [Type in EntityType]?: RecordByType[Type][];
+}) {
+  for (const entityType of Object.keys(recordsByType) as EntityType[]) {
+    const records = recordsByType[entityType] ?? [];
     await database.deleteFrom(entityType).execute();
     await upsertRecords(database, entityType, records, 'synced');
   }
 }
 
-function searchLots(query, limit = 100) {
+function searchLots(query: string, limit = 100) {
   return searchStoredLots(database, { query, limit });
 }
 
-function createLotDish(lotOrOrigin) {
+function createLotDish(lotOrOrigin: string) {
   const ingredients = [createIngredient({ id: INGREDIENT_ID, lotOrOrigin })];
   return createDish({ id: DISH_ID, ingredients });
 }
 
-function createAssignment(lotOrOrigin, createdAt, fields = {}) {
+function createAssignment(
+  lotOrOrigin: string,
+  createdAt: string,
+  fields: Partial<LotAssignment> = {},
+) {
   return createLotAssignment({
     ingredientId: INGREDIENT_ID,
     lotOrOrigin,
@@ -54,7 +64,7 @@ function createAssignment(lotOrOrigin, createdAt, fields = {}) {
   });
 }
 
-function createLotDelivery(lotOrOrigin, date) {
+function createLotDelivery(lotOrOrigin: string, date: string) {
   const lines = [{ product: 'Peanuts', lotOrOrigin, quantity: '' }];
   return createDelivery({ lines, date });
 }
@@ -153,7 +163,10 @@ describe('narrowing', () => {
   const deliveryFields = fc.record({
     supplier,
     mediaId: fc.constantFrom(null, createUuid()),
-    lines: fc.array(fc.record({ product, lotOrOrigin }), { maxLength: 2 }),
+    lines: fc.array(
+      fc.record({ product, lotOrOrigin, quantity: fc.constant('') }),
+      { maxLength: 2 },
+    ),
   });
   const correction = fc.record({
     fields: deliveryFields,
@@ -217,7 +230,7 @@ describe('narrowing', () => {
     .map(words => words.join(' '))
     .filter(isSearchableQuery);
 
-  async function searchEveryRecord(queryText) {
+  async function searchEveryRecord(queryText: string) {
     const assignments = await listRecords(database, 'lotAssignment');
     const index = buildRecallIndex(
       await listRecords(database, 'delivery'),

@@ -1,3 +1,6 @@
+import type { MaintenanceEvent } from '@frimas/domain/records/maintenanceEvent';
+import type { Reading } from '@frimas/domain/records/reading';
+import type { TaskCompletion } from '@frimas/domain/records/taskCompletion';
 import {
   APPLIANCE_ID,
   createAppliance,
@@ -17,7 +20,17 @@ import { migrateDatabase } from './migrations';
 import { upsertRecords } from './records';
 import { loadScheduleSnapshot } from './scheduleSnapshot';
 
-async function loadSnapshot({ readings = [], completions = [], events = [] }) {
+interface StoredRecords {
+  readings?: Reading[];
+  completions?: TaskCompletion[];
+  events?: MaintenanceEvent[];
+}
+
+async function loadSnapshot({
+  readings = [],
+  completions = [],
+  events = [],
+}: StoredRecords) {
   const database = createDatabase(createNodeSqlConnection());
   await migrateDatabase(database);
   await upsertRecords(database, 'restaurant', [createRestaurant()], 'synced');
@@ -36,10 +49,10 @@ async function loadSnapshot({ readings = [], completions = [], events = [] }) {
   await upsertRecords(database, 'reading', readings, 'synced');
   await upsertRecords(database, 'taskCompletion', completions, 'synced');
   await upsertRecords(database, 'maintenanceEvent', events, 'synced');
-  return loadScheduleSnapshot(database);
+  return (await loadScheduleSnapshot(database))!;
 }
 
-function getInstant(hour) {
+function getInstant(hour: number) {
   return new Date(Date.UTC(2027, 2, 1, hour)).toISOString();
 }
 
@@ -86,7 +99,7 @@ test('the query selects the same current reading as the domain rule on the full 
       }),
     ),
   );
-  const getCurrentId = rows =>
+  const getCurrentId = (rows: Reading[]) =>
     listCountingRecords(rows, ({ takenAt }) => takenAt).pop()?.current.id;
 
   await fc.assert(

@@ -16,6 +16,7 @@ import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
+  type FakeBackend,
   type TestDevice,
 } from '../testing/testDevice';
 import { saveAppliance, saveReading } from '../testing/testRecords';
@@ -29,7 +30,7 @@ const REMINDER = {
   dueAt: DUE_AT,
 } as const;
 
-let backend: ReturnType<typeof createFakeBackend>;
+let backend: FakeBackend;
 let device: TestDevice;
 let gateway: TestDevice['services']['pushGateway'];
 let stopApp = () => {};
@@ -213,16 +214,19 @@ describe('notification cap: 40 hourly appliances with their own hours, and 60 ta
       }),
     );
     await device.runtime.saveRecords([
-      ...appliances.map(record => ({ entityType: 'appliance', record })),
+      ...appliances.map(record => ({
+        entityType: 'appliance' as const,
+        record,
+      })),
       ...appliances.map(({ id }) => ({
-        entityType: 'reading',
+        entityType: 'reading' as const,
         record: createReading({
           applianceId: id,
           takenBy: device.getActor().userId,
         }),
       })),
       ...Array.from({ length: 60 }, () => ({
-        entityType: 'cleaningTask',
+        entityType: 'cleaningTask' as const,
         record: createCleaningTask(),
       })),
     ]);

@@ -1,9 +1,11 @@
+import type { PushRequest } from '@frimas/domain/api/sync';
 import { MAX_REJECTION_COUNT } from '../database/outbox';
 import { insertPhoto } from '../database/photos';
 import { syncApi } from '../store/syncApi';
 import {
   createFakeBackend,
   createOwnerDevice,
+  type FakeBackend,
   type TestDevice,
 } from '../testing/testDevice';
 import {
@@ -16,7 +18,7 @@ import { saveAppliance, saveReading } from '../testing/testRecords';
 import { loadPhotoUri } from './loadPhotoUri';
 import { deletePhoto, MAX_UPLOADED_PHOTO_COUNT } from './photoFiles';
 
-let backend: ReturnType<typeof createFakeBackend>;
+let backend: FakeBackend;
 let device: TestDevice;
 
 beforeEach(async () => {
@@ -56,7 +58,7 @@ test('a restart deletes the photo of a discarded record', async () => {
     mediaId: await capturePhoto(device),
   });
   backend.routes['POST /sync/push'] = ({ body }) => ({
-    serverTime: body.sentAt,
+    serverTime: (body as PushRequest).sentAt,
     results: [{ id, status: 'rejected', errorCode: 'forbidden' }],
   });
   for (let attempt = 0; attempt < MAX_REJECTION_COUNT; attempt++) {

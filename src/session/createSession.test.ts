@@ -2,13 +2,14 @@ import { getChanges } from '../api/sync';
 import {
   createFakeBackend,
   createOwnerDevice,
+  type FakeBackend,
   type TestDevice,
 } from '../testing/testDevice';
 import { saveAppliance } from '../testing/testRecords';
 
 const DAY_MS = 86_400_000;
 
-let backend: ReturnType<typeof createFakeBackend>;
+let backend: FakeBackend;
 let device: TestDevice;
 let refreshHandler: jest.SpyInstance;
 

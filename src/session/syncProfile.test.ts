@@ -4,10 +4,12 @@ import {
   createOwnerDevice,
   createTestDevice,
   OWNER_EMAIL,
+  type FakeBackend,
+  type TestDevice,
 } from '../testing/testDevice';
 
-let backend;
-let device;
+let backend: FakeBackend;
+let device: TestDevice;
 
 beforeEach(async () => {
   backend = createFakeBackend();
@@ -19,7 +21,7 @@ function selectEnglish() {
 }
 
 function getServerLocale() {
-  return backend.state.usersById.get(device.getActor().userId).locale;
+  return backend.state.usersById.get(device.getActor().userId)?.locale;
 }
 
 test('a language selected offline reaches the account after a restart', async () => {

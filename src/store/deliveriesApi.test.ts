@@ -1,19 +1,23 @@
+import type { Delivery } from '@frimas/domain/records/delivery';
+import type { Dish } from '@frimas/domain/records/dish';
+import type { LotOffer } from '@frimas/domain/traceability/lotOffers';
 import {
   createFakeBackend,
   createOwnerDevice,
   createTestDevice,
   OWNER_EMAIL,
+  type TestDevice,
 } from '../testing/testDevice';
 import { saveDelivery, savePeanutDish } from '../testing/traceabilityRecords';
 import { deliveriesApi } from './deliveriesApi';
 
 const { applyLotOffer, listLotOffers } = deliveriesApi.endpoints;
 
-let device;
-let otherDevice;
-let dish;
-let delivery;
-let offer;
+let device: TestDevice;
+let otherDevice: TestDevice;
+let dish: Dish;
+let delivery: Delivery;
+let offer: LotOffer;
 
 beforeEach(async () => {
   const backend = createFakeBackend();

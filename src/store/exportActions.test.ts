@@ -1,10 +1,16 @@
+import type { ExportFormat } from '@frimas/domain/api/exports';
 import {
   createMaintenanceEvent,
   createReading,
 } from '@frimas/domain/testing/factories';
+import type { DateRange } from '@frimas/domain/time/calendar';
 import { createResponse } from '../../dev/fake-server/networkFaults';
 import { upsertRecords } from '../database/records';
-import { createFakeBackend, createOwnerDevice } from '../testing/testDevice';
+import {
+  createFakeBackend,
+  createOwnerDevice,
+  type TestDevice,
+} from '../testing/testDevice';
 import { saveAppliance, saveReading } from '../testing/testRecords';
 import { downloadExport, prepareExport } from './exportActions';
 
@@ -13,8 +19,8 @@ const FEBRUARY = { startDate: '2026-02-01', endDate: '2026-02-28' };
 const MARCH_PATH = 'exports/frimas-registre_2026-03-01_2026-03-31.pdf';
 const LOGIN_PAGE = '<!doctype html><title>Wi-Fi login</title>\n';
 
-let device;
-let exportBody;
+let device: TestDevice;
+let exportBody: string;
 
 beforeEach(async () => {
   exportBody = '%PDF-1.3\n%%EOF\n';
@@ -22,32 +28,39 @@ beforeEach(async () => {
   device = await createOwnerDevice({
     ...backend,
     adapter: async config =>
-      config.url.startsWith('/exports/')
+      config.url?.startsWith('/exports/')
         ? createResponse(config, 200, Buffer.from(exportBody))
         : backend.adapter(config),
   });
   await saveAppliance(device);
 });
 
-const runAction = action => device.runtime.store.dispatch(action).unwrap();
+const prepareRange = (range: DateRange) =>
+  device.runtime.store.dispatch(prepareExport(range)).unwrap();
 const listFilePaths = () => [...device.services.files.bytesByPath.keys()];
 
-function downloadRange(range, format = 'pdf', signal = undefined) {
-  return runAction(
-    downloadExport({
-      request: { ...range, locale: 'fr' },
-      format,
-      unsentCount: 0,
-      signal,
-    }),
-  );
+function downloadRange(
+  range: DateRange,
+  format: ExportFormat = 'pdf',
+  signal?: AbortSignal,
+) {
+  return device.runtime.store
+    .dispatch(
+      downloadExport({
+        request: { ...range, locale: 'fr' },
+        format,
+        unsentCount: 0,
+        signal,
+      }),
+    )
+    .unwrap();
 }
 
 describe('prepareExport', () => {
   test('sends a pending reading first', async () => {
     await saveReading(device);
 
-    expect(await runAction(prepareExport(MARCH))).toBe(0);
+    expect(await prepareRange(MARCH)).toBe(0);
   });
 
   test('counts a reading that the server failed to store', async () => {
@@ -57,7 +70,7 @@ describe('prepareExport', () => {
       errorCode: 'internal_error',
     });
 
-    expect(await runAction(prepareExport(MARCH))).toBe(1);
+    expect(await prepareRange(MARCH)).toBe(1);
   });
 
   test('counts a failed record in the range', async () => {
@@ -68,7 +81,7 @@ describe('prepareExport', () => {
       'failed',
     );
 
-    expect(await runAction(prepareExport(MARCH))).toBe(1);
+    expect(await prepareRange(MARCH)).toBe(1);
   });
 
   test('ignores a failed record outside the range', async () => {
@@ -79,7 +92,7 @@ describe('prepareExport', () => {
       'failed',
     );
 
-    expect(await runAction(prepareExport(FEBRUARY))).toBe(0);
+    expect(await prepareRange(FEBRUARY)).toBe(0);
   });
 
   test('counts a correction that moves its entry out of the range', async () => {
@@ -101,13 +114,13 @@ describe('prepareExport', () => {
       'failed',
     );
 
-    expect(await runAction(prepareExport(FEBRUARY))).toBe(1);
+    expect(await prepareRange(FEBRUARY)).toBe(1);
   });
 
   test('fails offline', async () => {
     device.setOnline(false);
 
-    await expect(runAction(prepareExport(MARCH))).rejects.toEqual({
+    await expect(prepareRange(MARCH)).rejects.toEqual({
       kind: 'unreachable',
     });
   });
@@ -119,7 +132,7 @@ describe('downloadExport', () => {
 
     await device.restartApp();
 
-    expect(device.getState().preferences.lastExport.path).toBe(MARCH_PATH);
+    expect(device.getState().preferences.lastExport?.path).toBe(MARCH_PATH);
   });
 
   test('deletes the previous file', async () => {
@@ -156,7 +169,7 @@ describe('downloadExport', () => {
     ['a truncated body', 'pdf', '%PDF-1.3\n1 0 obj'],
     ['a truncated body', 'csv', '\ufeffDate;Heure\r\n2026-03'],
     ['an empty body', 'pdf', ''],
-  ])('does not store %s as %s', async (_, format, body) => {
+  ] as const)('does not store %s as %s', async (_, format, body) => {
     exportBody = body;
 
     await expect(downloadRange(MARCH, format)).rejects.toEqual({

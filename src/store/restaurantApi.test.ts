@@ -1,9 +1,10 @@
+import type { Restaurant } from '@frimas/domain/records/restaurant';
 import { createOwnerDevice } from '../testing/testDevice';
 import { restaurantApi } from './restaurantApi';
 
 test('concurrent updates of different fields are both kept', async () => {
   const device = await createOwnerDevice();
-  const updateRestaurant = update =>
+  const updateRestaurant = (update: Partial<Restaurant>) =>
     device.runtime.store
       .dispatch(restaurantApi.endpoints.updateRestaurant.initiate(() => update))
       .unwrap();

@@ -3,12 +3,13 @@ import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
+  type FakeBackend,
   type TestDevice,
 } from '../testing/testDevice';
 import { saveAppliance, saveReading } from '../testing/testRecords';
 import { waitUntil } from '../testing/waitUntil';
 
-let backend: ReturnType<typeof createFakeBackend>;
+let backend: FakeBackend;
 let device: TestDevice;
 let stopApp: () => void;
 let eventsHandler: jest.SpyInstance;

@@ -5,11 +5,12 @@ import {
   createStaffDevice,
   createTestDevice,
   OWNER_EMAIL,
+  type FakeBackend,
   type TestDevice,
 } from '../testing/testDevice';
 import { saveAppliance, saveReading } from '../testing/testRecords';
 
-let backend: ReturnType<typeof createFakeBackend>;
+let backend: FakeBackend;
 let ownerDevice: TestDevice;
 let newDevice: TestDevice;
 

@@ -11,6 +11,7 @@ import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
+  type FakeBackend,
   type TestDevice,
 } from '../testing/testDevice';
 import { saveAppliance, saveReading } from '../testing/testRecords';
@@ -18,7 +19,7 @@ import { saveAppliance, saveReading } from '../testing/testRecords';
 const DAY_MS = 86_400_000;
 const APPLIANCE_KEY = { entityType: 'appliance', id: APPLIANCE_ID } as const;
 
-let backend: ReturnType<typeof createFakeBackend>;
+let backend: FakeBackend;
 let device: TestDevice;
 let restaurantId: string;
 

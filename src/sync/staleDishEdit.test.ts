@@ -1,3 +1,4 @@
+import type { Dish } from '@frimas/domain/records/dish';
 import { MINUTE_MS } from '@frimas/domain/time/calendar';
 import { recallApi } from '../store/recallApi';
 import {
@@ -5,12 +6,13 @@ import {
   createOwnerDevice,
   createTestDevice,
   OWNER_EMAIL,
+  type TestDevice,
 } from '../testing/testDevice';
 import { savePeanutDish } from '../testing/traceabilityRecords';
 
-let staleDevice;
-let onlineDevice;
-let dish;
+let staleDevice: TestDevice;
+let onlineDevice: TestDevice;
+let dish: Dish;
 
 beforeEach(async () => {
   const backend = createFakeBackend();
@@ -23,7 +25,7 @@ beforeEach(async () => {
   staleDevice.network.setFaults({ isOffline: true });
 });
 
-async function editDish(device, fields) {
+async function editDish(device: TestDevice, fields: Partial<Dish>) {
   device.clock.advanceTime(MINUTE_MS);
   const [storedDish] = await device.listRecords('dish');
   await device.runtime.saveRecords([
@@ -31,7 +33,7 @@ async function editDish(device, fields) {
   ]);
 }
 
-async function pushNewerEdit(fields) {
+async function pushNewerEdit(fields: Partial<Dish>) {
   await editDish(onlineDevice, fields);
   await onlineDevice.sync();
 }

@@ -6,11 +6,12 @@ import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
+  type FakeBackend,
   type TestDevice,
 } from '../testing/testDevice';
 import { saveAppliance, saveReading } from '../testing/testRecords';
 
-let backend: ReturnType<typeof createFakeBackend>;
+let backend: FakeBackend;
 let ownerDevice: TestDevice;
 let staffDevice: TestDevice;
 let restaurantId: string;

@@ -7,6 +7,7 @@ import {
   createFakeBackend,
   createOwnerDevice,
   STAFF_EMAIL,
+  type FakeBackend,
   type TestDevice,
 } from '../testing/testDevice';
 import {
@@ -17,7 +18,7 @@ import {
 import { saveAppliance, saveReading } from '../testing/testRecords';
 import { waitUntil } from '../testing/waitUntil';
 
-let backend: ReturnType<typeof createFakeBackend>;
+let backend: FakeBackend;
 let device: TestDevice;
 let uploadedIds: string[];
 

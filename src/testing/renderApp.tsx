@@ -18,3 +18,5 @@ export async function renderApp({ services }: { services: DeviceServices }) {
   );
   return userEvent.setup();
 }
+
+export type TestUser = Awaited<ReturnType<typeof renderApp>>;

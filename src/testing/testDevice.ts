@@ -111,6 +111,7 @@ export async function createTestDevice(
   return device;
 }
 
+export type FakeBackend = ReturnType<typeof createFakeBackend>;
 export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 
 /** Returns a synced device of the owner of a new restaurant. */

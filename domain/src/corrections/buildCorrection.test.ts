@@ -1,5 +1,7 @@
+import type { ParsedChange } from '../records/entities';
+import type { Reading } from '../records/reading';
 import { createReading, CREATED_AT, OWNER_ID } from '../testing/factories';
-import { buildCorrection } from './buildCorrection';
+import { buildCorrection, type CorrectedFields } from './buildCorrection';
 
 const METADATA = {
   id: 'correction',
@@ -8,12 +10,12 @@ const METADATA = {
   amendmentReason: 'Typo',
 };
 
-function correctReading(overrides, fields) {
+function correctReading(overrides: Partial<Reading>, fields: CorrectedFields) {
   return buildCorrection(
     { entityType: 'reading', record: createReading(overrides) },
     fields,
     METADATA,
-  ).record;
+  ).record as ParsedChange<'reading'>['record'];
 }
 
 test('a corrected value has the manual source', () => {

@@ -1,9 +1,10 @@
+import type { Reading } from '../records/reading';
 import { createReading } from '../testing/factories';
 import { groupCorrections, resolveCorrections } from './resolveCorrections';
 
 const original = createReading({ receivedAt: '2026-03-02T14:00:00.000Z' });
 
-function createCorrection(overrides) {
+function createCorrection(overrides: Partial<Reading>) {
   return createReading({
     amendsId: original.id,
     createdAt: '2026-03-02T14:05:00.000Z',

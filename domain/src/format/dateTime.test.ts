@@ -4,7 +4,7 @@ test.each([
   ['2027-03-01', 'fr', '1er mars 2027'],
   ['2027-03-21', 'fr', '21 mars 2027'],
   ['2027-03-01', 'en', 'March 1, 2027'],
-])('the date %s in %s is "%s"', (date, locale, expectedText) => {
+] as const)('the date %s in %s is "%s"', (date, locale, expectedText) => {
   expect(formatDate(date, locale, 'long')).toBe(expectedText);
 });
 
@@ -12,7 +12,7 @@ test.each([
   ['14:30', 'fr', '14\u00a0h\u00a030'],
   ['00:05', 'en', '12:05\u00a0a.m.'],
   ['12:00', 'en', '12:00\u00a0p.m.'],
-])('the time %s in %s is "%s"', (timeOfDay, locale, expectedText) => {
+] as const)('the time %s in %s is "%s"', (timeOfDay, locale, expectedText) => {
   expect(formatTimeOfDay(timeOfDay, locale)).toBe(expectedText);
 });
 

@@ -3,7 +3,7 @@ import { formatSafeRange, formatTemperature } from './temperature';
 test.each([
   ['fr', '\u221218,0\u00a0°C'],
   ['en', '\u221218.0\u00a0°C'],
-])('-18 in %s is "%s"', (locale, expectedText) => {
+] as const)('-18 in %s is "%s"', (locale, expectedText) => {
   expect(formatTemperature(-18, locale)).toBe(expectedText);
 });
 

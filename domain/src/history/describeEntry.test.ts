@@ -1,3 +1,4 @@
+import type { Reading } from '../records/reading';
 import {
   createDelivery,
   createMaintenanceEvent,
@@ -13,6 +14,7 @@ import {
   getSubmitterName,
   listDetails,
 } from './describeEntry';
+import type { EntryVersion } from './historyEntry';
 
 const context = createHistoryContext(
   {
@@ -26,7 +28,7 @@ const context = createHistoryContext(
   'en',
 );
 
-const createReadingVersion = fields => ({
+const createReadingVersion = (fields: Partial<Reading>): EntryVersion => ({
   entityType: 'reading',
   record: createReading(fields),
 });

@@ -1,14 +1,19 @@
+import type { Reading } from '../records/reading';
 import {
   createDelivery,
   createMaintenanceEvent,
   createReading,
   createTaskCompletion,
 } from '../testing/factories';
-import { listHistoryEntries } from './historyEntry';
+import { listHistoryEntries, type HistoryRows } from './historyEntry';
 
-const listEntries = rows => listHistoryEntries(rows, 'America/Toronto');
+const listEntries = (rows: HistoryRows) =>
+  listHistoryEntries(rows, 'America/Toronto');
 
-function listCorrectedEntries(originalFields, correctionFields) {
+function listCorrectedEntries(
+  originalFields: Partial<Reading>,
+  correctionFields: Partial<Reading>,
+) {
   const original = createReading(originalFields);
   const correction = createReading({
     amendsId: original.id,

@@ -7,7 +7,7 @@ test.each([
   ['currentMonth', '2027-03-01', '2027-03-10'],
   ['previousMonth', '2027-02-01', '2027-02-28'],
   ['last12Months', '2026-03-01', '2027-03-10'],
-])('on 2027-03-10, %s is %s to %s', (preset, startDate, endDate) => {
+] as const)('on 2027-03-10, %s is %s to %s', (preset, startDate, endDate) => {
   expect(getPresetRange(preset, '2027-03-10')).toEqual({ startDate, endDate });
 });
 

@@ -1,4 +1,13 @@
 import { listHistoryEntries } from '../history/historyEntry';
+import type { Appliance } from '../records/appliance';
+import type { CleaningTask } from '../records/cleaningTask';
+import type {
+  MaintenanceEvent,
+  MaintenanceKind,
+} from '../records/maintenanceEvent';
+import type { Reading } from '../records/reading';
+import type { Restaurant } from '../records/restaurant';
+import type { TaskCompletion } from '../records/taskCompletion';
 import {
   APPLIANCE_ID,
   createAppliance,
@@ -9,12 +18,23 @@ import {
   createTaskCompletion,
   TASK_ID,
 } from '../testing/factories';
+import type { CellStatus } from './gridCell';
 import { buildMonthGrid, getCompletionRange } from './monthGrid';
 
 // April 1 is a Wednesday.
 const APRIL = { startDate: '2026-04-01', endDate: '2026-04-30' };
 const IN_USE = { archived: false, usageHours: null };
 const APRIL_10 = '2026-04-10T14:00:00.000Z';
+
+interface GridOptions {
+  restaurant?: Partial<Restaurant>;
+  appliance?: Partial<Appliance>;
+  task?: Partial<CleaningTask>;
+  reading?: Reading[];
+  taskCompletion?: TaskCompletion[];
+  maintenanceEvents?: MaintenanceEvent[];
+  now?: string;
+}
 
 function buildAprilGrid({
   restaurant = {},
@@ -24,7 +44,7 @@ function buildAprilGrid({
   taskCompletion = [],
   maintenanceEvents = [],
   now = '2026-06-01T12:00:00Z',
-} = {}) {
+}: GridOptions = {}) {
   return buildMonthGrid({
     range: APRIL,
     restaurant: createRestaurant(restaurant),
@@ -36,23 +56,23 @@ function buildAprilGrid({
   });
 }
 
-function getApril10Cell(options) {
+function getApril10Cell(options: GridOptions) {
   return buildAprilGrid(options).applianceRows[0].cells[9];
 }
 
-function listTaskDays(status, options) {
+function listTaskDays(status: CellStatus, options?: GridOptions) {
   return buildAprilGrid(options)
     .taskRows[0].cells.filter(cell => cell.status === status)
     .map(({ date }) => Number(date.slice(8)));
 }
 
-function createReadings(valuesC, limits = {}) {
+function createReadings(valuesC: number[], limits: Partial<Reading> = {}) {
   return valuesC.map(valueC =>
     createReading({ takenAt: APRIL_10, valueC, ...limits }),
   );
 }
 
-function createAmendedReading(valueC, amendment) {
+function createAmendedReading(valueC: number, amendment: Partial<Reading>) {
   const [original] = createReadings([valueC]);
   return [
     original,
@@ -65,7 +85,7 @@ function createAmendedReading(valueC, amendment) {
   ];
 }
 
-function createEvent(kind, date) {
+function createEvent(kind: MaintenanceKind, date: string) {
   return createMaintenanceEvent({
     kind,
     date,
@@ -73,7 +93,7 @@ function createEvent(kind, date) {
   });
 }
 
-function createPreviousSchedule(endDay, schedule) {
+function createPreviousSchedule<Schedule>(endDay: string, schedule: Schedule) {
   return { endedAt: `2026-04-${endDay}T14:00:00.000Z`, schedule };
 }
 
@@ -236,7 +256,7 @@ describe('a task', () => {
   });
 
   test('that is weekly is missed on the last open day of each week', () => {
-    const options = {
+    const options: GridOptions = {
       task: { frequency: 'weekly' },
       restaurant: { closedDates: ['2026-04-12'] },
     };
@@ -245,7 +265,7 @@ describe('a task', () => {
   });
 
   test('that is weekly counts a completion from the previous month', () => {
-    const options = {
+    const options: GridOptions = {
       task: { frequency: 'weekly' },
       taskCompletion: [
         createTaskCompletion({ doneAt: '2026-03-30T14:00:00.000Z' }),
@@ -256,7 +276,7 @@ describe('a task', () => {
   });
 
   test('that became weekly keeps its missed days', () => {
-    const task = {
+    const task: Partial<CleaningTask> = {
       frequency: 'weekly',
       previousSchedules: [
         createPreviousSchedule('03', { active: true, frequency: 'daily' }),
@@ -267,7 +287,7 @@ describe('a task', () => {
   });
 
   test('that was reactivated is not missed on its inactive days', () => {
-    const task = {
+    const task: Partial<CleaningTask> = {
       previousSchedules: [
         createPreviousSchedule('29', { active: false, frequency: 'daily' }),
       ],
@@ -283,7 +303,7 @@ describe('a task', () => {
   });
 
   test('that is monthly is not missed before the month ends', () => {
-    const options = {
+    const options: GridOptions = {
       task: { frequency: 'monthly' },
       now: '2026-04-30T20:00:00Z',
     };
@@ -322,7 +342,7 @@ test("a row keeps its readings' limits after the appliance is edited", () => {
 });
 
 test("a past month keeps the task's frequency of that month", () => {
-  const previousSchedules = [
+  const previousSchedules: CleaningTask['previousSchedules'] = [
     {
       endedAt: '2026-05-04T14:00:00.000Z',
       schedule: { active: true, frequency: 'monthly' },

@@ -1,3 +1,4 @@
+import type { Member } from '../records/member';
 import { createMember } from '../testing/factories';
 import {
   isDuplicateName,
@@ -5,7 +6,10 @@ import {
   listNameOnlyMembers,
 } from './memberLists';
 
-function createNameOnlyMember(displayName, overrides = {}) {
+function createNameOnlyMember(
+  displayName: string,
+  overrides: Partial<Member> = {},
+) {
   return createMember({ displayName, isNameOnly: true, ...overrides });
 }
 

@@ -1,12 +1,13 @@
+import { createMember } from '../testing/factories';
 import { getNameAtReceipt } from './memberNames';
 
-const member = {
+const member = createMember({
   displayName: 'Samuel Roy',
   previousNames: [
     { displayName: 'Sam', endedAt: '2027-03-01T14:00:00.000Z' },
     { displayName: 'Samuel', endedAt: '2027-04-01T14:00:00.000Z' },
   ],
-};
+});
 
 test.each([
   ['2027-02-01T14:00:00.000Z', 'Sam'],

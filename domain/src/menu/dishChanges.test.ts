@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Dish } from '../records/dish';
 import { CREATED_AT, createDish, OWNER_ID } from '../testing/factories';
 import { createIngredient } from '../testing/ingredients';
 import { listDishChanges } from './dishChanges';
@@ -11,7 +12,7 @@ const context = {
 const peanuts = createIngredient({ lotOrOrigin: 'L-2231' });
 const dish = createDish({ ingredients: [peanuts] });
 
-function listAssignments(storedDish, editedDish) {
+function listAssignments(storedDish: Dish | null, editedDish: Dish) {
   return listDishChanges(storedDish, editedDish, context)
     .filter(change => change.entityType === 'lotAssignment')
     .map(change => change.record);

@@ -1,16 +1,20 @@
+import type { Ingredient } from '../records/dish';
 import { createIngredient } from '../testing/ingredients';
-import { EMPTY_DISH_CONTENT } from './dishContent';
+import { EMPTY_DISH_CONTENT, type DishContent } from './dishContent';
 import { mergeDishContent } from './mergeDishContent';
 
 const cheese = createIngredient({ name: 'Fromage', lotOrOrigin: 'L-1' });
-const base = {
+const base: DishContent = {
   ...EMPTY_DISH_CONTENT,
   name: 'Poutine',
   allergens: ['milk'],
   ingredients: [cheese],
 };
 
-function mergeEdits(localFields, remoteFields) {
+function mergeEdits(
+  localFields: Partial<DishContent>,
+  remoteFields: Partial<DishContent>,
+) {
   return mergeDishContent({
     base,
     local: { ...base, ...localFields },
@@ -18,7 +22,7 @@ function mergeEdits(localFields, remoteFields) {
   });
 }
 
-function editCheese(fields) {
+function editCheese(fields: Partial<Ingredient>) {
   return { ingredients: [{ ...cheese, ...fields }] };
 }
 

@@ -7,7 +7,7 @@ test.each([
   [{ type: 'fridge', minC: null, maxC: 4 }, true],
   [{ type: 'fridge', minC: null, maxC: 5 }, false],
   [{ type: 'cooking', minC: 74, maxC: null }, false],
-])('hasRegulatoryLimits(%j) is %s', (appliance, expected) => {
+] as const)('hasRegulatoryLimits(%j) is %s', (appliance, expected) => {
   expect(hasRegulatoryLimits(appliance)).toBe(expected);
 });
 
@@ -16,6 +16,6 @@ test.each([
   [{ type: 'hot-holding', minC: null, maxC: null }, true],
   [{ type: 'fridge', minC: 0, maxC: 3 }, false],
   [{ type: 'cooking', minC: 63, maxC: null }, false],
-])('exceedsRegulatoryLimits(%j) is %s', (appliance, expected) => {
+] as const)('exceedsRegulatoryLimits(%j) is %s', (appliance, expected) => {
   expect(exceedsRegulatoryLimits(appliance)).toBe(expected);
 });

@@ -14,11 +14,14 @@ test.each([
   ['hot-holding', 120, 'fahrenheit'],
   ['cooking', 165, 'fahrenheit'],
   ['other', 120, null],
-])('a %s at %d has the suspected error %s', (type, valueC, expected) => {
-  expect(
-    getSuspectedInputError(valueC, { type, ...APPLIANCE_DEFAULTS[type] }),
-  ).toBe(expected);
-});
+] as const)(
+  'a %s at %d has the suspected error %s',
+  (type, valueC, expected) => {
+    expect(
+      getSuspectedInputError(valueC, { type, ...APPLIANCE_DEFAULTS[type] }),
+    ).toBe(expected);
+  },
+);
 
 test('a fryer with minC above 100 has no suspected Fahrenheit error', () => {
   expect(

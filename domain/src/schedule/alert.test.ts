@@ -1,3 +1,7 @@
+import type { Appliance } from '../records/appliance';
+import type { MaintenanceEvent } from '../records/maintenanceEvent';
+import type { Reading } from '../records/reading';
+import type { Restaurant } from '../records/restaurant';
 import {
   APPLIANCE_ID,
   createAppliance,
@@ -14,12 +18,19 @@ const outOfRange = createReading({
   takenAt: '2026-03-02T14:00:00.000Z',
 });
 
+interface AlertOptions {
+  restaurant?: Partial<Restaurant>;
+  appliance?: Partial<Appliance>;
+  readings?: Reading[];
+  events?: MaintenanceEvent[];
+}
+
 function getAlert({
   readings = [],
   events = [],
   appliance = {},
   restaurant = {},
-}) {
+}: AlertOptions) {
   const snapshot = createSnapshot({
     restaurant: createRestaurant(restaurant),
     latestReadings: [outOfRange, ...readings],
@@ -101,7 +112,7 @@ test.each([
   ['cooking', '06:00', '09:10', '2026-03-03T06:00-05:00'],
   ['hot-holding', '06:00', '10:00', '2026-03-02T09:30-05:00'],
   ['hot-holding', '11:00', '22:00', '2026-03-02T09:30-05:00'],
-])(
+] as const)(
   'a %s reading at 09:00, with hours from %s to %s, is rechecked at %s',
   (type, opensAt, closesAt, expected) => {
     const alert = getAlert({
@@ -109,6 +120,6 @@ test.each([
       restaurant: { openingHours: createOpeningHours({ opensAt, closesAt }) },
     });
 
-    expect(alert.recheckAtMs).toBe(Date.parse(expected));
+    expect(alert?.recheckAtMs).toBe(Date.parse(expected));
   },
 );

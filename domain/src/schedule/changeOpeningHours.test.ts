@@ -1,3 +1,4 @@
+import type { OpeningHours } from '../records/restaurant';
 import { createRestaurant } from '../testing/factories';
 import { createOpeningHours } from '../testing/schedule';
 import { ALWAYS_OPEN, changeOpeningHours } from './changeOpeningHours';
@@ -9,7 +10,7 @@ const DINNER_HOURS = createOpeningHours({
   closesAt: '01:00',
 });
 
-function applyChanges(...changes) {
+function applyChanges(...changes: [string, OpeningHours][]) {
   return changes.reduce(
     (restaurant, [instant, hours]) => ({
       ...restaurant,

@@ -1,3 +1,4 @@
+import type { MaintenanceEvent } from '../records/maintenanceEvent';
 import { createAppliance, createMaintenanceEvent } from '../testing/factories';
 import { getNextMaintenanceDue } from './nextMaintenanceDue';
 
@@ -6,7 +7,10 @@ const done = createMaintenanceEvent({
   createdAt: '2026-11-15T15:00:00.000Z',
 });
 
-function getDueDate(events, maintenanceEveryDays = 90) {
+function getDueDate(
+  events: MaintenanceEvent[],
+  maintenanceEveryDays: number | null = 90,
+) {
   return getNextMaintenanceDue(
     createAppliance({ maintenanceEveryDays }),
     events,

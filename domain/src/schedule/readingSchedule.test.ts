@@ -1,3 +1,7 @@
+import type { Appliance } from '../records/appliance';
+import type { MaintenanceEvent } from '../records/maintenanceEvent';
+import type { Reading } from '../records/reading';
+import type { Restaurant } from '../records/restaurant';
 import {
   APPLIANCE_ID,
   createAppliance,
@@ -17,13 +21,25 @@ import { getApplianceState } from './snapshot';
 const DAYTIME = { opensAt: '10:00', closesAt: '22:00' };
 const openingHours = createOpeningHours(DAYTIME);
 
-function createReadingAt(time, overrides = {}) {
+function createReadingAt(time: string, overrides: Partial<Reading> = {}) {
   return createReading({ takenAt: convertToInstant(time), ...overrides });
 }
 
+interface ScheduleOptions {
+  restaurant?: Partial<Restaurant>;
+  appliance?: Partial<Appliance>;
+  readings?: Reading[];
+  events?: MaintenanceEvent[];
+}
+
 function getSchedule(
-  now,
-  { restaurant = {}, appliance = {}, readings = [], events = [] },
+  now: string,
+  {
+    restaurant = {},
+    appliance = {},
+    readings = [],
+    events = [],
+  }: ScheduleOptions,
 ) {
   const snapshot = createSnapshot({
     restaurant: createRestaurant(restaurant),

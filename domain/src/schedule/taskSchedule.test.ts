@@ -1,3 +1,5 @@
+import type { CleaningTask } from '../records/cleaningTask';
+import type { Restaurant } from '../records/restaurant';
 import {
   createCleaningTask,
   createRestaurant,
@@ -22,7 +24,13 @@ const OPEN_PAST_MIDNIGHT = createOpeningHours({
   closesAt: '03:00',
 });
 
-function createTaskState({ task = {}, doneAt }) {
+interface TaskOptions {
+  restaurant?: Partial<Restaurant>;
+  task?: Partial<CleaningTask>;
+  doneAt?: string;
+}
+
+function createTaskState({ task = {}, doneAt }: TaskOptions) {
   const [state] = listTaskStates(
     createSnapshot({
       tasks: [createCleaningTask({ id: TASK_ID, ...task })],
@@ -35,7 +43,10 @@ function createTaskState({ task = {}, doneAt }) {
 }
 
 describe('getTaskStatus', () => {
-  function getStatus(now, { restaurant = {}, ...options }) {
+  function getStatus(
+    now: string,
+    { restaurant = {}, ...options }: TaskOptions,
+  ) {
     return getTaskStatus(
       createRestaurant(restaurant),
       createTaskState(options),
@@ -52,7 +63,7 @@ describe('getTaskStatus', () => {
       { active: false, frequency: 'daily' },
       'overdue',
     ],
-  ])(
+  ] as const)(
     'on 2027-03-02, a task %s on %s, after %j, is %s',
     (_edit, date, schedule, expected) => {
       const previousSchedules = [
@@ -96,7 +107,7 @@ describe('getTaskStatus', () => {
     ['monthly', '2027-12-31T23:59-05:00', 'done'],
     ['monthly', '2028-01-01T00:00-05:00', 'due'],
     ['monthly', '2028-02-01T00:00-05:00', 'overdue'],
-  ])(
+  ] as const)(
     'a %s task done on 2027-12-27 is, at %s, %s',
     (frequency, now, expected) => {
       expect(
@@ -147,7 +158,10 @@ describe('getTaskStatus', () => {
 });
 
 describe('getTaskReminderTimeMs', () => {
-  function getReminderTimeMs(date, { restaurant = {}, ...options }) {
+  function getReminderTimeMs(
+    date: string,
+    { restaurant = {}, ...options }: TaskOptions,
+  ) {
     return getTaskReminderTimeMs(
       createRestaurant(restaurant),
       createTaskState(options),

@@ -1,3 +1,5 @@
+import type { Change } from '../records/entities';
+import type { Reading } from '../records/reading';
 import { decideTestPush, OWNER, STAFF } from '../testing/decideTestPush';
 import {
   APPLIANCE_ID,
@@ -5,6 +7,7 @@ import {
   createReading,
   TASK_ID,
 } from '../testing/factories';
+import type { Actor } from './pushContext';
 
 const OTHER_STAFF = {
   ...STAFF,
@@ -15,14 +18,14 @@ const AFTER_WINDOW = '2026-03-02T14:15:00.000Z';
 
 const original = createReading();
 const firstCorrection = createReading({ amendsId: original.id });
-const storedChanges = [
+const storedChanges: Change[] = [
   { entityType: 'appliance', record: createAppliance({ id: APPLIANCE_ID }) },
   { entityType: 'reading', record: original },
   { entityType: 'reading', record: firstCorrection },
 ];
 
 /** Returns the rejection code, or `accepted`. */
-function pushCorrection(actor, overrides = {}) {
+function pushCorrection(actor: Actor, overrides: Partial<Reading> = {}) {
   const record = createReading({
     amendsId: original.id,
     valueC: 2,

@@ -1,3 +1,5 @@
+import type { Change, EntityType } from '../records/entities';
+import type { Member } from '../records/member';
 import { OWNER, STAFF } from '../testing/decideTestPush';
 import {
   APPLIANCE_ID,
@@ -14,12 +16,19 @@ import {
   createTaskCompletion,
 } from '../testing/factories';
 import { checkPermission } from './checkPermission';
+import type { Actor } from './pushContext';
 
-function isAllowed(actor, entityType, record, storedMember = undefined) {
-  const findChange = () =>
+function isAllowed(
+  actor: Actor,
+  entityType: EntityType,
+  record: Change['record'],
+  storedMember?: Member,
+) {
+  const findChange = (): Change | undefined =>
     storedMember && { entityType: 'member', record: storedMember };
   return (
-    checkPermission({ entityType, record }, { actor, findChange }) === null
+    checkPermission({ entityType, record } as Change, { actor, findChange }) ===
+    null
   );
 }
 
@@ -30,7 +39,7 @@ test.each([
   ['dish', createDish()],
   ['menuPublication', createMenuPublication()],
   ['lotAssignment', createLotAssignment({ assignedBy: STAFF.userId })],
-])('staff cannot push a %s', (entityType, record) => {
+] as const)('staff cannot push a %s', (entityType, record) => {
   expect(isAllowed(STAFF, entityType, record)).toBe(false);
 });
 
@@ -40,7 +49,7 @@ test.each([
   ['maintenanceEvent', createMaintenanceEvent()],
   ['delivery', createDelivery()],
   ['member', createMember()],
-])('staff can push a %s', (entityType, record) => {
+] as const)('staff can push a %s', (entityType, record) => {
   expect(isAllowed(STAFF, entityType, record)).toBe(true);
 });
 

@@ -1,3 +1,6 @@
+import type { Appliance } from '../records/appliance';
+import type { Change } from '../records/entities';
+import type { Reading } from '../records/reading';
 import {
   decideTestPush,
   OWNER,
@@ -11,7 +14,7 @@ import {
   createRestaurant,
 } from '../testing/factories';
 
-const appliance = {
+const appliance: Change<'appliance'> = {
   entityType: 'appliance',
   record: createAppliance({
     id: APPLIANCE_ID,
@@ -20,7 +23,7 @@ const appliance = {
 };
 
 describe('append-only records', () => {
-  function pushReading(record, storedChanges = [appliance]) {
+  function pushReading(record: Reading, storedChanges: Change[] = [appliance]) {
     return decideTestPush(
       STAFF,
       [{ entityType: 'reading', record }],
@@ -72,7 +75,7 @@ describe('append-only records', () => {
 });
 
 describe('last-writer-wins records', () => {
-  function pushEdit(overrides, sentAt = RECEIVED_AT) {
+  function pushEdit(overrides: Partial<Appliance>, sentAt = RECEIVED_AT) {
     const record = { ...appliance.record, name: 'Renamed', ...overrides };
     return decideTestPush(
       OWNER,
@@ -102,8 +105,8 @@ describe('last-writer-wins records', () => {
 
   test('a future updatedAt is stored as the server time', () => {
     expect(
-      pushEdit({ updatedAt: '2030-01-01T00:00:00Z' }).record.updatedAt,
-    ).toBe(RECEIVED_AT);
+      pushEdit({ updatedAt: '2030-01-01T00:00:00Z' }).record,
+    ).toHaveProperty('updatedAt', RECEIVED_AT);
   });
 
   test('large clock skew is subtracted from updatedAt', () => {
@@ -112,13 +115,19 @@ describe('last-writer-wins records', () => {
       '2026-03-03T20:00:00.000Z',
     );
 
-    expect(result.record.updatedAt).toBe('2026-03-02T17:00:00.000Z');
+    expect(result.record).toHaveProperty(
+      'updatedAt',
+      '2026-03-02T17:00:00.000Z',
+    );
   });
 
   test('an edit cannot change createdAt', () => {
     const result = pushEdit({ createdAt: RECEIVED_AT, updatedAt: RECEIVED_AT });
 
-    expect(result.record.createdAt).toBe('2026-03-02T14:00:00.000Z');
+    expect(result.record).toHaveProperty(
+      'createdAt',
+      '2026-03-02T14:00:00.000Z',
+    );
   });
 
   test('a restaurant edit cannot change menuSlug', () => {
@@ -133,6 +142,6 @@ describe('last-writer-wins records', () => {
       [{ entityType: 'restaurant', record: createRestaurant() }],
     );
 
-    expect(writes[0].record.menuSlug).toBe('abcdefgh2345');
+    expect(writes[0].record).toHaveProperty('menuSlug', 'abcdefgh2345');
   });
 });

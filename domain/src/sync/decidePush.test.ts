@@ -1,3 +1,4 @@
+import type { Change } from '../records/entities';
 import {
   decideTestPush,
   OWNER,
@@ -13,7 +14,7 @@ import {
   STAFF_ID,
 } from '../testing/factories';
 
-const appliance = {
+const appliance: Change<'appliance'> = {
   entityType: 'appliance',
   record: createAppliance({ id: APPLIANCE_ID }),
 };
@@ -85,7 +86,7 @@ test.each([
     sentAt,
   );
 
-  expect(writes[0].record.clockSkewMs).toBe(expectedSkewMs);
+  expect(writes[0].record).toHaveProperty('clockSkewMs', expectedSkewMs);
 });
 
 test('a reading dated after its receipt has clockSkewMs although sentAt is correct', () => {
@@ -95,7 +96,7 @@ test('a reading dated after its receipt has clockSkewMs although sentAt is corre
     [appliance],
   );
 
-  expect(writes[0].record.clockSkewMs).toBe(86_400_000);
+  expect(writes[0].record).toHaveProperty('clockSkewMs', 86_400_000);
 });
 
 test('a rejected edit carries the stored record', () => {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { createReading } from '../testing/factories';
 import { parseChange } from './parseChange';
 
-function parseReading(overrides) {
+function parseReading(overrides: object) {
   return parseChange({
     entityType: 'reading',
     record: { ...createReading(), ...overrides },
@@ -20,7 +20,10 @@ test.each([
   ['note', 'a\ud800b'],
   ['correctiveAction', 'unknown'],
 ])('the error for %s %j names the field', (field, value) => {
-  expect(parseReading({ [field]: value }).message).toContain(`${field}: `);
+  expect(parseReading({ [field]: value })).toHaveProperty(
+    'message',
+    expect.stringContaining(`${field}: `),
+  );
 });
 
 test('an overlong note is refused', () => {
@@ -28,19 +31,22 @@ test('an overlong note is refused', () => {
 });
 
 test('a note keeps its emoji', () => {
-  expect(parseReading({ note: '🧊' }).change.record.note).toBe('🧊');
+  expect(parseReading({ note: '🧊' })).toHaveProperty(
+    'change.record.note',
+    '🧊',
+  );
 });
 
 test('an instant with an offset is normalized to UTC', () => {
-  expect(
-    parseReading({ takenAt: '2027-03-01T09:00:00-05:00' }).change.record
-      .takenAt,
-  ).toBe('2027-03-01T14:00:00.000Z');
+  expect(parseReading({ takenAt: '2027-03-01T09:00:00-05:00' })).toHaveProperty(
+    'change.record.takenAt',
+    '2027-03-01T14:00:00.000Z',
+  );
 });
 
 test('an upper-case id is normalized to lower case', () => {
   expect(
-    parseReading({ id: 'AAAAAAAA-0000-4000-8000-000000000000' }).key.id,
+    parseReading({ id: 'AAAAAAAA-0000-4000-8000-000000000000' }).key?.id,
   ).toBe('aaaaaaaa-0000-4000-8000-000000000000');
 });
 

@@ -1,3 +1,4 @@
+import type { CleaningTask } from '../records/cleaningTask';
 import { decideTestPush, OWNER, RECEIVED_AT } from '../testing/decideTestPush';
 import {
   APPLIANCE_ID,
@@ -23,7 +24,11 @@ const weeklyTask = createCleaningTask({
 });
 
 /** Pushes the contract's required fields, plus `overrides`. */
-function pushTask(stored, overrides, sentAt = RECEIVED_AT) {
+function pushTask(
+  stored: CleaningTask | undefined,
+  overrides: Partial<CleaningTask>,
+  sentAt = RECEIVED_AT,
+) {
   const record = {
     id: TASK_ID,
     name: dailyTask.name,
@@ -43,9 +48,10 @@ function pushTask(stored, overrides, sentAt = RECEIVED_AT) {
 }
 
 test('a new frequency ends the stored schedule at updatedAt', () => {
-  expect(pushTask(dailyTask, WEEKLY).record.previousSchedules).toEqual([
-    { endedAt: SECOND_EDIT_AT, schedule: DAILY },
-  ]);
+  expect(pushTask(dailyTask, WEEKLY).record).toHaveProperty(
+    'previousSchedules',
+    [{ endedAt: SECOND_EDIT_AT, schedule: DAILY }],
+  );
 });
 
 test('archiving an appliance ends its stored schedule', () => {
@@ -58,7 +64,7 @@ test('archiving an appliance ends its stored schedule', () => {
     [{ entityType: 'appliance', record: stored }],
   );
 
-  expect(writes[0].record.previousSchedules).toEqual([
+  expect(writes[0].record).toHaveProperty('previousSchedules', [
     { endedAt: FIRST_EDIT_AT, schedule: { archived: false, usageHours: null } },
   ]);
 });
@@ -66,7 +72,7 @@ test('archiving an appliance ends its stored schedule', () => {
 test('a rename that omits previousSchedules keeps the stored entries', () => {
   const { record } = pushTask(weeklyTask, { ...WEEKLY, name: 'Counters' });
 
-  expect(record.previousSchedules).toEqual([DAILY_UNTIL_FIRST_EDIT]);
+  expect(record).toHaveProperty('previousSchedules', [DAILY_UNTIL_FIRST_EDIT]);
 });
 
 test('a replay that omits previousSchedules is accepted', () => {
@@ -84,7 +90,7 @@ test('a pushed entry cannot replace a stored one', () => {
     previousSchedules: [{ endedAt: FIRST_EDIT_AT, schedule: INACTIVE }],
   });
 
-  expect(record.previousSchedules).toEqual([DAILY_UNTIL_FIRST_EDIT]);
+  expect(record).toHaveProperty('previousSchedules', [DAILY_UNTIL_FIRST_EDIT]);
 });
 
 test.each([
@@ -96,9 +102,10 @@ test.each([
     { endedAt: SECOND_EDIT_AT, schedule: INACTIVE },
   ];
 
-  expect(
-    pushTask(stored, { previousSchedules }).record.previousSchedules,
-  ).toEqual(previousSchedules);
+  expect(pushTask(stored, { previousSchedules }).record).toHaveProperty(
+    'previousSchedules',
+    previousSchedules,
+  );
 });
 
 test('an edit of a stale version ends the stored schedule', () => {
@@ -107,7 +114,7 @@ test('an edit of a stale version ends the stored schedule', () => {
     previousSchedules: [{ endedAt: SECOND_EDIT_AT, schedule: DAILY }],
   });
 
-  expect(record.previousSchedules).toEqual([
+  expect(record).toHaveProperty('previousSchedules', [
     DAILY_UNTIL_FIRST_EDIT,
     { endedAt: SECOND_EDIT_AT, schedule: WEEKLY },
   ]);
@@ -120,7 +127,7 @@ test('clock skew is subtracted from endedAt', () => {
     '2026-03-03T20:00:00.000Z',
   );
 
-  expect(record.previousSchedules[0].endedAt).toBe(SECOND_EDIT_AT);
+  expect(record).toHaveProperty('previousSchedules[0].endedAt', SECOND_EDIT_AT);
 });
 
 test('entries out of order are rejected', () => {

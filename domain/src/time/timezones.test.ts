@@ -1,9 +1,10 @@
+import type { MomentZone } from 'moment-timezone';
 import { DAY_MS } from './calendar';
 import timezoneData from './timezoneData.json';
 import { getZone, isTimezoneName } from './timezones';
 
 // In the shared module registry, the full data would replace the data under test.
-let fullMoment;
+let fullMoment: typeof import('moment-timezone');
 jest.isolateModules(() => {
   fullMoment = require('moment-timezone');
 });
@@ -25,10 +26,11 @@ test.each(['America/Toronto', 'America/Halifax', 'America/Blanc-Sablon'])(
       { length: 101 * 365 },
       (_, index) => Date.UTC(2000, 0) + index * DAY_MS,
     );
-    const listOffsets = zone => timesMs.map(timeMs => zone.utcOffset(timeMs));
+    const listOffsets = (zone: MomentZone) =>
+      timesMs.map(timeMs => zone.utcOffset(timeMs));
 
     expect(listOffsets(getZone(timezone))).toEqual(
-      listOffsets(fullMoment.tz.zone(timezone)),
+      listOffsets(fullMoment.tz.zone(timezone)!),
     );
   },
 );

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Delivery } from '../records/delivery';
 import {
   CREATED_AT,
   createDelivery,
@@ -12,6 +13,7 @@ import {
   hasSupplierChange,
   listLotOffers,
   listOfferChanges,
+  type LotOfferRecords,
 } from './lotOffers';
 
 const NOW_MS = Date.parse('2026-03-03T15:00:00Z');
@@ -35,7 +37,7 @@ function createPeanutDish(ingredientFields = {}, dishFields = {}) {
   });
 }
 
-function createLines(...lots) {
+function createLines(...lots: string[]) {
   return lots.map(lotOrOrigin => ({
     product: 'Peanuts',
     lotOrOrigin,
@@ -56,7 +58,7 @@ function listOffers(records = {}) {
   );
 }
 
-function listOfferedLots(records) {
+function listOfferedLots(records: Partial<LotOfferRecords>) {
   return listOffers(records).flatMap(({ replacements }) =>
     replacements.map(({ lotOrOrigin }) => lotOrOrigin),
   );
@@ -77,7 +79,7 @@ test('an offer covers every dish that uses the product', () => {
   ]);
 });
 
-test.each([
+test.each<[string, Partial<Delivery>]>([
   ['refused', { status: 'refused' }],
   ['older than 14 days', { date: '2026-02-16' }],
   ['dated in the future', { date: '2026-03-04' }],

@@ -20,7 +20,7 @@ import { getSearchKey, listDistinctNames } from './searchKey';
 
 const MAX_OFFER_AGE_DAYS = 14;
 
-interface LotOfferRecords {
+export interface LotOfferRecords {
   timezone: string;
   /** At least the deliveries of `getOfferDateRange`, each with all its corrections. */
   deliveryRows: readonly Delivery[];

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import type { Delivery } from '../records/delivery';
+import type { Dish } from '../records/dish';
 import { createDelivery, createDish, DISH_ID } from '../testing/factories';
 import { createIngredient } from '../testing/ingredients';
+import type { RecordedUse } from './lotUses';
 import { buildRecallIndex } from './recallIndex';
 import { isSearchableQuery, searchRecall } from './searchRecall';
 
@@ -8,30 +11,41 @@ const INGREDIENT_ID = randomUUID();
 const MARCH_2 = '2026-03-02T14:00:00.000Z';
 const MARCH_9 = '2026-03-09T14:00:00.000Z';
 
-function searchRecords(query, { deliveries = [], uses = [], dishes = [] }) {
+function searchRecords(
+  query: string,
+  {
+    deliveries = [],
+    uses = [],
+    dishes = [],
+  }: { deliveries?: Delivery[]; uses?: RecordedUse[]; dishes?: Dish[] },
+) {
   return searchRecall(buildRecallIndex(deliveries, uses), dishes, query);
 }
 
-function createLotDelivery(lotOrOrigin, product = 'Peanuts') {
+function createLotDelivery(lotOrOrigin: string, product = 'Peanuts') {
   return createDelivery({ lines: [{ product, lotOrOrigin, quantity: '' }] });
 }
 
-function createPhotoDelivery(supplier) {
+function createPhotoDelivery(supplier: string) {
   return createDelivery({ supplier, lines: [], mediaId: randomUUID() });
 }
 
-function createAmendment(original, replacement) {
+function createAmendment(original: Delivery, replacement: Delivery) {
   return { ...replacement, amendsId: original.id, amendmentReason: 'Typo' };
 }
 
-function createLotDish(lotOrOrigin, name = 'Peanuts') {
+function createLotDish(lotOrOrigin: string, name = 'Peanuts') {
   return createDish({
     id: DISH_ID,
     ingredients: [createIngredient({ id: INGREDIENT_ID, name, lotOrOrigin })],
   });
 }
 
-function createUse(lotOrOrigin, startedAt, fields = {}) {
+function createUse(
+  lotOrOrigin: string,
+  startedAt: string,
+  fields: Partial<RecordedUse> = {},
+) {
   return {
     dishId: DISH_ID,
     ingredientId: INGREDIENT_ID,
@@ -45,7 +59,7 @@ function createUse(lotOrOrigin, startedAt, fields = {}) {
   };
 }
 
-function listReasons(results) {
+function listReasons(results: { reason: string }[]) {
   return results.map(({ reason }) => reason);
 }
 

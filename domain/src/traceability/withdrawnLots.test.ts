@@ -1,3 +1,5 @@
+import type { Delivery } from '../records/delivery';
+import type { Dish } from '../records/dish';
 import {
   createDelivery,
   createDish,
@@ -16,7 +18,10 @@ const assignment = createLotAssignment({
   deliveryId: delivery.id,
 });
 
-function listReasons(correctedFields, dishFields = {}) {
+function listReasons(
+  correctedFields: Partial<Delivery>,
+  dishFields: Partial<Dish> = {},
+) {
   return listWithdrawnLots({
     dishes: [
       createDish({ id: DISH_ID, ingredients: [ingredient], ...dishFields }),
@@ -29,11 +34,17 @@ function listReasons(correctedFields, dishFields = {}) {
   }).map(({ reason }) => reason);
 }
 
-test.each([
+test.each<[Partial<Delivery>, string[]]>([
   [{ isVoid: true }, ['voided']],
   [{ status: 'refused' }, ['refused']],
-  [{ lines: [{ product: 'Peanuts', lotOrOrigin: '' }] }, ['corrected']],
-  [{ lines: [{ product: 'Rice', lotOrOrigin: 'L-2231' }] }, ['corrected']],
+  [
+    { lines: [{ product: 'Peanuts', lotOrOrigin: '', quantity: '' }] },
+    ['corrected'],
+  ],
+  [
+    { lines: [{ product: 'Rice', lotOrOrigin: 'L-2231', quantity: '' }] },
+    ['corrected'],
+  ],
   [{ note: 'Two boxes' }, []],
 ])('the correction %j gives the reasons %j', (correctedFields, expected) => {
   expect(listReasons(correctedFields)).toEqual(expected);

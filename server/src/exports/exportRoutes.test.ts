@@ -1,9 +1,17 @@
 import { signUpStaff } from '../testing/accounts';
-import { createTestServer, sendRequest } from '../testing/testServer';
-import { createTestLogbook, MARCH_REQUEST } from './testing/testLogbook';
+import {
+  createTestServer,
+  sendRequest,
+  type TestServer,
+} from '../testing/testServer';
+import {
+  createTestLogbook,
+  MARCH_REQUEST,
+  type TestLogbook,
+} from './testing/testLogbook';
 
-let testServer;
-let logbook;
+let testServer: TestServer;
+let logbook: TestLogbook;
 
 beforeAll(async () => {
   testServer = await createTestServer();
@@ -14,7 +22,7 @@ afterAll(() => testServer.close());
 describe.each([
   ['pdf', 'application/pdf'],
   ['csv', 'text/csv; charset=utf-8'],
-])('POST /exports/%s', (format, contentType) => {
+] as const)('POST /exports/%s', (format, contentType) => {
   test('answers with a named file', async () => {
     const response = await logbook.requestExport(format);
 

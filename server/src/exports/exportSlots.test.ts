@@ -1,6 +1,6 @@
 import { createExportSlots } from './exportSlots';
 
-function acquireSlots(restaurantIds) {
+function acquireSlots(restaurantIds: string[]) {
   const slots = createExportSlots();
   restaurantIds.forEach(slots.acquireSlot);
   return slots;

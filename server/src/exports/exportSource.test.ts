@@ -1,9 +1,9 @@
 import { createReading } from '@frimas/domain/testing/factories';
-import { createTestServer } from '../testing/testServer';
+import { createTestServer, type TestServer } from '../testing/testServer';
 import { createExportSource } from './exportSource';
 import { createTestLogbook, MARCH_REQUEST } from './testing/testLogbook';
 
-let testServer;
+let testServer: TestServer;
 
 beforeAll(async () => {
   testServer = await createTestServer();

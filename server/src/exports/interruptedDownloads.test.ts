@@ -1,16 +1,24 @@
 import { createReading } from '@frimas/domain/testing/factories';
 import { sql } from 'kysely';
 import { once } from 'node:events';
-import { request as createHttpRequest } from 'node:http';
+import { request as createHttpRequest, type IncomingMessage } from 'node:http';
 import { buffer as readBuffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createTestServer, sendRequest } from '../testing/testServer';
+import {
+  createTestServer,
+  sendRequest,
+  type TestServer,
+} from '../testing/testServer';
 import { MAX_EXPORT_COUNT_PER_RESTAURANT } from './exportSlots';
-import { createTestLogbook, MARCH_REQUEST } from './testing/testLogbook';
+import {
+  createTestLogbook,
+  MARCH_REQUEST,
+  type TestLogbook,
+} from './testing/testLogbook';
 
-let testServer;
-let logbook;
-let downloads;
+let testServer: TestServer;
+let logbook: TestLogbook;
+let downloads: IncomingMessage[];
 
 /** Starts a server whose export, at 12 MB, overflows the socket buffers of a client that does not read. */
 async function startServer(configuration = {}) {

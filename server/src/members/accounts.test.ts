@@ -1,4 +1,5 @@
 import { createDelivery, CREATED_AT } from '@frimas/domain/testing/factories';
+import type { Tables } from '../database/tables';
 import {
   refreshTokens,
   signUpOwner,
@@ -43,10 +44,10 @@ describe('previousNames', () => {
 
   async function pullPreviousNames() {
     const members = await pullRecords(testServer, owner, 'member');
-    return members.find(({ id }) => id === staff.user.id).previousNames;
+    return members.find(({ id }) => id === staff.user.id)?.previousNames;
   }
 
-  function sendNameChange(displayName) {
+  function sendNameChange(displayName: string) {
     return sendRequest(testServer, staff, 'PATCH /account', { displayName });
   }
 
@@ -118,7 +119,12 @@ describe('deleting an account', () => {
     const tables = await database.introspection.getTables();
 
     const rows = await Promise.all(
-      tables.map(({ name }) => database.selectFrom(name).selectAll().execute()),
+      tables.map(({ name }) =>
+        database
+          .selectFrom(name as keyof Tables)
+          .selectAll()
+          .execute(),
+      ),
     );
 
     expect(JSON.stringify(rows)).toContain(owner.user.email);

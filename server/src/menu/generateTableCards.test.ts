@@ -5,7 +5,7 @@ import { generateTableCards } from './generateTableCards';
 
 const menuUrl = 'https://frimas.example/m/abcdefgh2345';
 
-async function readPageTexts(restaurantName) {
+async function readPageTexts(restaurantName: string) {
   const pages = await readPdfPages(
     await generateTableCards({ restaurantName, menuUrl }),
   );

@@ -1,3 +1,4 @@
+import type { EntityType } from '@frimas/domain/records/entities';
 import {
   createDish,
   createMenuPublication,
@@ -7,12 +8,16 @@ import { gunzipSync } from 'node:zlib';
 import { getInstant } from '../clock';
 import { createServer } from '../createServer';
 import { createDatabase } from '../database/createDatabase';
-import { signUpOwner } from '../testing/accounts';
+import { signUpOwner, type TestMember } from '../testing/accounts';
 import { pushRecords } from '../testing/sync';
-import { createTestServer, sendRequest } from '../testing/testServer';
+import {
+  createTestServer,
+  sendRequest,
+  type TestServer,
+} from '../testing/testServer';
 
-let testServer;
-let owner;
+let testServer: TestServer;
+let owner: TestMember;
 
 beforeAll(async () => {
   testServer = await createTestServer();
@@ -24,7 +29,7 @@ beforeEach(async () => {
   await setPublished(true);
 });
 
-async function pushRecord(entityType, record) {
+async function pushRecord(entityType: EntityType, record: object) {
   testServer.clock.advanceTime(1000);
   const { results } = await pushRecords(testServer, owner, entityType, [
     { ...record, updatedAt: getInstant(testServer.clock) },
@@ -32,7 +37,7 @@ async function pushRecord(entityType, record) {
   return results[0];
 }
 
-function setPublished(menuPublished) {
+function setPublished(menuPublished: boolean) {
   return pushRecord(
     'menuPublication',
     createMenuPublication({ id: owner.restaurant.id, menuPublished }),
@@ -48,7 +53,7 @@ function requestPage(query = '', instance = testServer) {
 }
 
 /** Returns the HTML of each dish, since the filter names every allergen. */
-async function requestDishes(query?, instance?) {
+async function requestDishes(query?: string, instance?: TestServer) {
   const { body } = await requestPage(query, instance);
   return body.match(/<article.*?<\/article>/gs) ?? [];
 }
@@ -137,7 +142,7 @@ describe('content', () => {
         user.email,
         user.displayName,
         restaurant.id,
-        restaurant.inviteCode,
+        restaurant.inviteCode!,
         restaurant.permitNumber,
       ].filter(value => body.includes(value)),
     ).toEqual([]);
@@ -183,7 +188,9 @@ describe('content', () => {
   ])(
     'a dish with invalid %s is rejected with a message that names the field',
     async (field, fields) => {
-      expect(await pushRecord('dish', createDish(fields))).toMatchObject({
+      expect(
+        await pushRecord('dish', { ...createDish(), ...fields }),
+      ).toMatchObject({
         status: 'rejected',
         errorCode: 'invalid_record',
         message: expect.stringContaining(field),
@@ -212,11 +219,12 @@ describe('freshness', () => {
   });
 
   describe('on a second instance that has cached the page', () => {
-    let instance;
+    let instance: TestServer;
 
     beforeEach(async () => {
       const database = createDatabase(testServer.configuration.databaseUrl);
       instance = {
+        ...testServer,
         database,
         server: await createServer({ ...testServer, database }),
       };
@@ -264,7 +272,7 @@ describe('response', () => {
     ]);
 
     expect(
-      responses.map(({ body }) => body.match(/<html lang="(\w+)"/)[1]),
+      responses.map(({ body }) => body.match(/<html lang="(\w+)"/)?.[1]),
     ).toEqual(['fr', 'en']);
   });
 

@@ -23,7 +23,7 @@ const LUNCH_HOURS = { opensAt: '11:00', closesAt: '14:30' };
 
 /** Returns one valid change of each entity type, in push order, with values that a careless encoding would alter. */
 export function createSampleChanges(
-  { restaurant, user }: TestMember,
+  { restaurant, user }: Pick<TestMember, 'restaurant' | 'user'>,
   instant: string,
 ): Change[] {
   const timestamps = { createdAt: instant, updatedAt: instant };

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
@@ -32,7 +33,7 @@ export async function startSmtpServer(port = 0): Promise<TestSmtpServer> {
   const socket = smtpServer.listen(port, '127.0.0.1');
   await once(socket, 'listening');
   return {
-    url: `smtp://127.0.0.1:${socket.address().port}`,
+    url: `smtp://127.0.0.1:${(socket.address() as AddressInfo).port}`,
     messages,
     close: () => new Promise(resolve => smtpServer.close(resolve)),
   };

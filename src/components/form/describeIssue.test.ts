@@ -29,8 +29,8 @@ test.each([
   ['interval', '1,5', 'Enter a whole number.'],
   ['temperature', '1e2', 'Enter a number, such as 3.5.'],
   ['temperature', '301', 'Value out of plausible range'],
-])('%s %j gives the error "%s"', (schemaName, text, expected) => {
-  const [issue] = SCHEMAS[schemaName].safeParse(text).error.issues;
+] as const)('%s %j gives the error "%s"', (schemaName, text, expected) => {
+  const [issue] = SCHEMAS[schemaName].safeParse(text).error!.issues;
 
   expect(describeIssue(issue, getTranslator('en'))).toBe(expected);
 });

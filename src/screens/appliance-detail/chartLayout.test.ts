@@ -1,3 +1,4 @@
+import type { SafeRange } from '@frimas/domain/readings/safeRange';
 import { HOUR_MS } from '@frimas/domain/time/calendar';
 import { computeChartLayout } from './chartLayout';
 import { findTouchedPoint } from './findTouchedPoint';
@@ -6,7 +7,7 @@ const START_MS = Date.parse('2027-01-01T00:00-05:00');
 const FRIDGE_RANGE = { minC: null, maxC: 4 };
 
 /** Lays out hourly `valuesC` on a 90-day chart. */
-function computeLayout(valuesC, safeRange = FRIDGE_RANGE) {
+function computeLayout(valuesC: number[], safeRange: SafeRange = FRIDGE_RANGE) {
   const series = {
     range: { startDate: '2027-01-01', endDate: '2027-03-31' },
     timezone: 'America/Toronto',
@@ -59,5 +60,5 @@ test('a touch beside the one out-of-range point of a dense chart selects it', ()
   const { points } = computeLayout(Array(2000).fill(3).with(1000, 7));
   const { x, y } = points[1000];
 
-  expect(findTouchedPoint(points, { x: x + 8, y }).reading.valueC).toBe(7);
+  expect(findTouchedPoint(points, { x: x + 8, y })?.reading.valueC).toBe(7);
 });

@@ -1,10 +1,11 @@
+import type { Appliance } from '@frimas/domain/records/appliance';
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../testing/renderApp';
-import { createOwnerDevice } from '../../testing/testDevice';
+import { renderApp, type TestUser } from '../../testing/renderApp';
+import { createOwnerDevice, type TestDevice } from '../../testing/testDevice';
 import { saveAppliance } from '../../testing/testRecords';
 
-let device;
-let user;
+let device: TestDevice;
+let user: TestUser;
 
 beforeEach(async () => {
   device = await createOwnerDevice();
@@ -68,7 +69,7 @@ describe('a new appliance', () => {
 });
 
 describe('an existing appliance', () => {
-  async function openApplianceEdit(overrides) {
+  async function openApplianceEdit(overrides?: Partial<Appliance>) {
     await saveAppliance(device, overrides);
     user = await renderApp(device);
     await user.press(await screen.findByText('Appareils'));

@@ -4,11 +4,13 @@ import {
   createFakeBackend,
   createOwnerDevice,
   OWNER_EMAIL,
+  type FakeBackend,
+  type TestDevice,
 } from '../../testing/testDevice';
 import { saveAppliance } from '../../testing/testRecords';
 
-let backend;
-let device;
+let backend: FakeBackend;
+let device: TestDevice;
 
 beforeEach(async () => {
   backend = createFakeBackend();
@@ -16,7 +18,7 @@ beforeEach(async () => {
   await saveAppliance(device);
 });
 
-async function signInAfterExpiry(email) {
+async function signInAfterExpiry(email: string) {
   backend.expireSessions();
   const user = await renderApp(device);
   await user.press(await screen.findByLabelText(/Session expirée/));

@@ -1,8 +1,8 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { renderApp } from '../../testing/renderApp';
-import { createTestDevice } from '../../testing/testDevice';
+import { createTestDevice, type TestDevice } from '../../testing/testDevice';
 
-async function requestCode(device) {
+async function requestCode(device: TestDevice) {
   const user = await renderApp(device);
   await user.paste(screen.getByLabelText('Courriel'), ' Marie@Example.CA ');
   await user.press(screen.getByLabelText('Recevoir un code'));
@@ -29,7 +29,7 @@ test.each([
   [{ isOffline: true }, /Impossible de joindre le serveur/],
   [{ errorCode: 'rate_limited' }, /Trop de tentatives/],
   [{ errorCode: 'mail_unavailable' }, /Le courriel n’a pas pu être envoyé/],
-])(
+] as const)(
   'a code request under the fault %j shows its cause',
   async (faults, expected) => {
     const device = await createTestDevice();

@@ -1,3 +1,4 @@
+import type { CorrectableType } from '@frimas/domain/records/entities';
 import {
   createCleaningTask,
   createMaintenanceEvent,
@@ -6,18 +7,21 @@ import {
 } from '@frimas/domain/testing/factories';
 import { MINUTE_MS } from '@frimas/domain/time/calendar';
 import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../../testing/pressButton';
 import { typeTemperature } from '../../testing/readingActions';
-import { renderApp } from '../../testing/renderApp';
+import { renderApp, type TestUser } from '../../testing/renderApp';
 import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
+  type FakeBackend,
+  type TestDevice,
 } from '../../testing/testDevice';
 import { saveAppliance, saveReading } from '../../testing/testRecords';
 
-let backend;
-let device;
-let user;
+let backend: FakeBackend;
+let device: TestDevice;
+let user: TestUser;
 
 beforeEach(async () => {
   backend = createFakeBackend();
@@ -26,22 +30,18 @@ beforeEach(async () => {
   await device.sync();
 });
 
-async function pressControl(label) {
-  await user.press(await screen.findByLabelText(label));
-}
-
-async function openEntry(entryDevice, resultText) {
+async function openEntry(entryDevice: TestDevice, resultText: string | RegExp) {
   user = await renderApp(entryDevice);
-  await pressControl('Historique');
+  await pressButton('Historique');
   await user.press(await screen.findByText(resultText));
 }
 
-async function submitValue(text) {
+async function submitValue(text: string) {
   await typeTemperature(user, text);
-  await pressControl('Enregistrer');
+  await pressButton('Enregistrer');
 }
 
-async function findCorrection(entityType) {
+async function findCorrection(entityType: CorrectableType) {
   return (await device.listRecords(entityType)).find(
     ({ amendsId }) => amendsId !== null,
   );
@@ -51,7 +51,7 @@ test('an edit under 15 minutes is saved without a reason', async () => {
   await saveReading(device);
   await openEntry(device, '3,5 °C');
 
-  await pressControl('Modifier');
+  await pressButton('Modifier');
   await submitValue('2');
 
   await screen.findByText('Modification enregistrée');
@@ -65,8 +65,8 @@ test('an unchanged form saves no correction', async () => {
   await saveReading(device);
   await openEntry(device, '3,5 °C');
 
-  await pressControl('Modifier');
-  await pressControl('Enregistrer');
+  await pressButton('Modifier');
+  await pressButton('Enregistrer');
 
   await screen.findByText('Aucun changement à enregistrer');
   expect(await findCorrection('reading')).toBeUndefined();
@@ -76,7 +76,7 @@ test('an out-of-range correction asks for a corrective action', async () => {
   await saveReading(device);
   await openEntry(device, '3,5 °C');
 
-  await pressControl('Modifier');
+  await pressButton('Modifier');
   await submitValue('7');
 
   expect(await screen.findByLabelText('Aliments déplacés')).toBeOnTheScreen();
@@ -87,16 +87,16 @@ describe('a form opened at minute 14 and saved at minute 16', () => {
     await saveReading(device);
     backend.clock.advanceTime(14 * MINUTE_MS);
     await openEntry(device, '3,5 °C');
-    await pressControl('Modifier');
+    await pressButton('Modifier');
     await typeTemperature(user, '2');
     await act(async () => backend.clock.advanceTime(2 * MINUTE_MS));
-    await pressControl('Enregistrer');
+    await pressButton('Enregistrer');
     await screen.findByText('Motif de la rectification');
   });
 
   async function submitReason() {
-    await pressControl('Erreur de saisie');
-    await pressControl('Enregistrer la rectification');
+    await pressButton('Erreur de saisie');
+    await pressButton('Enregistrer la rectification');
     await screen.findByText('Inscription d’origine');
   }
 
@@ -110,14 +110,14 @@ describe('a form opened at minute 14 and saved at minute 16', () => {
   });
 
   test('saves nothing with an empty reason', async () => {
-    await pressControl('Enregistrer la rectification');
+    await pressButton('Enregistrer la rectification');
 
     await screen.findByText(/obligatoire/);
     expect(await findCorrection('reading')).toBeUndefined();
   });
 
   test('can be submitted again after going back from the reason', async () => {
-    await pressControl('Retour');
+    await pressButton('Retour');
     await submitValue(',5');
     await submitReason();
 
@@ -129,8 +129,8 @@ test('an owner’s deletion removes the entry from History', async () => {
   await saveReading(device);
   await openEntry(device, '3,5 °C');
 
-  await pressControl('Supprimer');
-  await user.press((await screen.findAllByLabelText('Supprimer')).at(-1));
+  await pressButton('Supprimer');
+  await user.press((await screen.findAllByLabelText('Supprimer')).at(-1)!);
 
   expect(await screen.findByText('Le registre est vide')).toBeOnTheScreen();
 });
@@ -165,11 +165,11 @@ test('correcting a reading into range closes its alert on Today', async () => {
   await saveReading(device, { valueC: 9, correctiveAction: 'doorClosed' });
   await openEntry(device, '9,0 °C');
 
-  await pressControl('Modifier');
+  await pressButton('Modifier');
   await submitValue('2');
   await screen.findByText('Inscription d’origine');
-  await pressControl('Retour');
-  await pressControl('Aujourd’hui');
+  await pressButton('Retour');
+  await pressButton('Aujourd’hui');
 
   await screen.findByText('2,0 °C');
   expect(screen.queryByText(/À revérifier/)).toBeNull();
@@ -180,12 +180,12 @@ test('voiding the only reading makes the appliance overdue on Today', async () =
   backend.clock.advanceTime(40 * MINUTE_MS);
   await openEntry(device, '3,5 °C');
 
-  await pressControl('Annuler l’inscription');
-  await pressControl('Inscrite par erreur');
-  await pressControl('Confirmer l’annulation');
+  await pressButton('Annuler l’inscription');
+  await pressButton('Inscrite par erreur');
+  await pressButton('Confirmer l’annulation');
   await screen.findByLabelText('Rétablir l’inscription');
-  await pressControl('Retour');
-  await pressControl('Aujourd’hui');
+  await pressButton('Retour');
+  await pressButton('Aujourd’hui');
 
   expect(
     await screen.findByRole('heading', { name: 'En retard' }),
@@ -202,9 +202,9 @@ test('a completion’s note can be edited', async () => {
   ]);
   await openEntry(device, 'Tâche faite');
 
-  await pressControl('Modifier');
+  await pressButton('Modifier');
   await user.paste(await screen.findByLabelText(/^Note/), 'Rincé deux fois');
-  await pressControl('Enregistrer');
+  await pressButton('Enregistrer');
 
   await screen.findByText('Modification enregistrée');
   expect(await findCorrection('taskCompletion')).toMatchObject({
@@ -219,12 +219,12 @@ test('a maintenance description can be edited', async () => {
   ]);
   await openEntry(device, 'Entretien effectué');
 
-  await pressControl('Modifier');
+  await pressButton('Modifier');
   await user.paste(
     await screen.findByLabelText('Description'),
     'Joint remplacé',
   );
-  await pressControl('Enregistrer');
+  await pressButton('Enregistrer');
 
   await screen.findByText('Modification enregistrée');
   expect(await findCorrection('maintenanceEvent')).toMatchObject({

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../testing/renderApp';
-import { createOwnerDevice } from '../../testing/testDevice';
+import { createOwnerDevice, type TestDevice } from '../../testing/testDevice';
 import { saveDelivery } from '../../testing/traceabilityRecords';
 
-let device;
+let device: TestDevice;
 
 beforeEach(async () => {
   device = await createOwnerDevice();

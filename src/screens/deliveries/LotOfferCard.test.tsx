@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { renderApp } from '../../testing/renderApp';
-import { createOwnerDevice } from '../../testing/testDevice';
+import { renderApp, type TestUser } from '../../testing/renderApp';
+import { createOwnerDevice, type TestDevice } from '../../testing/testDevice';
 import {
   saveDelivery,
   savePeanutDish,
 } from '../../testing/traceabilityRecords';
 
-let device;
-let user;
+let device: TestDevice;
+let user: TestUser;
 
 beforeEach(async () => {
   device = await createOwnerDevice();

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { deliveriesApi } from '../../store/deliveriesApi';
-import { renderApp } from '../../testing/renderApp';
+import { renderApp, type TestUser } from '../../testing/renderApp';
 import { createOwnerDevice } from '../../testing/testDevice';
 import {
   saveDelivery,
@@ -10,7 +10,7 @@ import {
 const { applyLotOffer, listLotOffers } = deliveriesApi.endpoints;
 const NOTICE_PATTERN = /Pad thai.+L-2231.+livraison a été annulée/;
 
-let user;
+let user: TestUser;
 
 beforeEach(async () => {
   const device = await createOwnerDevice();

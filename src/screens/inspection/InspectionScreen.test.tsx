@@ -1,10 +1,10 @@
 import { DAY_MS } from '@frimas/domain/time/calendar';
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../testing/renderApp';
-import { createOwnerDevice } from '../../testing/testDevice';
+import { createOwnerDevice, type TestDevice } from '../../testing/testDevice';
 import { saveAppliance, saveReading } from '../../testing/testRecords';
 
-let device;
+let device: TestDevice;
 
 // The only reading, and the last sync, are on Monday, March 2. The tests run on Thursday.
 beforeEach(async () => {

@@ -4,18 +4,21 @@ import { addDays } from '@frimas/domain/time/calendar';
 import { getLocalDate } from '@frimas/domain/time/zonedTime';
 import { act, screen } from '@testing-library/react-native';
 import { pickValue } from '../../testing/pickerActions';
-import { renderApp } from '../../testing/renderApp';
+import { pressButton } from '../../testing/pressButton';
+import { renderApp, type TestUser } from '../../testing/renderApp';
 import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
+  type FakeBackend,
+  type TestDevice,
 } from '../../testing/testDevice';
 import { saveAppliance } from '../../testing/testRecords';
 
-let backend;
-let device;
-let user;
-let currentDate;
+let backend: FakeBackend;
+let device: TestDevice;
+let user: TestUser;
+let currentDate: string;
 
 beforeEach(async () => {
   backend = createFakeBackend();
@@ -25,11 +28,7 @@ beforeEach(async () => {
   await device.sync();
 });
 
-async function pressButton(label) {
-  await user.press(await screen.findByLabelText(label));
-}
-
-async function openApplianceDetail(userDevice) {
+async function openApplianceDetail(userDevice: TestDevice) {
   user = await renderApp(userDevice);
   await user.press(await screen.findByText('Appareils'));
   await user.press(await screen.findByText('Walk-in'));
@@ -73,7 +72,7 @@ describe('an owner', () => {
 });
 
 describe('staff', () => {
-  let staffDevice;
+  let staffDevice: TestDevice;
 
   beforeEach(async () => {
     staffDevice = await createStaffDevice(backend, device);

@@ -1,24 +1,22 @@
 import { createIngredient } from '@frimas/domain/testing/ingredients';
 import { act, screen } from '@testing-library/react-native';
 import { openMenuTab, saveDish } from '../../testing/menuActions';
-import { createOwnerDevice } from '../../testing/testDevice';
+import { pressButton } from '../../testing/pressButton';
+import type { TestUser } from '../../testing/renderApp';
+import { createOwnerDevice, type TestDevice } from '../../testing/testDevice';
 
-let device;
-let user;
+let device: TestDevice;
+let user: TestUser;
 
 beforeEach(async () => {
   device = await createOwnerDevice();
 });
 
-async function pressButton(label) {
-  await user.press(await screen.findByLabelText(label));
-}
-
-async function fillField(label, text) {
+async function fillField(label: string, text: string) {
   await user.paste(await screen.findByLabelText(label), text);
 }
 
-async function addIngredient(name) {
+async function addIngredient(name: string) {
   await pressButton('Ajouter un ingrédient');
   await fillField('Ingrédient', name);
   await pressButton('Terminé');

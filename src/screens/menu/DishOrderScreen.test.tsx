@@ -2,16 +2,19 @@ import { sortDishes } from '@frimas/domain/menu/menuOrder';
 import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { openMenuTab, saveDish } from '../../testing/menuActions';
+import type { TestUser } from '../../testing/renderApp';
 import {
   createFakeBackend,
   createOwnerDevice,
   createTestDevice,
   OWNER_EMAIL,
+  type FakeBackend,
+  type TestDevice,
 } from '../../testing/testDevice';
 
-let backend;
-let device;
-let user;
+let backend: FakeBackend;
+let device: TestDevice;
+let user: TestUser;
 
 beforeEach(async () => {
   backend = createFakeBackend();

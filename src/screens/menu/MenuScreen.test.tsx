@@ -1,23 +1,26 @@
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { openMenuTab, saveDish } from '../../testing/menuActions';
+import type { TestUser } from '../../testing/renderApp';
 import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
+  type FakeBackend,
+  type TestDevice,
 } from '../../testing/testDevice';
 
 const UNSYNCED_NOTICE = 'Les clients ne voient pas encore vos changements';
 
-let backend;
-let device;
+let backend: FakeBackend;
+let device: TestDevice;
 
 beforeEach(async () => {
   backend = createFakeBackend();
   device = await createOwnerDevice(backend);
 });
 
-async function savePublication(menuPublished) {
+async function savePublication(menuPublished: boolean) {
   const record = { id: device.getActor().restaurantId, menuPublished };
   await device.runtime.saveRecords([{ entityType: 'menuPublication', record }]);
 }
@@ -93,7 +96,7 @@ describe('for an owner', () => {
 });
 
 describe('for staff', () => {
-  let user;
+  let user: TestUser;
 
   beforeEach(async () => {
     await saveDish(device);

@@ -2,15 +2,15 @@ import { MINUTE_MS } from '@frimas/domain/time/calendar';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { typeTemperature } from '../../testing/readingActions';
-import { renderApp } from '../../testing/renderApp';
-import { createOwnerDevice } from '../../testing/testDevice';
+import { renderApp, type TestUser } from '../../testing/renderApp';
+import { createOwnerDevice, type TestDevice } from '../../testing/testDevice';
 import { saveAppliance, saveReading } from '../../testing/testRecords';
 
 const FREEZER = { type: 'freezer', maxC: -18 };
 const HOT_HOLDING = { type: 'hot-holding', minC: 60, maxC: null };
 
-let device;
-let user;
+let device: TestDevice;
+let user: TestUser;
 
 beforeEach(async () => {
   device = await createOwnerDevice();
@@ -27,11 +27,11 @@ async function openLogReading(applianceOverrides = {}) {
 }
 
 /** Presses the first match, which is the sheet's when one is open. */
-function pressButton(label) {
+function pressButton(label: string | RegExp) {
   return user.press(screen.getAllByLabelText(label)[0]);
 }
 
-async function submitTemperature(text) {
+async function submitTemperature(text: string) {
   await typeTemperature(user, text);
   await pressButton('Enregistrer');
 }

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
-import { renderApp } from '../../testing/renderApp';
+import { renderApp, type TestUser } from '../../testing/renderApp';
 import { createOwnerDevice } from '../../testing/testDevice';
 import { saveAppliance } from '../../testing/testRecords';
 
-let user;
+let user: TestUser;
 
 beforeEach(async () => {
   const device = await createOwnerDevice();

@@ -1,4 +1,4 @@
-import { applyKey } from './keypadInput';
+import { applyKey, type KeypadKey } from './keypadInput';
 
 test.each([
   ['minus 1 8 decimal 5', '-18.5'],
@@ -10,5 +10,5 @@ test.each([
   ['3 5 backspace', '3'],
   ['1 2 3 4 5 6 7', '123456'],
 ])('the keys "%s" produce %s', (keys, expected) => {
-  expect(keys.split(' ').reduce(applyKey, '')).toBe(expected);
+  expect((keys.split(' ') as KeypadKey[]).reduce(applyKey, '')).toBe(expected);
 });

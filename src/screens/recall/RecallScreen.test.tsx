@@ -4,11 +4,13 @@ import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
+  type FakeBackend,
+  type TestDevice,
 } from '../../testing/testDevice';
 import { savePeanutDish } from '../../testing/traceabilityRecords';
 
-let backend;
-let ownerDevice;
+let backend: FakeBackend;
+let ownerDevice: TestDevice;
 
 beforeEach(async () => {
   backend = createFakeBackend();
@@ -17,7 +19,7 @@ beforeEach(async () => {
   await ownerDevice.sync();
 });
 
-async function searchRecall(device, query) {
+async function searchRecall(device: TestDevice, query: string) {
   const user = await renderApp(device);
   await user.press(await screen.findByLabelText('Menu'));
   await user.press(await screen.findByLabelText(/Rappel d’aliments/));

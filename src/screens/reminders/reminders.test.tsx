@@ -10,6 +10,7 @@ import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
+  type FakeBackend,
   type TestDevice,
 } from '../../testing/testDevice';
 import { saveAppliance } from '../../testing/testRecords';
@@ -22,7 +23,7 @@ const READING = {
 const TASK = { ...READING, kind: 'task', targetId: TASK_ID } as const;
 const MAINTENANCE = { ...READING, kind: 'maintenance' } as const;
 
-let backend: ReturnType<typeof createFakeBackend>;
+let backend: FakeBackend;
 let device: TestDevice;
 let gateway: TestDevice['services']['pushGateway'];
 

@@ -4,10 +4,11 @@ import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
+  type TestDevice,
 } from '../../testing/testDevice';
 import { saveAppliance, saveReading } from '../../testing/testRecords';
 
-async function openSettings(device) {
+async function openSettings(device: TestDevice) {
   const user = await renderApp(device);
   await user.press(await screen.findByLabelText('Réglages'));
   await screen.findByLabelText('Se déconnecter');

@@ -5,7 +5,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 
 const RENDER_ERROR = new Error('render failed');
 
-function FailingScreen() {
+function FailingScreen(): never {
   throw RENDER_ERROR;
 }
 
@@ -17,7 +17,7 @@ test('a render error reaches the crash reporter', () => {
   render(
     <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
       <LocaleProvider locale="fr">
-        <ErrorBoundary crashReporter={{ reportError }}>
+        <ErrorBoundary crashReporter={{ reportError, setUserId: jest.fn() }}>
           <FailingScreen />
         </ErrorBoundary>
       </LocaleProvider>

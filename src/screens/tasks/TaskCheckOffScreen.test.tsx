@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
-import { renderApp } from '../../testing/renderApp';
-import { createOwnerDevice } from '../../testing/testDevice';
+import { pressButton } from '../../testing/pressButton';
+import { renderApp, type TestUser } from '../../testing/renderApp';
+import { createOwnerDevice, type TestDevice } from '../../testing/testDevice';
 import { saveTask } from '../../testing/testRecords';
 
-let device;
-let user;
+let device: TestDevice;
+let user: TestUser;
 
 beforeEach(async () => {
   device = await createOwnerDevice();
@@ -13,10 +14,6 @@ beforeEach(async () => {
   user = await renderApp(device);
   await user.press(await screen.findByText('Comptoirs'));
 });
-
-async function pressButton(label) {
-  await user.press(await screen.findByLabelText(label));
-}
 
 test('a completion stores its note', async () => {
   await user.paste(screen.getByLabelText(/^Note/), ' Joint fendu ');

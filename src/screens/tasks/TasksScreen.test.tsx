@@ -1,24 +1,23 @@
 import { screen } from '@testing-library/react-native';
-import { renderApp } from '../../testing/renderApp';
+import { pressButton } from '../../testing/pressButton';
+import { renderApp, type TestUser } from '../../testing/renderApp';
 import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
+  type FakeBackend,
+  type TestDevice,
 } from '../../testing/testDevice';
 import { saveTask } from '../../testing/testRecords';
 
-let backend;
-let device;
-let user;
+let backend: FakeBackend;
+let device: TestDevice;
+let user: TestUser;
 
 beforeEach(async () => {
   backend = createFakeBackend();
   device = await createOwnerDevice(backend);
 });
-
-async function pressButton(label) {
-  await user.press(await screen.findByLabelText(label));
-}
 
 async function waitForSavedTasks() {
   await screen.findByText(/^Tâche enregistrée/);

@@ -1,10 +1,14 @@
 import fc from 'fast-check';
-import { mapRegionToPhoto, planCrop } from './photoCrop';
+import {
+  mapRegionToPhoto,
+  planCrop,
+  type ViewfinderGeometry,
+} from './photoCrop';
 
 const WHOLE_VIEW = { x: 0, y: 0, width: 1, height: 1 };
 const photoSize = { width: 3000, height: 4000 };
 
-function createGeometry(overrides) {
+function createGeometry(overrides: Partial<ViewfinderGeometry> = {}) {
   return {
     photoSize,
     streamSize: { width: 1440, height: 1080 },

@@ -1,11 +1,13 @@
+import type { Reminder } from '@frimas/domain/api/events';
+import type { PushMessage } from '../../notification/PushGateway';
 import { createPushMessageEmitter } from './pushMessageEmitter';
 
-const reminders = [
+const reminders: Reminder[] = [
   { kind: 'reading', targetId: 'walk-in', dueAt: '2027-03-01T14:00:00.000Z' },
 ];
 
-function collectMessages(emitter) {
-  const messages = [];
+function collectMessages(emitter: ReturnType<typeof createPushMessageEmitter>) {
+  const messages: PushMessage[] = [];
   emitter.subscribe(message => messages.push(message));
   return messages;
 }

@@ -4,11 +4,11 @@ import {
   createReading,
   createTaskCompletion,
 } from '@frimas/domain/testing/factories';
-import { createTestServer } from '../../testing/testServer';
-import { createTestLogbook } from '../testing/testLogbook';
+import { createTestServer, type TestServer } from '../../testing/testServer';
+import { createTestLogbook, type TestLogbook } from '../testing/testLogbook';
 
-let testServer;
-let logbook;
+let testServer: TestServer;
+let logbook: TestLogbook;
 
 beforeAll(async () => {
   testServer = await createTestServer();
@@ -63,7 +63,7 @@ test.each([
     createDelivery(),
     'Test supplier,,,,Delivery accepted,,"Peanuts, 5 kg, lot or origin L-2231"',
   ],
-])('a %s is one row', async (entityType, record, expectedCells) => {
+] as const)('a %s is one row', async (entityType, record, expectedCells) => {
   await logbook.addRecords(entityType, record);
 
   expect(await exportRows()).toEqual([expect.stringContaining(expectedCells)]);
@@ -159,7 +159,7 @@ describe('output escaping', () => {
     const delivery = createDelivery({
       supplier: '=supplier',
       note: '=note',
-      lines: [{ product: '=product' }],
+      lines: [{ product: '=product', lotOrOrigin: '', quantity: '' }],
     });
     await logbook.addRecords(
       'delivery',

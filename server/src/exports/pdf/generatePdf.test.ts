@@ -1,3 +1,4 @@
+import type { Reading } from '@frimas/domain/records/reading';
 import {
   createAppliance,
   createDelivery,
@@ -5,12 +6,16 @@ import {
   createReading,
   createTaskCompletion,
 } from '@frimas/domain/testing/factories';
-import { createTestServer, requestJson } from '../../testing/testServer';
+import {
+  createTestServer,
+  requestJson,
+  type TestServer,
+} from '../../testing/testServer';
 import { readPdfPages } from '../testing/readPdfPages';
-import { createTestLogbook } from '../testing/testLogbook';
+import { createTestLogbook, type TestLogbook } from '../testing/testLogbook';
 
-let testServer;
-let logbook;
+let testServer: TestServer;
+let logbook: TestLogbook;
 
 beforeAll(async () => {
   testServer = await createTestServer();
@@ -31,7 +36,7 @@ async function exportText(overrides = {}) {
 }
 
 /** Adds one reading per hour from March 25, with the notes `#0`, `#1` and so on. Returns the notes. */
-async function addHourlyReadings(readingCount) {
+async function addHourlyReadings(readingCount: number) {
   const readings = Array.from({ length: readingCount }, (_, index) =>
     createReading({
       takenAt: new Date(Date.UTC(2026, 2, 25, 12 + index)).toISOString(),
@@ -63,7 +68,7 @@ test('every record of two months is printed once, in time order', async () => {
 
   const text = await exportText({ endDate: '2026-04-30' });
 
-  expect(text.match(/#\d+/g)).toEqual(notes);
+  expect(text.match(/#\d+/g)!).toEqual(notes);
 });
 
 test.each([
@@ -87,7 +92,7 @@ test.each([
     createDelivery(),
     'Test supplier Delivery accepted Test cook Product: Peanuts, 5 kg, lot or origin L-2231',
   ],
-])('a %s is printed', async (entityType, record, expectedText) => {
+] as const)('a %s is printed', async (entityType, record, expectedText) => {
   await logbook.addRecords(entityType, record);
 
   expect(await exportText()).toContain(expectedText);
@@ -117,7 +122,7 @@ test('a reading pushed under clock skew is flagged', async () => {
 });
 
 describe('corrections', () => {
-  function addCorrectedReading(correction) {
+  function addCorrectedReading(correction: Partial<Reading>) {
     const original = createReading();
     return logbook.addRecords(
       'reading',
@@ -207,7 +212,7 @@ describe('pages', () => {
       createReading({ note: lines.join('\n') }),
     );
 
-    expect((await exportText()).match(/#\d+/g)).toEqual(lines);
+    expect((await exportText()).match(/#\d+/g)!).toEqual(lines);
   });
 
   test('words that bypass the layout cache are printed', async () => {
@@ -219,7 +224,7 @@ describe('pages', () => {
     );
     await logbook.addRecords('reading', ...readings);
 
-    expect((await exportText()).match(/#\d+/g).toSorted()).toEqual(
+    expect((await exportText()).match(/#\d+/g)!.toSorted()).toEqual(
       words.toSorted(),
     );
   });

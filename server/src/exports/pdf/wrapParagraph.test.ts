@@ -1,6 +1,6 @@
 import { wrapParagraph } from './wrapParagraph';
 
-const wrapToTenCharacters = paragraph =>
+const wrapToTenCharacters = (paragraph: string) =>
   wrapParagraph(paragraph, 10, text => text.length);
 
 test('a paragraph breaks at spaces', () => {

@@ -1,6 +1,6 @@
 // pdf2json reads this variable when it loads, and otherwise logs a warning for each file.
 process.env.PDF2JSON_DISABLE_LOGS = '1';
-const PDFParser = require('pdf2json');
+const PDFParser: typeof import('pdf2json').default = require('pdf2json');
 
 /** Returns the lines of text of each page, in drawing order, with no-break spaces as spaces. */
 export function readPdfPages(file: Buffer): Promise<string[][]> {

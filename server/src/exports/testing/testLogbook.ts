@@ -1,4 +1,4 @@
-import type { ExportFormat } from '@frimas/domain/api/exports';
+import type { ExportFormat, ExportRequest } from '@frimas/domain/api/exports';
 import type { EntityType } from '@frimas/domain/records/entities';
 import {
   APPLIANCE_ID,
@@ -12,7 +12,7 @@ import { signUpOwner } from '../../testing/accounts';
 import { pushRecords } from '../../testing/sync';
 import { sendRequest, type TestServer } from '../../testing/testServer';
 
-export const MARCH_REQUEST = {
+export const MARCH_REQUEST: ExportRequest = {
   startDate: '2026-03-01',
   endDate: '2026-03-31',
   locale: 'en',
@@ -50,3 +50,5 @@ export async function createTestLogbook(
   await addRecords('cleaningTask', createCleaningTask({ id: TASK_ID }));
   return { owner, addRecords, requestExport };
 }
+
+export type TestLogbook = Awaited<ReturnType<typeof createTestLogbook>>;

@@ -1,0 +1,3 @@
+// These packages ship no type declarations.
+declare module 'plist';
+declare module 'xcode';
