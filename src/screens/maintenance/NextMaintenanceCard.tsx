@@ -40,7 +40,7 @@ export function NextMaintenanceCard({
   const titleKey = isOverdue ? 'maintenance.overdue' : 'maintenance.next';
   const detail = joinLabels(
     nextMaintenanceDue && formatDate(nextMaintenanceDue, locale),
-    appliance.maintenanceEveryDays &&
+    appliance.maintenanceEveryDays !== null &&
       t('maintenance.interval', { count: appliance.maintenanceEveryDays }),
   );
 
