@@ -1,5 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { describeFailure } from '../i18n/describeFailure';
@@ -15,19 +21,27 @@ interface CardListProps<Row> {
   renderRow: (row: Row) => ReactNode;
   header?: ReactElement;
   onEndReached?: () => void;
+  listRef?: RefObject<FlashListRef<Row> | null>;
 }
 
-/** A list that syncs on pull to refresh. Views are recycled among rows of the same `kind`. */
+/**
+ * A list that syncs on pull to refresh, and scrolls to the top when its tab is pressed again.
+ * Views are recycled among rows of the same `kind`.
+ */
 export function CardList<Row extends { kind: string }>({
   rows,
   getRowKey,
   renderRow,
   header,
   onEndReached,
+  listRef,
 }: CardListProps<Row>): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const [syncNow, { isLoading: isSyncing }] = useSyncNowMutation();
+  const defaultListRef = useRef<FlashListRef<Row>>(null);
+  const ref = listRef ?? defaultListRef;
+  useScrollToTop(ref);
 
   async function handleRefresh(): Promise<void> {
     const { error } = await syncNow();
@@ -38,6 +52,7 @@ export function CardList<Row extends { kind: string }>({
 
   return (
     <FlashList
+      ref={ref}
       data={rows}
       keyExtractor={getRowKey}
       getItemType={row => row.kind}

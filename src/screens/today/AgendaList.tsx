@@ -15,6 +15,7 @@ import { TasksLink } from '../tasks/TasksLink';
 import { ReadingRow } from './ReadingRow';
 import { TodayHeader } from './TodayHeader';
 import type { TodayProps } from './TodayProps';
+import { useScrollToNewAlert } from './useScrollToNewAlert';
 
 type Row =
   | AgendaItem
@@ -65,6 +66,7 @@ export function AgendaList(props: TodayProps): ReactElement {
   const { snapshot, agenda } = props;
   const hasAppliances = snapshot.appliances.some(({ archived }) => !archived);
   const hasHoursPrompt = useShouldPromptForHours(snapshot.restaurant);
+  const listRef = useScrollToNewAlert<Row>(agenda.alerts.length);
 
   function renderRow(row: Row): ReactElement {
     switch (row.kind) {
@@ -103,6 +105,7 @@ export function AgendaList(props: TodayProps): ReactElement {
   }
   return (
     <CardList
+      listRef={listRef}
       rows={listRows(agenda.items, hasHoursPrompt)}
       getRowKey={getRowKey}
       renderRow={renderRow}
