@@ -1,21 +1,7 @@
-import type {
-  Change,
-  EntityType,
-  RecordKey,
-} from '@frimas/domain/records/entities';
-import { formatRecordKey } from '@frimas/domain/sync/references';
+import type { Change, RecordKey } from '@frimas/domain/records/entities';
+import { formatChangeKey } from '@frimas/domain/sync/references';
 import { listEntityTypes, listRecordsByIds } from './records';
 import type { Database } from './schema';
-
-export function formatChangeKey({
-  entityType,
-  record,
-}: {
-  entityType: EntityType;
-  record: { id: string };
-}): string {
-  return formatRecordKey({ entityType, id: record.id });
-}
 
 /** Returns the stored records among `keys`, indexed by `formatRecordKey`. */
 export async function loadChangesByKey(

@@ -1,13 +1,13 @@
 import type { PullResponse } from '@frimas/domain/api/sync';
 import type { Change } from '@frimas/domain/records/entities';
 import {
+  formatChangeKey,
   formatRecordKey,
   getOriginalKey,
   getParentKey,
 } from '@frimas/domain/sync/references';
 import { getChanges } from '../api/sync';
 import { readDeviceState, updateDeviceState } from '../database/deviceState';
-import { formatChangeKey } from '../database/localChanges';
 import {
   getQueuedKeys,
   listOrphanedEntries,

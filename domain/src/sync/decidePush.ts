@@ -10,7 +10,7 @@ import { decideChange, type Decision } from './decideChange';
 import type { ParseResult } from './parseChange';
 import type { Receipt } from './parseReceipt';
 import type { PushContext } from './pushContext';
-import { formatRecordKey } from './references';
+import { formatChangeKey, formatRecordKey } from './references';
 
 interface PushInput extends Omit<PushContext, 'findChange'> {
   parseResults: ParseResult[];
@@ -25,10 +25,6 @@ interface PushDecision {
   results: PushResult[];
   /** The records to store, at most one per key. */
   writes: Change[];
-}
-
-function formatChangeKey({ entityType, record }: Change): string {
-  return formatRecordKey({ entityType, id: record.id });
 }
 
 /** Decides a whole push without side effects. Each change sees those accepted before it. */

@@ -1,9 +1,13 @@
 import { getAuthorId } from '../records/author';
-import type { ParsedChange, RecordKey } from '../records/entities';
+import type { Change, ParsedChange, RecordKey } from '../records/entities';
 import type { ParseResult } from './parseChange';
 
 export function formatRecordKey({ entityType, id }: RecordKey): string {
   return `${entityType} ${id}`;
+}
+
+export function formatChangeKey({ entityType, record }: Change): string {
+  return formatRecordKey({ entityType, id: record.id });
 }
 
 export function getParentKey({
