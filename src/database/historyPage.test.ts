@@ -1,4 +1,6 @@
 import { EMPTY_HISTORY_FILTER } from '@frimas/domain/history/historyFilter';
+import type { EntityType, RecordByType } from '@frimas/domain/records/entities';
+import type { Reading } from '@frimas/domain/records/reading';
 import {
   APPLIANCE_ID,
   CREATED_AT,
@@ -11,20 +13,28 @@ import { addDays, HOUR_MS } from '@frimas/domain/time/calendar';
 import { createOwnerDevice } from '../testing/testDevice';
 import { loadHistoryPage, PAGE_ROW_COUNT } from './historyPage';
 import { upsertRecords } from './records';
+import type { Database, SyncState } from './schema';
 
-let database;
+let database: Database;
 
 beforeEach(async () => {
   ({ database } = (await createOwnerDevice()).runtime);
 });
 
-async function storeRecords(entityType, records, syncState = 'synced') {
+async function storeRecords<Type extends EntityType>(
+  entityType: Type,
+  records: RecordByType[Type][],
+  syncState: SyncState = 'synced',
+) {
   await upsertRecords(database, entityType, records, syncState);
   return records;
 }
 
 /** Returns readings 5 hours apart, newest first. */
-function createReadings(readingCount, overrides = {}) {
+function createReadings(
+  readingCount: number,
+  overrides: Partial<Reading> = {},
+) {
   return Array.from({ length: readingCount }, (_, index) =>
     createReading({
       takenAt: new Date(
@@ -50,7 +60,7 @@ async function listAllEntries(filter = {}) {
   return entries;
 }
 
-const listIds = records => records.map(({ id }) => id);
+const listIds = (records: { id: string }[]) => records.map(({ id }) => id);
 
 test('the pages list readings newest first', async () => {
   const readings = await storeRecords('reading', createReadings(100));
@@ -119,7 +129,7 @@ test('a page skips days whose entries were all deleted', async () => {
     null,
   );
 
-  expect(listIds(entries)).toEqual([oldestReading.id]);
+  expect(listIds(entries)).toEqual([oldestReading!.id]);
 });
 
 test('the date filter uses the restaurant’s midnight', async () => {
@@ -138,7 +148,7 @@ test('the date filter uses the restaurant’s midnight', async () => {
     range: { startDate: '2026-03-02', endDate: '2026-03-02' },
   });
 
-  expect(entries.map(({ current }) => current.takenAt)).toEqual([
+  expect(entries.map(({ timeMs }) => new Date(timeMs).toISOString())).toEqual([
     '2026-03-03T04:59:59.999Z',
     '2026-03-02T05:00:00.000Z',
   ]);
@@ -219,7 +229,7 @@ describe('maxScheduledDate', () => {
   test.each([
     ['reading', createReading({ takenAt: '2026-03-09T14:00:00.000Z' })],
     ['maintenanceEvent', createMaintenanceEvent({ date: '2026-03-09' })],
-  ])(
+  ] as const)(
     'keeps a %s that a skewed clock dated later',
     async (entityType, record) => {
       await storeRecords(entityType, [record]);

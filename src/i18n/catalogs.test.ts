@@ -1,6 +1,6 @@
 import { englishCatalog, frenchCatalog } from './catalogs';
 
-function flattenCatalog(catalog, prefix = '') {
+function flattenCatalog(catalog: object, prefix = ''): [string, string][] {
   return Object.entries(catalog).flatMap(([key, value]) =>
     typeof value === 'string'
       ? [[prefix + key, value]]
@@ -8,7 +8,7 @@ function flattenCatalog(catalog, prefix = '') {
   );
 }
 
-function getPlaceholdersByKey(catalog) {
+function getPlaceholdersByKey(catalog: object) {
   return Object.fromEntries(
     flattenCatalog(catalog).map(([key, text]) => [
       key,
@@ -17,7 +17,7 @@ function getPlaceholdersByKey(catalog) {
   );
 }
 
-function listMatchingKeys(catalog, pattern) {
+function listMatchingKeys(catalog: object, pattern: RegExp) {
   return flattenCatalog(catalog)
     .filter(([, text]) => pattern.test(text))
     .map(([key]) => key);

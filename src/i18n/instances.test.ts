@@ -11,7 +11,7 @@ test.each([
   ['fr', 2, '2 inscriptions en attente'],
   ['en', 0, '0 records pending'],
   ['en', 1, '1 record pending'],
-])('%s plural of count %d is "%s"', (locale, count, expected) => {
+] as const)('%s plural of count %d is "%s"', (locale, count, expected) => {
   expect(getTranslator(locale)('sync.summary.pending', { count })).toBe(
     expected,
   );

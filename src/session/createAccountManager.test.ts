@@ -15,6 +15,7 @@ import {
   createTestDevice,
   joinOwnerRestaurant,
   STAFF_EMAIL,
+  type FakeBackend,
   type TestDevice,
 } from '../testing/testDevice';
 import { saveAppliance, saveReading } from '../testing/testRecords';
@@ -27,7 +28,7 @@ const OTHER_RESTAURANT = {
   displayName: 'Other owner',
 };
 
-let backend: ReturnType<typeof createFakeBackend>;
+let backend: FakeBackend;
 let ownerDevice: TestDevice;
 let device: TestDevice;
 let dispatch: TestDevice['runtime']['store']['dispatch'];

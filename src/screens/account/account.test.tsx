@@ -2,28 +2,27 @@ import { createMaintenanceEvent } from '@frimas/domain/testing/factories';
 import { DAY_MS } from '@frimas/domain/time/calendar';
 import { act, screen } from '@testing-library/react-native';
 import { holdResponse } from '../../testing/holdResponse';
-import { renderApp } from '../../testing/renderApp';
+import { pressButton } from '../../testing/pressButton';
+import { renderApp, type TestUser } from '../../testing/renderApp';
 import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
+  type FakeBackend,
+  type TestDevice,
 } from '../../testing/testDevice';
 import { saveAppliance, saveReading } from '../../testing/testRecords';
 
-let backend;
-let ownerDevice;
-let user;
+let backend: FakeBackend;
+let ownerDevice: TestDevice;
+let user: TestUser;
 
 beforeEach(async () => {
   backend = createFakeBackend();
   ownerDevice = await createOwnerDevice(backend);
 });
 
-async function pressButton(label) {
-  await user.press(await screen.findByLabelText(label));
-}
-
-async function openSetting(device, label) {
+async function openSetting(device: TestDevice, label: string | RegExp) {
   user = await renderApp(device);
   await pressButton('Réglages');
   await pressButton(label);
@@ -65,7 +64,7 @@ test('a region is saved as its IANA time zone', async () => {
 });
 
 describe('account deletion', () => {
-  async function openDeleteAccount(device) {
+  async function openDeleteAccount(device: TestDevice) {
     await openSetting(device, /^Modifier le profil/);
     await pressButton('Supprimer mon compte');
   }
@@ -115,7 +114,7 @@ describe('restaurant deletion', () => {
     await pressButton('Supprimer le restaurant');
   }
 
-  async function confirmDeletion(typedName) {
+  async function confirmDeletion(typedName: string) {
     await pressButton('Continuer');
     await user.paste(
       await screen.findByLabelText(/^Pour confirmer/),

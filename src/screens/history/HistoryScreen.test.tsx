@@ -7,10 +7,10 @@ import { HOUR_MS } from '@frimas/domain/time/calendar';
 import { screen } from '@testing-library/react-native';
 import { upsertRecords } from '../../database/records';
 import { renderApp } from '../../testing/renderApp';
-import { createOwnerDevice } from '../../testing/testDevice';
+import { createOwnerDevice, type TestDevice } from '../../testing/testDevice';
 import { saveAppliance, saveReading } from '../../testing/testRecords';
 
-let device;
+let device: TestDevice;
 
 beforeEach(async () => {
   device = await createOwnerDevice();

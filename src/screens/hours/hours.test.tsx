@@ -2,12 +2,13 @@ import { createOpeningHours } from '@frimas/domain/testing/schedule';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { readDeviceState } from '../../database/deviceState';
 import { pickValue } from '../../testing/pickerActions';
-import { renderApp } from '../../testing/renderApp';
-import { createOwnerDevice } from '../../testing/testDevice';
+import { pressButton } from '../../testing/pressButton';
+import { renderApp, type TestUser } from '../../testing/renderApp';
+import { createOwnerDevice, type TestDevice } from '../../testing/testDevice';
 import { saveAppliance } from '../../testing/testRecords';
 
-let device;
-let user;
+let device: TestDevice;
+let user: TestUser;
 
 beforeEach(async () => {
   device = await createOwnerDevice();
@@ -15,17 +16,13 @@ beforeEach(async () => {
   user = await renderApp(device);
 });
 
-async function pressButton(label) {
-  await user.press(await screen.findByLabelText(label));
-}
-
-async function waitForRestaurant(toastText) {
+async function waitForRestaurant(toastText: string) {
   await screen.findByText(toastText);
   const [restaurant] = await device.listRecords('restaurant');
   return restaurant;
 }
 
-async function saveClosedDates(closedDates) {
+async function saveClosedDates(closedDates: string[]) {
   const [restaurant] = await device.listRecords('restaurant');
   await act(() =>
     device.runtime.saveRecords([
@@ -101,7 +98,7 @@ describe('closed dates', () => {
     await pressButton(/^Jours de fermeture/);
   });
 
-  async function addClosure(startDate, endDate) {
+  async function addClosure(startDate: string, endDate: string) {
     await pressButton('Ajouter une fermeture');
     await pickValue(user, device, /^Premier jour/, startDate);
     await pickValue(user, device, /^Dernier jour/, endDate);

@@ -1,16 +1,22 @@
+import type { PhotoReadResponse } from '@frimas/domain/api/media';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { holdResponse } from '../../testing/holdResponse';
 import { typeTemperature } from '../../testing/readingActions';
-import { renderApp } from '../../testing/renderApp';
-import { createFakeBackend, createOwnerDevice } from '../../testing/testDevice';
+import { renderApp, type TestUser } from '../../testing/renderApp';
+import {
+  createFakeBackend,
+  createOwnerDevice,
+  type FakeBackend,
+  type TestDevice,
+} from '../../testing/testDevice';
 import { acceptUploads, listFilePaths } from '../../testing/testPhotos';
 import { saveAppliance } from '../../testing/testRecords';
 
 const READ_ROUTE = 'POST /readings/photo-read';
 
-let backend;
-let device;
-let user;
+let backend: FakeBackend;
+let device: TestDevice;
+let user: TestUser;
 
 beforeEach(async () => {
   backend = createFakeBackend();
@@ -20,11 +26,11 @@ beforeEach(async () => {
   await saveAppliance(device, { name: 'Chambre froide' });
 });
 
-function setProposal(proposal) {
+function setProposal(proposal: Partial<PhotoReadResponse>) {
   backend.routes[READ_ROUTE] = () => ({ confidence: 0.99, ...proposal });
 }
 
-async function pressButton(label) {
+async function pressButton(label: string | RegExp) {
   const [button] = await screen.findAllByLabelText(label);
   await user.press(button);
 }
@@ -42,7 +48,7 @@ async function takePhoto() {
   await screen.findByText('Lecture par photo');
 }
 
-async function enterManually(text) {
+async function enterManually(text: string) {
   await pressButton('Saisir manuellement');
   await typeTemperature(user, text);
 }
@@ -170,7 +176,11 @@ test('a false offline flag does not prevent the read', async () => {
   expect(await screen.findByLabelText('Température : 2,8 °C')).toBeVisible();
 });
 
-test.each(['image_invalid', 'payload_too_large', 'unsupported_media_type'])(
+test.each([
+  'image_invalid',
+  'payload_too_large',
+  'unsupported_media_type',
+] as const)(
   'after %s, the reading is saved from the keypad',
   async errorCode => {
     device.network.setFaults({ errorCode, url: '/media' });

@@ -1,6 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { renderApp } from '../../testing/renderApp';
-import { createFakeBackend, createOwnerDevice } from '../../testing/testDevice';
+import { renderApp, type TestUser } from '../../testing/renderApp';
+import {
+  createFakeBackend,
+  createOwnerDevice,
+  type TestDevice,
+} from '../../testing/testDevice';
 import {
   acceptUploads,
   listFilePaths,
@@ -8,9 +12,9 @@ import {
 } from '../../testing/testPhotos';
 import { saveAppliance } from '../../testing/testRecords';
 
-let device;
-let user;
-let uploadedIds;
+let device: TestDevice;
+let user: TestUser;
+let uploadedIds: string[];
 
 beforeEach(async () => {
   const backend = createFakeBackend();

@@ -5,11 +5,13 @@ import {
   createOwnerDevice,
   createTestDevice,
   OWNER_EMAIL,
+  type FakeBackend,
+  type TestDevice,
 } from '../../testing/testDevice';
 import { saveAppliance, saveReading } from '../../testing/testRecords';
 
-let backend;
-let device;
+let backend: FakeBackend;
+let device: TestDevice;
 
 beforeEach(async () => {
   backend = createFakeBackend();

@@ -1,3 +1,4 @@
+import type { Change } from '@frimas/domain/records/entities';
 import * as factories from '@frimas/domain/testing/factories';
 import { formatChangeTitle, formatChangeType } from './describeChange';
 
@@ -30,9 +31,9 @@ test.each([
     }),
   ],
 ])('the title of a %s is "%s"', (entityType, expected, record) => {
-  expect(formatChangeTitle({ entityType, record }, NAMES_BY_ID, 'en')).toBe(
-    expected,
-  );
+  expect(
+    formatChangeTitle({ entityType, record } as Change, NAMES_BY_ID, 'en'),
+  ).toBe(expected);
 });
 
 test('a record with amendsId is labelled as a correction', () => {

@@ -1,15 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../../testing/pressButton';
 import { renderApp } from '../../testing/renderApp';
 import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
   STAFF_EMAIL,
+  type FakeBackend,
+  type TestDevice,
 } from '../../testing/testDevice';
 
-let backend;
-let device;
-let user;
+let backend: FakeBackend;
+let device: TestDevice;
 
 beforeEach(async () => {
   backend = createFakeBackend();
@@ -28,14 +30,10 @@ beforeEach(async () => {
       },
     ],
   });
-  user = await renderApp(device);
+  await renderApp(device);
   await pressButton('Réglages');
   await pressButton(/^Membres/);
 });
-
-async function pressButton(label) {
-  await user.press(await screen.findByLabelText(label));
-}
 
 test('the shared invitation contains the invite code', async () => {
   const [{ inviteCode }] = backend.listRecords(
@@ -46,7 +44,7 @@ test('the shared invitation contains the invite code', async () => {
 
   await pressButton('Partager le code');
 
-  expect(shareText).toHaveBeenCalledWith(expect.stringContaining(inviteCode));
+  expect(shareText).toHaveBeenCalledWith(expect.stringContaining(inviteCode!));
 });
 
 test("the removal dialog shows the member's last sync", async () => {

@@ -1,12 +1,16 @@
+import type { EntityType } from '@frimas/domain/records/entities';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { updatePreferences } from '../../store/preferencesSlice';
+import { pressButton } from '../../testing/pressButton';
 import { typeTemperature } from '../../testing/readingActions';
-import { renderApp } from '../../testing/renderApp';
+import { renderApp, type TestUser } from '../../testing/renderApp';
 import {
   createFakeBackend,
   createOwnerDevice,
   createStaffDevice,
+  type FakeBackend,
+  type TestDevice,
 } from '../../testing/testDevice';
 import {
   saveAppliance,
@@ -18,9 +22,9 @@ const QUESTION = 'Qui remplit le registre?';
 const AMINA = { id: randomUUID(), displayName: 'Amina' };
 const LUIS = { id: randomUUID(), displayName: 'Luis' };
 
-let backend;
-let tablet;
-let user;
+let backend: FakeBackend;
+let tablet: TestDevice;
+let user: TestUser;
 
 beforeEach(async () => {
   backend = createFakeBackend();
@@ -37,16 +41,12 @@ beforeEach(async () => {
   );
 });
 
-async function pressButton(label) {
-  await user.press(await screen.findByLabelText(label));
-}
-
-async function openFromToday(text) {
+async function openFromToday(text: string) {
   user = await renderApp(tablet);
   await user.press(await screen.findByText(text));
 }
 
-function waitForRecord(entityType, expectedFields) {
+function waitForRecord(entityType: EntityType, expectedFields: object) {
   return waitFor(async () =>
     expect(await tablet.listRecords(entityType)).toContainEqual(
       expect.objectContaining(expectedFields),
