@@ -1,3 +1,4 @@
+import { isDishPublic } from '@frimas/domain/records/dish';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
@@ -19,9 +20,7 @@ export function MenuScreen(): ReactElement {
   const isOwner = useAppSelector(selectIsOwner);
   const dishesQuery = useListDishesQuery();
   const { data: publication, isSuccess } = useGetMenuPublicationQuery();
-  const visibleDishes = (dishesQuery.data ?? []).filter(
-    dish => dish.visible && !dish.archived,
-  );
+  const visibleDishes = (dishesQuery.data ?? []).filter(isDishPublic);
   const isUnpublished = isSuccess && !publication?.menuPublished;
 
   return (

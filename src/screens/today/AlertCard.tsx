@@ -1,3 +1,4 @@
+import { joinLabels } from '@frimas/domain/format/joinLabels';
 import { formatTemperature } from '@frimas/domain/format/temperature';
 import { CORRECTIVE_ACTION_LABELS } from '@frimas/domain/labels/recordLabels';
 import type { Alert } from '@frimas/domain/schedule/alert';
@@ -68,7 +69,7 @@ export function AlertCard({
           icon="build-outline"
           color="text"
           numberOfLines={3}
-          text={details.filter(Boolean).join(' · ')}
+          text={joinLabels(...details)}
         />
         {snapshot.syncStateById[id] !== 'synced' && (
           <IconText

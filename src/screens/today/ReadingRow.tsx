@@ -1,3 +1,4 @@
+import { joinLabels } from '@frimas/domain/format/joinLabels';
 import type { ReadingItem } from '@frimas/domain/schedule/agenda';
 import { getLocalDate } from '@frimas/domain/time/zonedTime';
 import type { ReactElement } from 'react';
@@ -25,16 +26,14 @@ export function ReadingRow({
 
   function getDetail(): string {
     if (doneReading) {
-      return [
+      return joinLabels(
         t('today.reading.takenAt', {
           time: formatRelativeTime(doneReading.effectiveAtMs),
         }),
         snapshot.memberNameById[doneReading.original.takenBy],
         isDueToday &&
           t('today.reading.nextAt', { time: formatRelativeTime(dueAtMs) }),
-      ]
-        .filter(Boolean)
-        .join(' · ');
+      );
     }
     if (dueAtMs === null) {
       return t('today.reading.neverDue');
