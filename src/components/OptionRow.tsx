@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme/colors';
-import { radii, sizes, spacing } from '../theme/layout';
+import { listRow, radii, spacing } from '../theme/layout';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -62,12 +62,8 @@ export function OptionRow({
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.primaryTouchTarget,
+    ...listRow,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
     borderRadius: radii.md,
     borderWidth: 1.5,
     borderColor: colors.border,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '../theme/colors';
-import { spacing } from '../theme/layout';
+import { listRow } from '../theme/layout';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowLabels } from './RowLabels';
@@ -34,7 +34,7 @@ export function SettingsRow({
 
   if (!onPress) {
     return (
-      <View style={styles.row}>
+      <View style={listRow}>
         {content}
         {trailing}
       </View>
@@ -44,7 +44,7 @@ export function SettingsRow({
     <Touchable
       aria-label={detail ? `${label}, ${detail}` : label}
       onPress={() => onPress()}
-      style={styles.row}
+      style={listRow}
     >
       {content}
       {trailing ?? (
@@ -53,12 +53,3 @@ export function SettingsRow({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-});

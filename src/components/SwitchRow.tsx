@@ -5,7 +5,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { colors } from '../theme/colors';
-import { ANIMATION_DURATION_MS, radii, sizes, spacing } from '../theme/layout';
+import { ANIMATION_DURATION_MS, listRow, radii } from '../theme/layout';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowLabels } from './RowLabels';
@@ -52,7 +52,7 @@ export function SwitchRow({
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={listRow}
     >
       {icon && <IconTile icon={icon} size={44} />}
       <RowLabels title={label} detail={detail} />
@@ -64,13 +64,6 @@ export function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.primaryTouchTarget,
-    paddingVertical: spacing.md,
-  },
   track: {
     width: TRACK_WIDTH,
     padding: TRACK_PADDING,

@@ -39,6 +39,14 @@ export const contentColumn = {
   alignSelf: 'center',
 } satisfies ViewStyle;
 
+export const listRow = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.md,
+  minHeight: sizes.primaryTouchTarget,
+  paddingVertical: spacing.md,
+} satisfies ViewStyle;
+
 export const opacities = { pressed: 0.75, disabled: 0.6 } as const;
 
 /** Reanimated skips its animations when the system asks for reduced motion. */

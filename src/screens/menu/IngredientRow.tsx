@@ -2,12 +2,11 @@ import { formatDate } from '@frimas/domain/format/dateTime';
 import { joinLabels } from '@frimas/domain/format/joinLabels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { RowLabels } from '../../components/RowLabels';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../i18n/useLocale';
-import { spacing } from '../../theme/layout';
+import { listRow } from '../../theme/layout';
 import type { IngredientInput } from './IngredientFields';
 
 interface IngredientRowProps {
@@ -32,19 +31,10 @@ export function IngredientRow({
       aria-label={t('menu.ingredient.edit', { name })}
       accessibilityHint={detail}
       onPress={() => onPress()}
-      style={styles.row}
+      style={listRow}
     >
       <RowLabels title={name} detail={detail} />
       <Icon name="create-outline" size={20} color="controlOutline" />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-});

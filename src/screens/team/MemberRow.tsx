@@ -1,7 +1,6 @@
 import type { Member } from '@frimas/domain/records/member';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { RowLabels } from '../../components/RowLabels';
@@ -9,7 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/stack';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../store/sessionSlice';
-import { spacing } from '../../theme/layout';
+import { listRow } from '../../theme/layout';
 
 export function MemberRow({ member }: { member: Member }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +23,7 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
     <Touchable
       aria-label={role ? `${name}, ${role}` : name}
       onPress={() => navigation.navigate('Member', { memberId: member.id })}
-      style={styles.row}
+      style={listRow}
     >
       <Avatar name={member.displayName} />
       <RowLabels title={name} detail={role} />
@@ -32,12 +31,3 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-});
