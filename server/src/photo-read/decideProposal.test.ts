@@ -58,15 +58,17 @@ test('a digit that one crop in five sees gives no value', () => {
 
 test.each([
   ['28', '2.8'],
+  ['2.8', '28'],
   ['18.5', '-18.5'],
+  ['-18.5', '18.5'],
 ])('%s gives no value when %s has a probability of 0.15', (text, variant) => {
   const recognition = createRecognition({ [text]: 0.85, [variant]: 0.15 });
 
   expect(decideProposal([recognition]).valueC).toBeNull();
 });
 
-test('2.8 is proposed when 28 has a probability of 0.15', () => {
-  const recognition = createRecognition({ '2.8': 0.85, 28: 0.15 });
+test('2.8 is proposed when 2.9 has a probability of 0.15', () => {
+  const recognition = createRecognition({ '2.8': 0.85, '2.9': 0.15 });
 
   expect(decideProposal([recognition]).valueC).toBe(2.8);
 });

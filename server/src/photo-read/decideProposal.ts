@@ -2,9 +2,10 @@ import { MAX_TEMPERATURE_C, MIN_TEMPERATURE_C } from '@frimas/domain/limits';
 import { convertFahrenheitToCelsius } from '@frimas/domain/readings/fahrenheit';
 import type { Recognition } from './recognizeText';
 
-// Both thresholds are calibrated on generated displays: see docs/photo-reader.md.
-const MIN_CONFIDENCE = 0.7;
-const MAX_OMISSION_PROBABILITY = 0.1;
+// The thresholds are calibrated on generated displays: see docs/photo-reader.md.
+const MIN_TEXT_PROBABILITY = 0.7;
+const MIN_SCALE_PROBABILITY = 0.8;
+const MAX_VARIANT_PROBABILITY = 0.1;
 
 /** Kitchen thermometers show at most one decimal, so a second one suggests a misread. */
 const TEMPERATURE_PATTERN = /^-?\d{1,3}(\.\d)?$/;
@@ -64,17 +65,18 @@ function findMostProbable(distributions: Map<string, number>[]): string {
     );
 }
 
-/** The probability that the display has a minus sign or a decimal point that `text` lacks. */
-function getOmissionProbability(
+/** The probability of the texts that differ from `text` only by a minus sign or a decimal point. */
+function getVariantProbability(
   distributions: Map<string, number>[],
   text: string,
 ): number {
-  const pointVariants = [...text].map(
-    (_, index) => `${text.slice(0, index)}.${text.slice(index)}`,
-  );
-  return [`-${text}`, ...pointVariants].reduce(
-    (sum, variant) => sum + getMeanProbability(distributions, variant),
-    0,
+  const getDigits = (key: string): string => key.replace(/[-.]/g, '');
+  return (
+    distributions
+      .flatMap(distribution => [...distribution])
+      .filter(([key]) => key !== text && getDigits(key) === getDigits(text))
+      .reduce((sum, [, probability]) => sum + probability, 0) /
+    distributions.length
   );
 }
 
@@ -112,13 +114,14 @@ export function decideProposal(recognitions: Recognition[]): DisplayProposal {
 
   // Only °F changes the value, so doubt among the other units does not count.
   const fahrenheitProbability = getMeanProbability(units, 'F');
-  const confidence = Math.min(
-    getGeometricMeanProbability(texts, text),
-    unit === 'F' ? fahrenheitProbability : 1 - fahrenheitProbability,
-  );
+  const scaleProbability =
+    unit === 'F' ? fahrenheitProbability : 1 - fahrenheitProbability;
+  const textProbability = getGeometricMeanProbability(texts, text);
+  const confidence = Math.min(textProbability, scaleProbability);
   if (
-    confidence < MIN_CONFIDENCE ||
-    getOmissionProbability(texts, text) > MAX_OMISSION_PROBABILITY
+    textProbability < MIN_TEXT_PROBABILITY ||
+    scaleProbability < MIN_SCALE_PROBABILITY ||
+    getVariantProbability(texts, text) > MAX_VARIANT_PROBABILITY
   ) {
     return { ...NO_PROPOSAL, confidence };
   }

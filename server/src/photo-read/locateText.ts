@@ -6,6 +6,16 @@ import { getPhotoPoint, type RotatedBox } from './rotatedBox';
 const COLUMN_COUNT = modelFormat.locator.width / modelFormat.locator.stride;
 const ASPECT_RATIO = modelFormat.locator.width / modelFormat.locator.height;
 
+const MIN_LOCATION_PROBABILITY = 0.75;
+/**
+ * The locator misses digits under about a fifth of its view's height, so a second search magnifies the centre.
+ * That search is stricter, since a magnified number on a dial resembles a display.
+ */
+const SEARCHES = [
+  { zoom: 1, minProbability: MIN_LOCATION_PROBABILITY },
+  { zoom: 1.8, minProbability: 0.97 },
+];
+
 /** Lengths are in cells. */
 type CellOutput = [
   logit: number,
@@ -16,9 +26,8 @@ type CellOutput = [
   angle: number,
 ];
 
-export interface Location {
+interface Location {
   box: RotatedBox;
-  /** Low when the photo has no text, or two texts of equal prominence. */
   probability: number;
 }
 
@@ -48,6 +57,10 @@ function decodeCells(cells: CellOutput[], view: RotatedBox): Location[] {
   );
 }
 
+function sumProbabilities(locations: Location[]): number {
+  return locations.reduce((sum, { probability }) => sum + probability, 0);
+}
+
 /** Averages the most probable location with the others that lie on the same text. */
 function mergeLocations(locations: Location[]): Location {
   const peak = locations.reduce((best, location) =>
@@ -59,10 +72,7 @@ function mergeLocations(locations: Location[]): Location {
         Math.max(peak.width, box.width) / 2 &&
       Math.abs(box.centerY - peak.centerY) <= peak.height / 2,
   );
-  const probability = cluster.reduce(
-    (sum, location) => sum + location.probability,
-    0,
-  );
+  const probability = sumProbabilities(cluster);
   const getMean = (key: keyof RotatedBox): number =>
     cluster.reduce(
       (sum, location) => sum + location.box[key] * location.probability,
@@ -80,31 +90,57 @@ function mergeLocations(locations: Location[]): Location {
   };
 }
 
-/** Finds the display's main text in the whole photo, then measures it again in a close, levelled view. */
-export async function locateText(
+/** `otherTextProbability` is high when the view has a second text of equal prominence. */
+async function locateInView(
   { runLocator }: Networks,
   photo: Photo,
-): Promise<Location> {
-  async function locateInView(
-    area: Omit<RotatedBox, 'height'>,
-  ): Promise<Location> {
-    const view = { ...area, height: area.width / ASPECT_RATIO };
-    const { cells } = await runLocator(photo, view);
-    return mergeLocations(decodeCells(cells as CellOutput[], view));
-  }
+  area: Omit<RotatedBox, 'height'>,
+): Promise<Location & { otherTextProbability: number }> {
+  const view = { ...area, height: area.width / ASPECT_RATIO };
+  const { cells } = await runLocator(photo, view);
+  const locations = decodeCells(cells as CellOutput[], view);
+  const location = mergeLocations(locations);
+  return {
+    ...location,
+    otherTextProbability: sumProbabilities(locations) - location.probability,
+  };
+}
 
-  const { box, probability } = await locateInView({
-    centerX: photo.width / 2,
-    centerY: photo.height / 2,
-    width: Math.max(photo.width, photo.height * ASPECT_RATIO),
-    angle: 0,
-  });
-  const refined = await locateInView({
+/** Measures `box` again, in a close and levelled view. */
+async function refineBox(
+  networks: Networks,
+  photo: Photo,
+  box: RotatedBox,
+): Promise<RotatedBox | null> {
+  const refined = await locateInView(networks, photo, {
     ...box,
     width: Math.max(box.width + 2 * box.height, 4.5 * box.height),
   });
-  return {
-    box: refined.box,
-    probability: Math.min(probability, refined.probability),
-  };
+  return refined.probability >= MIN_LOCATION_PROBABILITY ? refined.box : null;
+}
+
+/** Returns the box of the display's main text, or `null` if no text stands out. */
+export async function locateText(
+  networks: Networks,
+  photo: Photo,
+): Promise<RotatedBox | null> {
+  for (const { zoom, minProbability } of SEARCHES) {
+    const { box, probability, otherTextProbability } = await locateInView(
+      networks,
+      photo,
+      {
+        centerX: photo.width / 2,
+        centerY: photo.height / 2,
+        width: Math.max(photo.width, photo.height * ASPECT_RATIO) / zoom,
+        angle: 0,
+      },
+    );
+    if (probability >= minProbability) {
+      return refineBox(networks, photo, box);
+    }
+    if (otherTextProbability > 1 - MIN_LOCATION_PROBABILITY) {
+      return null;
+    }
+  }
+  return null;
 }
