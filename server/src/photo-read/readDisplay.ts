@@ -7,8 +7,25 @@ import {
 import { isCutOff } from './isCutOff';
 import { locateText } from './locateText';
 import type { Networks } from './networks';
-import { decodePhoto } from './photoPixels';
+import { decodePhoto, type Photo } from './photoPixels';
 import { recognizeText } from './recognizeText';
+import type { RotatedBox } from './rotatedBox';
+
+/** Whether `box`, turned by 180°, holds a temperature with an orientation cue. */
+async function isUpsideDown(
+  networks: Networks,
+  photo: Photo,
+  box: RotatedBox,
+): Promise<boolean> {
+  const recognitions = await recognizeText(networks, photo, {
+    ...box,
+    angle: box.angle + Math.PI,
+  });
+  return (
+    hasOrientationCue(recognitions) &&
+    decideProposal(recognitions).valueC !== null
+  );
+}
 
 /** Reads one photo on the calling thread. */
 export async function readDisplay(
@@ -24,13 +41,11 @@ export async function readDisplay(
     return NO_PROPOSAL;
   }
   const recognitions = await recognizeText(networks, photo, box);
-  const isUpsideDown =
+  if (
     !hasOrientationCue(recognitions) &&
-    hasOrientationCue(
-      await recognizeText(networks, photo, {
-        ...box,
-        angle: box.angle + Math.PI,
-      }),
-    );
-  return isUpsideDown ? NO_PROPOSAL : decideProposal(recognitions);
+    (await isUpsideDown(networks, photo, box))
+  ) {
+    return NO_PROPOSAL;
+  }
+  return decideProposal(recognitions);
 }
