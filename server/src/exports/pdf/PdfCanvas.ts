@@ -1,5 +1,5 @@
-import PDFDocument from 'pdfkit';
 import { hasRightToLeftScript, listVisualRuns } from './bidiRuns';
+import { BufferedPdfDocument } from './BufferedPdfDocument';
 import { FONT_FILES, replaceMissingGlyphs } from './fonts';
 import { createLayoutCachePolicy } from './layoutCachePolicy';
 import {
@@ -43,10 +43,9 @@ export class PdfCanvas {
     options: PDFKit.PDFDocumentOptions,
     private readonly drawPageFrame: (canvas: PdfCanvas) => void,
   ) {
-    this.document = new PDFDocument({
+    this.document = new BufferedPdfDocument({
       ...options,
       size: [PAGE_WIDTH, PAGE_HEIGHT],
-      autoFirstPage: false,
     });
     for (const [name, file] of Object.entries(FONT_FILES)) {
       this.document.registerFont(name, file);
