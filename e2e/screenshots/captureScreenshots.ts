@@ -40,7 +40,7 @@ for (const locale of LOCALES) {
       await pressButton(page, text.common.save);
 
       await page.getByRole('tab', { name: text.common.tabs.history }).click();
-      await page.getByRole('alert').waitFor({ state: 'hidden' });
+      await page.getByText(/^Chambre froide\s?:/).waitFor({ state: 'hidden' });
       const history = await captureScreen(page);
       await pressButton(page, text.history.openInspection);
       const inspection = await captureScreen(page);
@@ -64,7 +64,7 @@ for (const locale of LOCALES) {
       await page
         .getByRole('heading', { name: /tartare/i })
         .evaluate(heading =>
-          window.scrollBy(0, heading.getBoundingClientRect().top - 48),
+          window.scrollBy(0, heading.getBoundingClientRect().top - 70),
         );
       const publicMenu = await captureScreen(page);
 
