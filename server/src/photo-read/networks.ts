@@ -16,7 +16,8 @@ export type Network<OutputName extends string> = (
 
 export interface Networks {
   runLocator: Network<'cells'>;
-  runRecognizer: Network<'characters' | 'units'>;
+  /** Their errors differ, so a proposal needs both to agree. */
+  recognizers: Network<'characters' | 'units'>[];
 }
 
 function splitRows(tensor: Tensor): number[][] {
@@ -28,12 +29,12 @@ function splitRows(tensor: Tensor): number[][] {
 }
 
 async function loadNetwork(
-  name: 'locator' | 'recognizer',
+  fileName: string,
+  size: { width: number; height: number },
 ): Promise<Network<string>> {
   const session = await InferenceSession.create(
-    await readFile(path.join(__dirname, 'models', `${name}.onnx`)),
+    await readFile(path.join(__dirname, 'models', fileName)),
   );
-  const size = modelFormat[name];
   return async (photo, view) => {
     const pixels = new Tensor(await cropView(photo, view, size), [
       1,
@@ -53,7 +54,10 @@ async function loadNetwork(
 
 export async function loadNetworks(): Promise<Networks> {
   return {
-    runLocator: await loadNetwork('locator'),
-    runRecognizer: await loadNetwork('recognizer'),
+    runLocator: await loadNetwork('locator.onnx', modelFormat.locator),
+    recognizers: [
+      await loadNetwork('recognizer-1.onnx', modelFormat.recognizer),
+      await loadNetwork('recognizer-2.onnx', modelFormat.recognizer),
+    ],
   };
 }

@@ -15,7 +15,7 @@ const CROP_SHAPES = [
 
 const MIN_CROP_WIDTH = 3;
 
-/** What the recognizer sees in one crop. */
+/** What one recognizer sees in one crop. */
 export interface Recognition {
   /** In a text, "?" stands for a letter or a colon. */
   textProbabilities: Map<string, number>;
@@ -23,20 +23,14 @@ export interface Recognition {
   unitProbabilities: Map<string, number>;
 }
 
-/** Recognizes the text in `box` once for each crop shape. */
-export async function recognizeText(
-  { runRecognizer }: Networks,
-  photo: Photo,
-  box: RotatedBox,
-): Promise<Recognition[]> {
-  const recognitions: Recognition[] = [];
-  for (const { leftMargin, rightMargin, height } of CROP_SHAPES) {
+function listCrops(box: RotatedBox): RotatedBox[] {
+  return CROP_SHAPES.map(({ leftMargin, rightMargin, height }) => {
     const center = getPhotoPoint(
       box,
       ((rightMargin - leftMargin) / 2) * box.height,
       0,
     );
-    const { characters, units } = await runRecognizer(photo, {
+    return {
       centerX: center.x,
       centerY: center.y,
       width: Math.max(
@@ -45,17 +39,31 @@ export async function recognizeText(
       ),
       height: height * box.height,
       angle: box.angle,
-    });
-    const unitProbabilities = units.flat().map(Math.exp);
-    recognitions.push({
-      textProbabilities: decodeCtc(characters, modelFormat.alphabet),
-      unitProbabilities: new Map(
-        modelFormat.units.map((unit, index) => [
-          unit,
-          unitProbabilities[index]!,
-        ]),
-      ),
-    });
+    };
+  });
+}
+
+/** Recognizes the text in `box` once for each crop and each recognizer. */
+export async function recognizeText(
+  { recognizers }: Networks,
+  photo: Photo,
+  box: RotatedBox,
+): Promise<Recognition[]> {
+  const recognitions: Recognition[] = [];
+  for (const crop of listCrops(box)) {
+    for (const runRecognizer of recognizers) {
+      const { characters, units } = await runRecognizer(photo, crop);
+      const unitProbabilities = units.flat().map(Math.exp);
+      recognitions.push({
+        textProbabilities: decodeCtc(characters, modelFormat.alphabet),
+        unitProbabilities: new Map(
+          modelFormat.units.map((unit, index) => [
+            unit,
+            unitProbabilities[index]!,
+          ]),
+        ),
+      });
+    }
   }
   return recognitions;
 }
