@@ -33,7 +33,7 @@ export class PdfCanvas {
   y = CONTENT_TOP;
   pageNumber = 0;
 
-  private readonly document: PDFKit.PDFDocument;
+  private readonly document: BufferedPdfDocument;
   private readonly shouldCacheLayout = createLayoutCachePolicy();
   private fontStyle: TextStyle | null = null;
   private fillColor: string | null = null;
@@ -101,12 +101,12 @@ export class PdfCanvas {
     this.setFont(style);
     this.setFillColor(style.color);
     if (!hasRightToLeftScript(text)) {
-      this.document.text(text, x, y, this.getTextOptions(text));
+      this.document.drawTextLine(text, x, y, this.getTextOptions(text));
       return;
     }
     let runX = x;
     for (const run of listVisualRuns(text)) {
-      this.document.text(run, runX, y, UNCACHED_TEXT_OPTIONS);
+      this.document.drawTextLine(run, runX, y, UNCACHED_TEXT_OPTIONS);
       runX += this.document.widthOfString(run, UNCACHED_TEXT_OPTIONS);
     }
   }
