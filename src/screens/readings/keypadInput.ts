@@ -1,4 +1,8 @@
-export type KeypadKey = `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | 'minus' | 'decimal' | 'backspace';
+export type KeypadKey =
+  | `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}`
+  | 'minus'
+  | 'decimal'
+  | 'backspace';
 
 // A second decimal or a fourth digit is displayed and refused, rather than silently dropped.
 const MAX_UNSIGNED_LENGTH = 6;
