@@ -67,9 +67,11 @@ test('a save on a full disk throws the storage error', async () => {
     'PRAGMA max_page_count = 1',
     [],
   );
+  // Two of these exceed one database page.
+  const longText = '€'.repeat(2000);
 
   await expect(
-    saveReading(device, { note: '€'.repeat(2000) }),
+    saveReading(device, { note: longText, correctiveActionText: longText }),
   ).rejects.toMatchObject({ code: 'SQLITE_FULL' });
   expect(await device.listRecords('reading')).toEqual([]);
 });
