@@ -34,7 +34,7 @@ function createDriver(sqlConnection: SqlConnection): Driver {
 
   return {
     async init() {
-      // Speeds up a first pull. It applies only to a new file, and only before WAL is on.
+      // Speeds up bulk inserts. It applies only to a new file, and only before WAL is on.
       await executeStatement('PRAGMA page_size = 8192');
       await executeStatement('PRAGMA journal_mode = WAL');
       // FULL flushes each commit, so that a saved record survives a power loss.

@@ -194,17 +194,26 @@ test('a double tap saves once', async () => {
   expect(await waitForSavedReadings()).toHaveLength(1);
 });
 
-test('"Save and next" opens the next due appliance with an empty value', async () => {
-  await saveAppliance(device, { id: randomUUID(), name: 'Frigo du bar' });
-  await openLogReading();
-  await typeTemperature(user, '3');
+describe('"Save and next"', () => {
+  const findNextHeading = () =>
+    screen.findByRole('heading', { name: 'Frigo du bar' });
 
-  await pressButton('Enregistrer et suivant');
+  beforeEach(async () => {
+    await saveAppliance(device, { id: randomUUID(), name: 'Frigo du bar' });
+    await openLogReading();
+    await typeTemperature(user, '3');
+    await pressButton('Enregistrer et suivant');
+  });
 
-  expect(
-    await screen.findByRole('heading', { name: 'Frigo du bar' }),
-  ).toBeVisible();
-  expect(screen.getByLabelText('Aucune température saisie')).toBeVisible();
+  test('opens the next due appliance', async () => {
+    expect(await findNextHeading()).toBeVisible();
+  });
+
+  test('clears the typed value', async () => {
+    await findNextHeading();
+
+    expect(screen.getByLabelText('Aucune température saisie')).toBeVisible();
+  });
 });
 
 describe('after a failed local write', () => {

@@ -25,7 +25,7 @@ function countKeyPressRenders(label: string): number {
   return renderCount;
 }
 
-test('the first key press renders the form, which becomes dirty, and not the keypad', () => {
+test('the first key press renders at most 90 components', () => {
   expect(countKeyPressRenders('3')).toBeLessThanOrEqual(90);
 });
 
