@@ -1,7 +1,7 @@
 import { createApiClient } from './api/apiClient';
 import { createDatabase } from './database/createDatabase';
 import { readDeviceState } from './database/deviceState';
-import { migrateDatabase } from './database/migrations';
+import { migrateDatabase } from './database/migrateDatabase';
 import { saveRecords } from './database/saveRecords';
 import { createReminderScheduler } from './notification/createReminderScheduler';
 import { deleteUnneededPhotos } from './photos/photoFiles';

@@ -7,7 +7,7 @@ import {
 import { convertToInstant } from '@frimas/domain/testing/schedule';
 import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
 import { createDatabase } from './createDatabase';
-import { migrateDatabase } from './migrations';
+import { migrateDatabase } from './migrateDatabase';
 import { loadReadingSeries } from './readingSeries';
 import { upsertRecords } from './records';
 

@@ -2,7 +2,7 @@ import { ENTITY_TYPES } from '@frimas/domain/records/entities';
 import * as factories from '@frimas/domain/testing/factories';
 import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
 import { createDatabase } from './createDatabase';
-import { migrateDatabase } from './migrations';
+import { migrateDatabase } from './migrateDatabase';
 import { listRecords, upsertRecords } from './records';
 
 const LUNCH_HOURS = { opensAt: '11:00', closesAt: '14:00' };

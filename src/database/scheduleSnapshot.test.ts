@@ -16,7 +16,7 @@ import { getApplianceState } from '@frimas/domain/schedule/snapshot';
 import fc from 'fast-check';
 import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
 import { createDatabase } from './createDatabase';
-import { migrateDatabase } from './migrations';
+import { migrateDatabase } from './migrateDatabase';
 import { upsertRecords } from './records';
 import { loadScheduleSnapshot } from './scheduleSnapshot';
 

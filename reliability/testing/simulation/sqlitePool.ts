@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { clearAccountData } from '../../../src/database/clearAccountData';
 import { createDatabase } from '../../../src/database/createDatabase';
-import { migrateDatabase } from '../../../src/database/migrations';
+import { migrateDatabase } from '../../../src/database/migrateDatabase';
 import type {
   SqlConnection,
   SqlRow,

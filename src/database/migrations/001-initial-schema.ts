@@ -1,6 +1,3 @@
-import { sql } from 'kysely';
-import type { Database } from './schema';
-
 const RECORD_COLUMNS = `
   id TEXT PRIMARY KEY NOT NULL,
   restaurantId TEXT NOT NULL,
@@ -18,7 +15,7 @@ const CORRECTABLE_COLUMNS = `${APPEND_ONLY_COLUMNS},
   isVoid INTEGER NOT NULL`;
 
 // There are no foreign keys, because a pull may deliver a child before its parent.
-const INITIAL_SCHEMA = [
+export const INITIAL_SCHEMA = [
   `CREATE TABLE restaurant (${RECORD_COLUMNS},
     name TEXT NOT NULL,
     permitNumber TEXT NOT NULL,
@@ -200,27 +197,3 @@ const INITIAL_SCHEMA = [
     value TEXT NOT NULL,
     PRIMARY KEY (section, field))`,
 ];
-
-/** The statements of each schema version. A migration that adds an entity type or a pulled column must also reset the cursor. */
-const MIGRATIONS = [INITIAL_SCHEMA];
-
-/** Applies each missing migration in one transaction with its `user_version`. */
-export async function migrateDatabase(database: Database): Promise<void> {
-  const { rows } = await sql<{
-    user_version: number;
-  }>`PRAGMA user_version`.execute(database);
-  const appliedCount = rows[0]?.user_version ?? 0;
-
-  for (const [index, statements] of MIGRATIONS.entries()) {
-    if (index >= appliedCount) {
-      await database.transaction().execute(async transaction => {
-        for (const statement of statements) {
-          await sql.raw(statement).execute(transaction);
-        }
-        await sql`PRAGMA user_version = ${sql.lit(index + 1)}`.execute(
-          transaction,
-        );
-      });
-    }
-  }
-}
