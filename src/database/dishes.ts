@@ -9,7 +9,7 @@ import {
   type DishContent,
 } from '@frimas/domain/menu/dishContent';
 import { getNextSortOrder, sortDishes } from '@frimas/domain/menu/menuOrder';
-import { v4 as createUuid } from 'uuid';
+import { createRecordId } from './recordId';
 import { findRecord, listRecords } from './records';
 import { readActor } from './saveRecords';
 import type { Database, LocalRecord } from './schema';
@@ -47,7 +47,7 @@ async function listChangesAsActor(
   return listDishChanges(storedDish, editedDish, {
     assignedBy: (await readActor(database)).userId,
     createdAt: new Date(nowMs).toISOString(),
-    createId: createUuid,
+    createId: createRecordId,
   });
 }
 

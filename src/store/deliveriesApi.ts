@@ -4,7 +4,7 @@ import {
   type LotOffer,
 } from '@frimas/domain/traceability/lotOffers';
 import type { WithdrawnLot } from '@frimas/domain/traceability/withdrawnLots';
-import { v4 as createUuid } from 'uuid';
+import { createRecordId } from '../database/recordId';
 import { listRecords } from '../database/records';
 import {
   loadDeliverySuggestions,
@@ -35,7 +35,7 @@ async function applyLotOffer(
     return listOfferChanges(offer, await listRecords(transaction, 'dish'), {
       assignedBy: (await readActor(transaction)).userId,
       createdAt: new Date(nowMs).toISOString(),
-      createId: createUuid,
+      createId: createRecordId,
     });
   });
   return outcome;

@@ -2,7 +2,6 @@ import type { Appliance } from '@frimas/domain/records/appliance';
 import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FormTextField } from '../../components/form/FormFields';
@@ -11,6 +10,7 @@ import { useSaveAction } from '../../components/form/useSaveAction';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
+import { createRecordId } from '../../database/recordId';
 import type { RecordDraft } from '../../database/saveRecords';
 import { useLocale } from '../../i18n/useLocale';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
@@ -57,7 +57,7 @@ export function ApplianceForm({
   function createSubmitHandler(onSaved: () => void): () => void {
     return form.handleSubmit(values => {
       const identity = appliance ?? {
-        id: createUuid(),
+        id: createRecordId(),
         createdAt: new Date(clock.getNowMs()).toISOString(),
       };
       return saveAppliance(

@@ -9,9 +9,9 @@ import {
   type HistoryEntry,
 } from '@frimas/domain/history/historyEntry';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import { useToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
+import { createRecordId } from '../../database/recordId';
 import { useStackNavigation } from '../../navigation/stack';
 import { useAppSelector } from '../../store/hooks';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
@@ -72,7 +72,7 @@ export function useCorrection(entry: HistoryEntry): Correction {
       getEntryVersion(entry, entry.current),
       fields,
       {
-        id: createUuid(),
+        id: createRecordId(),
         authorId,
         createdAt: new Date(nowMs).toISOString(),
         amendmentReason: amendmentReason ?? null,

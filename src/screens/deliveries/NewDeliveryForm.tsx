@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import { Button } from '../../components/Button';
 import { FailureBanner } from '../../components/FailureBanner';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
@@ -8,6 +7,7 @@ import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
+import { createRecordId } from '../../database/recordId';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { DeliveryFields } from './DeliveryFields';
@@ -34,7 +34,7 @@ export function NewDeliveryForm({
   const { discardDialog, closeScreen } = useDiscardGuard(
     form.formState.isDirty,
   );
-  const [id] = useState(() => createUuid());
+  const [id] = useState(createRecordId);
 
   async function saveDelivery(values: DeliveryValues): Promise<void> {
     const createdAt = new Date(clock.getNowMs()).toISOString();

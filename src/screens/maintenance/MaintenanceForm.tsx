@@ -12,7 +12,6 @@ import { getRecordTimeMs } from '@frimas/domain/time/clockSkew';
 import { getLocalDate } from '@frimas/domain/time/zonedTime';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { CardHeader } from '../../components/CardHeader';
@@ -25,6 +24,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { useNowMs } from '../../context/useNowMs';
+import { createRecordId } from '../../database/recordId';
 import { useLocale } from '../../i18n/useLocale';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { APPLIANCE_ICONS } from '../appliances/applianceIcons';
@@ -64,7 +64,7 @@ export function MaintenanceForm({
   const submitEvent = handleSubmit(({ date, description }) => {
     const createdAtMs = getRecordTimeMs(clock.getNowMs(), latestEventAtMs);
     const record = {
-      id: createUuid(),
+      id: createRecordId(),
       applianceId: appliance.id,
       kind,
       date: dateLimits ? date : getLocalDate(createdAtMs, timezone),

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { v4 as createUuid } from 'uuid';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
+import { createRecordId } from '../../database/recordId';
 import { IngredientRow } from './IngredientRow';
 import type { IngredientInput } from './IngredientFields';
 import { IngredientSheet } from './IngredientSheet';
@@ -14,7 +14,7 @@ import type { DishFormApi } from './useDishEditor';
 
 function createBlankIngredient(): IngredientInput {
   return {
-    id: createUuid(),
+    id: createRecordId(),
     name: '',
     supplier: '',
     lotOrOrigin: '',

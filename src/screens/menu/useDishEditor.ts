@@ -10,9 +10,9 @@ import type { Dish } from '@frimas/domain/records/dish';
 import { useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { v4 as createUuid } from 'uuid';
 import type { z } from 'zod';
 import { useZodForm } from '../../components/form/useZodForm';
+import { createRecordId } from '../../database/recordId';
 import type { Failure } from '../../store/failure';
 import { useSaveDishMutation } from '../../store/menuApi';
 import { useAsyncAction } from '../../store/useAsyncAction';
@@ -45,7 +45,7 @@ export function useDishEditor(
   dish: Dish | undefined,
   onSaved: (content: DishContent) => void,
 ): DishEditor {
-  const [dishId] = useState(() => dish?.id ?? createUuid());
+  const [dishId] = useState(() => dish?.id ?? createRecordId());
   const [baseContent, setBaseContent] = useState(() =>
     dish ? getDishContent(dish) : null,
   );

@@ -5,12 +5,12 @@ import { getRecordTimeMs } from '@frimas/domain/time/clockSkew';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { v4 as createUuid } from 'uuid';
 import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
+import { createRecordId } from '../../database/recordId';
 import { useLocale } from '../../i18n/useLocale';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { spacing } from '../../theme/layout';
@@ -75,7 +75,7 @@ export function LogReadingForm({
         record: {
           ...values,
           ...photo.getRecordFields(values.valueC),
-          id: createUuid(),
+          id: createRecordId(),
           applianceId: appliance.id,
           minC: appliance.minC,
           maxC: appliance.maxC,

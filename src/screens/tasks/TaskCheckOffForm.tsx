@@ -3,7 +3,6 @@ import type { TaskState } from '@frimas/domain/schedule/snapshot';
 import { getTaskStatus } from '@frimas/domain/schedule/taskSchedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -14,6 +13,7 @@ import { useSaveAction } from '../../components/form/useSaveAction';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
+import { createRecordId } from '../../database/recordId';
 import { useStackNavigation } from '../../navigation/stack';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import type { TodayProps } from '../today/TodayProps';
@@ -60,7 +60,7 @@ export function TaskCheckOffForm({
     return form.handleSubmit(({ note }) => {
       const now = new Date(clock.getNowMs()).toISOString();
       const record = {
-        id: createUuid(),
+        id: createRecordId(),
         taskId: task.id,
         note,
         doneAt: now,

@@ -7,7 +7,6 @@ import {
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/form/FormFields';
@@ -18,6 +17,7 @@ import { OptionRow } from '../../components/OptionRow';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../context/ServicesContext';
+import { createRecordId } from '../../database/recordId';
 import { useLocale } from '../../i18n/useLocale';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 
@@ -48,7 +48,7 @@ export function TaskForm({ task }: { task?: CleaningTask }): ReactElement {
   const submitTask = handleSubmit(values => {
     const record = {
       ...values,
-      id: task?.id ?? createUuid(),
+      id: task?.id ?? createRecordId(),
       createdAt: task?.createdAt ?? new Date(clock.getNowMs()).toISOString(),
     };
     return runSave({

@@ -2,7 +2,6 @@ import type { CleaningTask } from '@frimas/domain/records/cleaningTask';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { v4 as createUuid } from 'uuid';
 import { Icon } from '../../components/Icon';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -10,6 +9,7 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { Text } from '../../components/Text';
 import { useSaveAction } from '../../components/form/useSaveAction';
 import { useServices } from '../../context/ServicesContext';
+import { createRecordId } from '../../database/recordId';
 import { useLocale } from '../../i18n/useLocale';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { describeTask } from './describeTask';
@@ -37,7 +37,7 @@ function SuggestionRow(
   function addTask(): Promise<void> {
     const record = {
       ...fields,
-      id: createUuid(),
+      id: createRecordId(),
       active: true,
       createdAt: new Date(clock.getNowMs()).toISOString(),
     };

@@ -3,13 +3,13 @@ import { nameSchema } from '@frimas/domain/records/fields';
 import type { Member } from '@frimas/domain/records/member';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { FailureBanner } from '../../components/FailureBanner';
 import { FormTextField } from '../../components/form/FormFields';
 import { useZodForm } from '../../components/form/useZodForm';
+import { createRecordId } from '../../database/recordId';
 import {
   useListMembersQuery,
   useSaveRecordsMutation,
@@ -39,7 +39,7 @@ function AddNameDialog({
 
   const saveAction = useAsyncAction(
     handleSubmit(async ({ displayName }) => {
-      const record = { id: createUuid(), displayName };
+      const record = { id: createRecordId(), displayName };
       await saveRecords([{ entityType: 'member', record }]).unwrap();
       onAdded(record.id);
     }),
