@@ -123,7 +123,7 @@ describe.each([
     await pushRecords(ownerDevice, 'reading', [reading]);
 
     expect(await pullPage(ownerDevice, { since: cursor })).toMatchObject({
-      changes: [],
+      rowSets: [],
       cursor,
       hasMore: false,
     });

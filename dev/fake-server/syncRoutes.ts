@@ -5,14 +5,15 @@ import {
 } from '@frimas/domain/api/events';
 import {
   pushRequestSchema,
-  type PullResponse,
   type PushResponse,
+  type RowSetPullResponse,
 } from '@frimas/domain/api/sync';
 import type { Change } from '@frimas/domain/records/entities';
 import { decidePush } from '@frimas/domain/sync/decidePush';
 import { parseChange } from '@frimas/domain/sync/parseChange';
 import { parseReceipt } from '@frimas/domain/sync/parseReceipt';
 import type { Actor } from '@frimas/domain/sync/pushContext';
+import { createRowSet, type RowSet } from '@frimas/domain/sync/rowSet';
 import { authenticateMember } from './authRoutes';
 import {
   appendChanges,
@@ -27,6 +28,10 @@ function redactChange(change: Change, { role }: Actor): Change {
   return change.entityType === 'restaurant' && role !== 'owner'
     ? { ...change, record: { ...change.record, inviteCode: undefined } }
     : change;
+}
+
+function convertToRowSet({ entityType, record }: Change): RowSet {
+  return createRowSet(entityType, Object.keys(record), [record]);
 }
 
 export function createSyncRoutes(state: ServerState, pageSize: number): Routes {
@@ -73,7 +78,7 @@ export function createSyncRoutes(state: ServerState, pageSize: number): Routes {
         writeCursor: state.changeLog.at(-1)?.cursor,
       };
     },
-    'GET /sync/pull': (request): PullResponse => {
+    'GET /sync/pull': (request): RowSetPullResponse => {
       const actor = authenticateMember(state, request);
       getCursorIndex(state, request.query.writeCursor);
       const entries = listLogEntries(
@@ -83,7 +88,9 @@ export function createSyncRoutes(state: ServerState, pageSize: number): Routes {
       );
       const page = entries.slice(0, pageSize);
       return {
-        changes: page.map(({ change }) => redactChange(change, actor)),
+        rowSets: page.map(({ change }) =>
+          convertToRowSet(redactChange(change, actor)),
+        ),
         cursor: page.at(-1)?.cursor ?? request.query.since ?? '',
         hasMore: entries.length > page.length,
         remainingCount: entries.length - page.length,

@@ -1,10 +1,11 @@
 import {
   REJECTION_CODES,
-  type PullResponse,
   type PushResponse,
+  type RowSetPullResponse,
 } from '@frimas/domain/api/sync';
 import { RECORD_SCHEMAS, type Change } from '@frimas/domain/records/entities';
 import { instantSchema } from '@frimas/domain/records/fields';
+import type { RowSet } from '@frimas/domain/sync/rowSet';
 import { z } from 'zod';
 import { TRANSFER_TIMEOUT_MS, type ApiClient } from './apiClient';
 
@@ -27,14 +28,20 @@ const pushResponseSchema = z.object({
   ),
 });
 
+const rowSetSchema = z.object({
+  entityType: z.string(),
+  fields: z.array(z.string()),
+  rows: z.custom<unknown[][]>(Array.isArray),
+});
+
 const pullResponseSchema = z.object({
-  changes: z
-    .array(
-      z.custom<Change>(change => isRecord((change as Change | null)?.record)),
-    )
+  rowSets: z
+    .array(rowSetSchema)
     // A newer server may have more entity types. The migration that adds one resets the cursor.
-    .transform(changes =>
-      changes.filter(change => change.entityType in RECORD_SCHEMAS),
+    .transform(rowSets =>
+      rowSets.filter(
+        (rowSet): rowSet is RowSet => rowSet.entityType in RECORD_SCHEMAS,
+      ),
     ),
   cursor: z.string().min(1),
   hasMore: z.boolean(),
@@ -81,10 +88,10 @@ export function getChanges(
   client: ApiClient,
   params: { since: string | null; writeCursor: string | null },
   signal?: AbortSignal,
-): Promise<PullResponse> {
+): Promise<RowSetPullResponse> {
   return client.sendRequest({
     url: '/sync/pull',
-    params,
+    params: { ...params, format: 'rowSets' },
     responseSchema: pullResponseSchema,
     timeout: TRANSFER_TIMEOUT_MS,
     signal,

@@ -158,3 +158,8 @@ export const COLUMN_ENCODINGS: {
     assignedBy: 'scalar',
   },
 };
+
+/** Lists the columns that hold the record's fields, which excludes `syncState`. */
+export function listColumns(entityType: EntityType): string[] {
+  return Object.keys(COLUMN_ENCODINGS[entityType]);
+}

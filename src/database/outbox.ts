@@ -1,5 +1,9 @@
 import type { RejectionCode } from '@frimas/domain/api/sync';
-import { type Change, type RecordKey } from '@frimas/domain/records/entities';
+import type {
+  Change,
+  EntityType,
+  RecordKey,
+} from '@frimas/domain/records/entities';
 import { formatRecordKey } from '@frimas/domain/sync/references';
 import { sql, type Selectable } from 'kysely';
 import { loadChangesByKey } from './localChanges';
@@ -127,13 +131,16 @@ export async function getRevisionsById(
   return new Map(rows.map(row => [row.id, row.revision]));
 }
 
-/** Returns the `formatRecordKey` of every queued record. */
-export async function getQueuedKeys(database: Database): Promise<Set<string>> {
-  const keys = await database
+export async function getQueuedIds(
+  database: Database,
+  entityType: EntityType,
+): Promise<Set<string>> {
+  const rows = await database
     .selectFrom('outbox')
-    .select(['entityType', 'recordId as id'])
+    .select('recordId')
+    .where('entityType', '=', entityType)
     .execute();
-  return new Set(keys.map(formatRecordKey));
+  return new Set(rows.map(row => row.recordId));
 }
 
 export async function setServerRecord(

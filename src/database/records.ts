@@ -3,8 +3,13 @@ import type {
   EntityType,
   RecordByType,
 } from '@frimas/domain/records/entities';
+import {
+  createRowSet,
+  listRowSetChanges,
+  type RowSet,
+} from '@frimas/domain/sync/rowSet';
 import { sql, type RawBuilder } from 'kysely';
-import { COLUMN_ENCODINGS, type ColumnEncoding } from './columns';
+import { COLUMN_ENCODINGS, listColumns, type ColumnEncoding } from './columns';
 import { storeLotKeys } from './lotKeys';
 import type { Database, LocalRecord, RecordRow, SyncState } from './schema';
 
@@ -90,25 +95,42 @@ export async function findRestaurant(
   return restaurant ?? null;
 }
 
-/** Inserts or replaces `records` in one statement, then their search keys. */
-export async function upsertRecords<Type extends EntityType>(
+/** Inserts or replaces the records of `rowSet` in one statement, then their search keys. */
+export async function upsertRowSet(
+  database: Database,
+  rowSet: RowSet,
+  syncState: SyncState,
+): Promise<void> {
+  const { entityType, fields, rows } = rowSet;
+  // A newer server may send more fields, and staff receive no `inviteCode`.
+  const columns = listColumns(entityType).filter(column =>
+    fields.includes(column),
+  );
+  const values = columns.map(
+    column => `fields ->> '$[${fields.indexOf(column)}]'`,
+  );
+  // `->>` yields 0 or 1 for a boolean and JSON text for an array or object.
+  // Materializing the JSONB parses each row once, and not once per column.
+  await sql`
+    WITH input AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(${JSON.stringify(rows)}))
+    INSERT OR REPLACE INTO ${sql.table(entityType)} (syncState, ${sql.raw(columns.join())})
+    SELECT ${syncState}, ${sql.raw(values.join())} FROM input`.execute(
+    database,
+  );
+  if (entityType === 'delivery' || entityType === 'lotAssignment') {
+    const records = listRowSetChanges(rowSet).map(({ record }) => record);
+    await storeLotKeys(database, entityType as EntityType, records);
+  }
+}
+
+export function upsertRecords<Type extends EntityType>(
   database: Database,
   entityType: Type,
   records: readonly RecordByType[Type][],
   syncState: SyncState,
 ): Promise<void> {
-  const columns = Object.keys(
-    COLUMN_ENCODINGS[entityType],
-  ) as (keyof RecordByType[Type] & string)[];
-  const rows = records.map(record => columns.map(column => record[column]));
-  // `->>` yields 0 or 1 for a boolean and JSON text for an array or object.
-  // Materializing the JSONB parses each row once, and not once per column.
-  await sql`
-    WITH input AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(${JSON.stringify(rows)}))
-    INSERT OR REPLACE INTO ${sql.table(entityType)} (syncState, ${sql.join(columns.map(column => sql.id(column)))})
-    SELECT ${syncState}, ${sql.join(columns.map((_, index) => sql`fields ->> ${sql.lit(index)}`))}
-    FROM input`.execute(database);
-  await storeLotKeys(database, entityType, records);
+  const rowSet = createRowSet(entityType, listColumns(entityType), records);
+  return upsertRowSet(database, rowSet, syncState);
 }
 
 /** Returns each `entityType` of `items` once. */

@@ -1,51 +1,55 @@
-import type { PullResponse } from '@frimas/domain/api/sync';
-import type { Change } from '@frimas/domain/records/entities';
+import type { RowSetPullResponse } from '@frimas/domain/api/sync';
 import {
   formatChangeKey,
   formatRecordKey,
   getOriginalKey,
   getParentKey,
 } from '@frimas/domain/sync/references';
+import { listRowSetChanges, type RowSet } from '@frimas/domain/sync/rowSet';
 import { getChanges } from '../api/sync';
 import { readDeviceState, updateDeviceState } from '../database/deviceState';
 import {
-  getQueuedKeys,
+  getQueuedIds,
   listOrphanedEntries,
   resetRejections,
   setServerRecord,
   type OutboxEntry,
 } from '../database/outbox';
-import { listEntityTypes, upsertChanges } from '../database/records';
+import { listEntityTypes, upsertRowSet } from '../database/records';
 import type { Database } from '../database/schema';
 import { runSyncTransaction, type SyncContext } from './SyncContext';
 
 /** A queued record is not overwritten: its outbox entry keeps the pulled version, for a later discard. */
-async function storeChanges(
+async function storeRowSet(
   transaction: Database,
-  changes: Change[],
+  rowSet: RowSet,
 ): Promise<void> {
-  const queuedKeys = await getQueuedKeys(transaction);
-  const unqueuedChanges: Change[] = [];
-  for (const change of changes) {
-    if (queuedKeys.size > 0 && queuedKeys.has(formatChangeKey(change))) {
-      await setServerRecord(transaction, change);
-    } else {
-      unqueuedChanges.push(change);
-    }
+  const { entityType, fields, rows } = rowSet;
+  const queuedIds = await getQueuedIds(transaction, entityType);
+  const idIndex = fields.indexOf('id');
+  const isQueued = (row: unknown[]): boolean =>
+    queuedIds.has(row[idIndex] as string);
+
+  const queuedRows = rows.filter(isQueued);
+  for (const change of listRowSetChanges({ ...rowSet, rows: queuedRows })) {
+    await setServerRecord(transaction, change);
   }
-  await upsertChanges(transaction, unqueuedChanges, 'synced');
+  const otherRows = rows.filter(row => !isQueued(row));
+  await upsertRowSet(transaction, { ...rowSet, rows: otherRows }, 'synced');
 }
 
-/** Retries the entries whose missing parent is among `changes`, as when the owner's device restores it. Returns those entries. */
+/** Retries the entries whose missing parent is in `rowSets`, as when the owner's device restores it. Returns those entries. */
 async function retryOrphanedEntries(
   transaction: Database,
-  changes: Change[],
+  rowSets: RowSet[],
 ): Promise<OutboxEntry[]> {
   const orphanedEntries = await listOrphanedEntries(transaction);
   if (orphanedEntries.length === 0) {
     return [];
   }
-  const pulledKeys = new Set(changes.map(formatChangeKey));
+  const pulledKeys = new Set(
+    rowSets.flatMap(listRowSetChanges).map(formatChangeKey),
+  );
   const retriedEntries = orphanedEntries.filter(({ change }) =>
     [getParentKey(change), getOriginalKey(change)].some(
       key => key !== null && pulledKeys.has(formatRecordKey(key)),
@@ -59,17 +63,19 @@ async function retryOrphanedEntries(
 
 async function storePage(
   context: SyncContext,
-  { changes, cursor }: PullResponse,
+  { rowSets, cursor }: RowSetPullResponse,
 ): Promise<void> {
   const retriedEntries = await runSyncTransaction(
     context,
     async transaction => {
-      await storeChanges(transaction, changes);
+      for (const rowSet of rowSets) {
+        await storeRowSet(transaction, rowSet);
+      }
       await updateDeviceState(transaction, 'sync', { cursor });
-      return retryOrphanedEntries(transaction, changes);
+      return retryOrphanedEntries(transaction, rowSets);
     },
   );
-  context.onTablesChange(listEntityTypes(changes));
+  context.onTablesChange(listEntityTypes(rowSets));
   if (retriedEntries.length > 0) {
     context.onTablesChange([...listEntityTypes(retriedEntries), 'outbox']);
   }
@@ -92,7 +98,9 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     nextPagePromise.catch(() => {});
     await storePage(context, page);
     context.onProgress();
-    pulledCount += page.changes.length;
+    for (const { rows } of page.rowSets) {
+      pulledCount += rows.length;
+    }
     context.onStatusChange({
       pullProgress:
         pulledCount / Math.max(1, pulledCount + page.remainingCount),

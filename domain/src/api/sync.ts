@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_PUSH_CHANGE_COUNT } from '../limits';
 import type { Change } from '../records/entities';
 import { instantSchema, nameSchema } from '../records/fields';
+import type { RowSet } from '../sync/rowSet';
 
 export const cursorSchema = z.string().max(200);
 
@@ -57,12 +58,23 @@ export interface PushResponse {
 export const pullQuerySchema = z.object({
   since: cursorSchema.optional(),
   writeCursor: cursorSchema.optional(),
+  /** The name of the response field that holds the records. */
+  format: z.enum(['changes', 'rowSets']).default('changes'),
 });
+export type PullQuery = z.output<typeof pullQuerySchema>;
 
-export interface PullResponse {
-  changes: Change[];
+interface PullPosition {
   cursor: string;
   hasMore: boolean;
   /** An upper bound on the number of changes after this page, for a progress bar. */
   remainingCount: number;
+}
+
+export interface PullResponse extends PullPosition {
+  changes: Change[];
+}
+
+/** The response to `format=rowSets`, which the app requests. */
+export interface RowSetPullResponse extends PullPosition {
+  rowSets: RowSet[];
 }

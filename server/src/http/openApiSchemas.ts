@@ -97,6 +97,18 @@ const pushResultSchema = z.object({
   record: z.union(Object.values(recordSchemas)).optional(),
 });
 
+const pullPositionSchema = z.object({
+  cursor: cursorSchema,
+  hasMore: z.boolean(),
+  remainingCount: z.number(),
+});
+
+const rowSetSchema = z.object({
+  entityType: z.enum(ENTITY_TYPES),
+  fields: z.array(z.string()),
+  rows: z.array(z.array(z.unknown())),
+});
+
 export const DOCUMENTED_SCHEMAS_BY_URL: Record<string, FastifySchema> = {
   '/restaurants': { response: { 200: membershipResponseSchema } },
   '/restaurants/join': { response: { 200: membershipResponseSchema } },
@@ -116,12 +128,10 @@ export const DOCUMENTED_SCHEMAS_BY_URL: Record<string, FastifySchema> = {
   },
   '/sync/pull': {
     response: {
-      200: z.object({
-        changes: z.array(changeSchema),
-        cursor: cursorSchema,
-        hasMore: z.boolean(),
-        remainingCount: z.number(),
-      }),
+      200: z.union([
+        pullPositionSchema.extend({ changes: z.array(changeSchema) }),
+        pullPositionSchema.extend({ rowSets: z.array(rowSetSchema) }),
+      ]),
     },
   },
 };

@@ -1,3 +1,5 @@
+import { formatChangeKey } from '@frimas/domain/sync/references';
+import { listRowSetChanges } from '@frimas/domain/sync/rowSet';
 import {
   APPLIANCE_ID,
   createAppliance,
@@ -8,7 +10,13 @@ import { sql } from 'kysely';
 import { gunzipSync } from 'node:zlib';
 import { getInstant } from '../clock';
 import { signUpOwner, signUpStaff, type TestMember } from '../testing/accounts';
-import { pullPage, pullRecords, pushRecords } from '../testing/sync';
+import { createSampleChanges } from '../testing/sampleChanges';
+import {
+  pullPage,
+  pullRecords,
+  pushChanges,
+  pushRecords,
+} from '../testing/sync';
 import {
   createTestServer,
   sendRequest,
@@ -172,4 +180,43 @@ test('a page is compressed for a client that accepts gzip', async () => {
   expect(JSON.parse(gunzipSync(response.rawPayload).toString())).toEqual(
     await pullPage(testServer, owner),
   );
+});
+
+describe('format=rowSets', () => {
+  async function pullRowSetChanges(member: TestMember) {
+    const response = await sendRequest(
+      testServer,
+      member,
+      'GET /sync/pull?format=rowSets',
+    );
+    return response.json().rowSets.flatMap(listRowSetChanges);
+  }
+
+  function indexByKey(changes) {
+    return new Map(changes.map(change => [formatChangeKey(change), change]));
+  }
+
+  test('holds the same records as the default format', async () => {
+    await pushChanges(
+      testServer,
+      owner,
+      createSampleChanges(owner, getInstant(testServer.clock)),
+    );
+    const { changes } = await pullPage(testServer, owner);
+
+    expect(indexByKey(await pullRowSetChanges(owner))).toEqual(
+      indexByKey(changes),
+    );
+  });
+
+  test('omits inviteCode for staff', async () => {
+    const staff = await signUpStaff(testServer, owner);
+
+    const changes = await pullRowSetChanges(staff);
+
+    const { record } = changes.find(
+      change => change.entityType === 'restaurant',
+    );
+    expect(record).not.toHaveProperty('inviteCode');
+  });
 });

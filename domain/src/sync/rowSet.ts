@@ -1,0 +1,33 @@
+import type { Change, EntityType, RecordByType } from '../records/entities';
+
+/** Records of one type, as arrays of values. Naming each field once halves their JSON. */
+export interface RowSet<Type extends EntityType = EntityType> {
+  entityType: Type;
+  fields: string[];
+  /** Each row has one value per field, in the order of `fields`. */
+  rows: unknown[][];
+}
+
+export function createRowSet<Type extends EntityType>(
+  entityType: Type,
+  fields: string[],
+  records: readonly RecordByType[Type][],
+): RowSet<Type> {
+  const rows = records.map(record =>
+    fields.map(field => record[field as keyof typeof record]),
+  );
+  return { entityType, fields, rows };
+}
+
+export function listRowSetChanges<Type extends EntityType>({
+  entityType,
+  fields,
+  rows,
+}: RowSet<Type>): Change<Type>[] {
+  return rows.map(row => {
+    const record: unknown = Object.fromEntries(
+      fields.map((field, index) => [field, row[index]]),
+    );
+    return { entityType, record } as Change<Type>;
+  });
+}
