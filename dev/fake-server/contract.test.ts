@@ -97,7 +97,9 @@ describe.each([
       expect(ownerRecords).not.toEqual([]);
       expect(new Set(await staffDevice.listRecords(entityType))).toEqual(
         new Set(
-          ownerRecords.map(record => ({ ...record, inviteCode: undefined })),
+          ownerRecords.map(record =>
+            'inviteCode' in record ? { ...record, inviteCode: null } : record,
+          ),
         ),
       );
     }

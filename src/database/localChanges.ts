@@ -1,7 +1,10 @@
 import type { Change, RecordKey } from '@frimas/domain/records/entities';
 import { formatChangeKey } from '@frimas/domain/sync/references';
-import { listEntityTypes, listRecordsByIds } from './records';
+import { sql } from 'kysely';
+import { COLUMN_ENCODINGS } from './columns';
+import { bindList, listEntityTypes } from './records';
 import type { Database } from './schema';
+import { selectRows } from './selectRows';
 
 /** Returns the stored records among `keys`, indexed by `formatRecordKey`. */
 export async function loadChangesByKey(
@@ -13,13 +16,13 @@ export async function loadChangesByKey(
     const ids = keys
       .filter(key => key.entityType === entityType)
       .map(key => key.id);
-    for (const localRecord of await listRecordsByIds(
+    const records = await selectRows(
       database,
       entityType,
-      ids,
-    )) {
-      const record: Change['record'] & { syncState?: string } = localRecord;
-      delete record.syncState;
+      COLUMN_ENCODINGS[entityType],
+      sql`WHERE id IN ${bindList(ids)}`,
+    );
+    for (const record of records) {
       const change = { entityType, record } as Change;
       changesByKey.set(formatChangeKey(change), change);
     }

@@ -5,16 +5,31 @@ import type {
   RecordKey,
 } from '@frimas/domain/records/entities';
 import { formatRecordKey } from '@frimas/domain/sync/references';
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import { loadChangesByKey } from './localChanges';
 import { detachPhoto } from './photos';
 import { bindList, setSyncState, upsertRecords } from './records';
 import type { Database, OutboxTable } from './schema';
+import { selectRows } from './selectRows';
 
 /** A record is `failed` after this many `rejected` results. */
 export const MAX_REJECTION_COUNT = 3;
 
 type OutboxRow = Selectable<OutboxTable>;
+
+const OUTBOX_COLUMNS: Record<keyof OutboxRow, 'scalar'> = {
+  id: 'scalar',
+  entityType: 'scalar',
+  recordId: 'scalar',
+  pushOrder: 'scalar',
+  queuedAt: 'scalar',
+  revision: 'scalar',
+  rejectionCount: 'scalar',
+  errorCode: 'scalar',
+  serverRecord: 'scalar',
+  isRecovery: 'scalar',
+  editScope: 'scalar',
+};
 
 export interface OutboxEntry extends OutboxRow {
   change: Change;
@@ -34,17 +49,26 @@ function getRecordKey({ entityType, recordId }: OutboxRow): RecordKey {
   return { entityType, id: recordId };
 }
 
-async function attachChanges(
+async function selectEntries(
   database: Database,
-  rows: OutboxRow[],
+  clauses: RawBuilder<unknown>,
 ): Promise<OutboxEntry[]> {
+  const rows = await selectRows<OutboxRow>(
+    database,
+    'outbox',
+    OUTBOX_COLUMNS,
+    clauses,
+  );
   const changesByKey = await loadChangesByKey(database, rows.map(getRecordKey));
-  return rows.flatMap(row => {
+  const entries: OutboxEntry[] = [];
+  for (const row of rows) {
     const change = changesByKey.get(formatRecordKey(getRecordKey(row)));
-    return change
-      ? [{ ...row, change, syncState: getSyncState(row.rejectionCount) }]
-      : [];
-  });
+    if (change) {
+      const syncState = getSyncState(row.rejectionCount);
+      entries.push(Object.assign(row, { change, syncState }));
+    }
+  }
+  return entries;
 }
 
 export function countOutboxEntries(database: Database): Promise<OutboxCounts> {
@@ -78,45 +102,32 @@ export async function listPendingEntryIds(
 }
 
 /** Returns the entries in push order. */
-export async function listEntriesByIds(
+export function listEntriesByIds(
   transaction: Database,
   ids: number[],
 ): Promise<OutboxEntry[]> {
-  const rows = await transaction
-    .selectFrom('outbox')
-    .selectAll()
-    .where('id', 'in', bindList(ids))
-    .orderBy('pushOrder')
-    .orderBy('id')
-    .execute();
-  return attachChanges(transaction, rows);
+  return selectEntries(
+    transaction,
+    sql`WHERE id IN ${bindList(ids)} ORDER BY pushOrder, id`,
+  );
 }
 
 /** Returns at most `limit` entries: the most rejected first, then the newest. */
-export async function listOutboxEntries(
+export function listOutboxEntries(
   database: Database,
   limit: number,
 ): Promise<OutboxEntry[]> {
-  const rows = await database
-    .selectFrom('outbox')
-    .selectAll()
-    .orderBy('rejectionCount', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit)
-    .execute();
-  return attachChanges(database, rows);
+  return selectEntries(
+    database,
+    sql`ORDER BY rejectionCount DESC, id DESC LIMIT ${limit}`,
+  );
 }
 
 /** Returns the entries that the server rejected because it lacks a record that they name. */
-export async function listOrphanedEntries(
+export function listOrphanedEntries(
   database: Database,
 ): Promise<OutboxEntry[]> {
-  const rows = await database
-    .selectFrom('outbox')
-    .selectAll()
-    .where('errorCode', '=', 'parent_not_found')
-    .execute();
-  return attachChanges(database, rows);
+  return selectEntries(database, sql`WHERE errorCode = 'parent_not_found'`);
 }
 
 export async function getRevisionsById(

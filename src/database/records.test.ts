@@ -10,6 +10,7 @@ const RECORDS_BY_TYPE = {
   restaurant: factories.createRestaurant({
     openingHours: [null, ...Array(6).fill(LUNCH_HOURS)],
     permitNumber: '00123',
+    inviteCode: '2345ABCD',
   }),
   member: factories.createMember({ displayName: 'Nguyễn' }),
   appliance: factories.createAppliance({ usageHours: LUNCH_HOURS }),

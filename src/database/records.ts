@@ -9,9 +9,10 @@ import {
   type RowSet,
 } from '@frimas/domain/sync/rowSet';
 import { sql, type RawBuilder } from 'kysely';
-import { COLUMN_ENCODINGS, listColumns, type ColumnEncoding } from './columns';
+import { COLUMN_ENCODINGS, listColumns } from './columns';
 import { storeLotKeys } from './lotKeys';
-import type { Database, LocalRecord, RecordRow, SyncState } from './schema';
+import type { Database, LocalRecord, SyncState } from './schema';
+import { selectRows } from './selectRows';
 
 /** The right side of `IN`, bound as one parameter however many `values` there are. */
 export function bindList<Value extends string | number>(
@@ -20,42 +21,18 @@ export function bindList<Value extends string | number>(
   return sql<Value>`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
-/** Converts a complete row of the `entityType` table to its record. */
-function decodeRow<Type extends EntityType>(
-  entityType: Type,
-  row: RecordRow<Type>,
-): LocalRecord<Type> {
-  const values: Record<string, unknown> = row;
-  const encodings: Record<string, ColumnEncoding> =
-    COLUMN_ENCODINGS[entityType];
-  const record: Record<string, unknown> = { syncState: row.syncState };
-  for (const column in encodings) {
-    const value = values[column];
-    if (encodings[column] === 'boolean') {
-      record[column] = value === 1;
-    } else if (encodings[column] === 'json' && typeof value === 'string') {
-      record[column] = JSON.parse(value);
-    } else {
-      record[column] = value;
-    }
-  }
-  // `inviteCode` is the only record field that is optional and not nullable.
-  if (record.inviteCode === null) {
-    delete record.inviteCode;
-  }
-  return record as unknown as LocalRecord<Type>;
-}
-
 /** Returns the records that the SQL `clauses` (`WHERE`, `ORDER BY`, `LIMIT`) select. */
-export async function selectRecords<Type extends EntityType>(
+export function selectRecords<Type extends EntityType>(
   database: Database,
   entityType: Type,
   clauses: RawBuilder<unknown>,
 ): Promise<LocalRecord<Type>[]> {
-  const { rows } = await sql<
-    RecordRow<Type>
-  >`SELECT * FROM ${sql.table(entityType)} ${clauses}`.execute(database);
-  return rows.map(row => decodeRow(entityType, row));
+  return selectRows(
+    database,
+    entityType,
+    { ...COLUMN_ENCODINGS[entityType], syncState: 'scalar' },
+    clauses,
+  );
 }
 
 /** Returns a whole table. Not for the append-only types, which grow without limit. */

@@ -62,6 +62,6 @@ export interface Restaurant
   extends z.output<typeof restaurantSchema>, ServerFields {
   menuSlug: string;
   menuUrl: string;
-  /** Sent to owners only. */
-  inviteCode?: string;
+  /** Sent to owners only. A staff device stores `null`. */
+  inviteCode?: string | null;
 }

@@ -163,7 +163,7 @@ async function checkOnlyOwnersHoldInviteCode(
       formatRecordKey({ entityType: 'member', id: device.getActor().userId })
     ];
   const [restaurant] = await device.listRecords('restaurant');
-  expect('inviteCode' in restaurant!).toBe(member!.role === 'owner');
+  expect(restaurant!.inviteCode !== null).toBe(member!.role === 'owner');
 }
 
 export async function checkInvariants(simulation: Simulation) {
