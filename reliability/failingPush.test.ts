@@ -43,8 +43,8 @@ test("a device whose pushes fail still receives other devices' records", async (
   });
 });
 
-test("a queue drains through a proxy's 100 kB body limit", async () => {
-  const device = await createProxiedDevice(body => body.length <= 100_000);
+test("a queue drains through a proxy's 60 kB body limit", async () => {
+  const device = await createProxiedDevice(body => body.length <= 60_000);
   await saveReadings(device, 500);
 
   await expect(device.sync()).rejects.toThrow('status 413');

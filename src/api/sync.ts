@@ -3,7 +3,12 @@ import {
   type PushResponse,
   type RowSetPullResponse,
 } from '@frimas/domain/api/sync';
-import { RECORD_SCHEMAS, type Change } from '@frimas/domain/records/entities';
+import type { DishEditScope } from '@frimas/domain/menu/dishEditScope';
+import {
+  RECORD_SCHEMAS,
+  type Change,
+  type EntityType,
+} from '@frimas/domain/records/entities';
 import { instantSchema } from '@frimas/domain/records/fields';
 import type { RowSet } from '@frimas/domain/sync/rowSet';
 import { z } from 'zod';
@@ -48,9 +53,15 @@ const pullResponseSchema = z.object({
   remainingCount: z.number().default(0),
 });
 
+export interface PushedChange {
+  entityType: EntityType;
+  record: { id: string };
+  editScope?: DishEditScope;
+}
+
 interface PushParameters {
   deviceId: string;
-  changes: Change[];
+  changes: PushedChange[];
   writeCursor: string | null;
   lostCursors?: string[];
   /** Called for each attempt, because the server reads any age of `sentAt` as clock skew. */

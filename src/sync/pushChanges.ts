@@ -2,10 +2,9 @@ import {
   MAX_PUSH_BODY_BYTES,
   MAX_PUSH_CHANGE_COUNT,
 } from '@frimas/domain/limits';
-import type { DishEditScope } from '@frimas/domain/menu/dishEditScope';
-import type { Change } from '@frimas/domain/records/entities';
+import { compactRecord } from '@frimas/domain/sync/compactRecord';
 import { getLargeClockSkewMs } from '@frimas/domain/time/clockSkew';
-import { postChanges } from '../api/sync';
+import { postChanges, type PushedChange } from '../api/sync';
 import { readDeviceState, updateDeviceState } from '../database/deviceState';
 import {
   listEntriesByIds,
@@ -19,43 +18,50 @@ import { runSyncTransaction, type SyncContext } from './SyncContext';
 /** Room for `deviceId`, `sentAt` and the separators. */
 const ENVELOPE_BYTES = 4096;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
-/** About 30 readings, which a link of 2 kbit/s sends within the timeout. */
+/** About 60 readings, which a link of 2 kbit/s sends within the timeout. */
 const MIN_PUSH_BYTES = 64 * 1024;
 
 interface Batch {
   entries: OutboxEntry[];
+  /** One for each of `entries`. */
+  changes: PushedChange[];
   /** An upper bound on the size of the request body. */
   byteCount: number;
 }
 
-/** Returns the longest prefix of `entries` that fits in `maxBytes`, and at least one entry. */
-function takeBatch(entries: OutboxEntry[], maxBytes: number): Batch {
-  let byteCount = ENVELOPE_BYTES;
-  for (const [index, { change }] of entries.entries()) {
-    const entryBytes =
-      JSON.stringify(change).length * MAX_UTF8_BYTES_PER_CODE_UNIT;
-    if (byteCount + entryBytes > maxBytes && index > 0) {
-      return { entries: entries.slice(0, index), byteCount };
-    }
-    byteCount += entryBytes;
-  }
-  return { entries, byteCount };
+function getPushedChange({ change, editScope }: OutboxEntry): PushedChange {
+  const { entityType } = change;
+  // The server accepts only staff members. Recovery pushes owners as staff too, so that their names survive.
+  const record = compactRecord(
+    change.entityType === 'member'
+      ? { ...change, record: { ...change.record, role: 'staff' } }
+      : change,
+  );
+  return editScope
+    ? { entityType, record, editScope: JSON.parse(editScope) }
+    : { entityType, record };
 }
 
-function getPushedChange({
-  change,
-  editScope,
-}: OutboxEntry): Change & { editScope?: DishEditScope } {
-  // The server accepts only staff members. Recovery pushes owners as staff too, so that their names survive.
-  if (change.entityType === 'member') {
-    return { ...change, record: { ...change.record, role: 'staff' } };
+/** Returns the longest prefix of `entries` that fits in `maxBytes`, and at least one entry. */
+function takeBatch(entries: OutboxEntry[], maxBytes: number): Batch {
+  const changes: PushedChange[] = [];
+  let byteCount = ENVELOPE_BYTES;
+  for (const entry of entries) {
+    const change = getPushedChange(entry);
+    const changeBytes =
+      JSON.stringify(change).length * MAX_UTF8_BYTES_PER_CODE_UNIT;
+    if (byteCount + changeBytes > maxBytes && changes.length > 0) {
+      break;
+    }
+    changes.push(change);
+    byteCount += changeBytes;
   }
-  return editScope ? { ...change, editScope: JSON.parse(editScope) } : change;
+  return { entries: entries.slice(0, changes.length), changes, byteCount };
 }
 
 async function pushBatch(
   context: SyncContext,
-  entries: OutboxEntry[],
+  { entries, changes }: Batch,
 ): Promise<void> {
   const { services, database, actor, client, signal } = context;
   let sentAt = '';
@@ -70,7 +76,7 @@ async function pushBatch(
     client,
     {
       deviceId,
-      changes: entries.map(getPushedChange),
+      changes,
       writeCursor,
       lostCursors: entries.some(entry => entry.isRecovery)
         ? lostCursors
@@ -134,7 +140,7 @@ export async function pushChanges(context: SyncContext): Promise<void> {
     while (entries.length > 0) {
       const batch = takeBatch(entries, reducedPushBytes ?? MAX_PUSH_BODY_BYTES);
       try {
-        await pushBatch(context, batch.entries);
+        await pushBatch(context, batch);
       } catch (error) {
         await halveNextBatch(context, batch);
         throw error;
