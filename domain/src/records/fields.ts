@@ -8,16 +8,24 @@ import {
 
 // With the `u` flag, the surrogate range matches unpaired surrogates only.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
+const NORMALIZED_SUFFIX_PATTERN = /\.\d{3}Z$/;
 const SUPPORTED_YEAR_PATTERN = /^(19|2\d)\d\d-/;
 const SUPPORTED_YEAR_MESSAGE = 'year must be from 1900 to 2999';
 
 export const idSchema = z.guid().toLowerCase();
 
+// `toISOString` costs more than the rest of a reading's validation.
+function normalizeInstant(instant: string): string {
+  return NORMALIZED_SUFFIX_PATTERN.test(instant)
+    ? instant
+    : new Date(instant).toISOString();
+}
+
 /** An ISO 8601 instant, normalized to UTC with milliseconds so that string order is time order. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
   .regex(SUPPORTED_YEAR_PATTERN, SUPPORTED_YEAR_MESSAGE)
-  .overwrite(instant => new Date(instant).toISOString());
+  .overwrite(normalizeInstant);
 
 /** `YYYY-MM-DD` in the restaurant's time zone. */
 export const dateSchema = z.iso

@@ -37,6 +37,18 @@ test('a note keeps its emoji', () => {
   );
 });
 
+test.each([
+  ['14:00:00Z', '14:00:00.000Z'],
+  ['14:00:00.5Z', '14:00:00.500Z'],
+  ['14:00:00.123Z', '14:00:00.123Z'],
+  ['14:00:00.123456Z', '14:00:00.123Z'],
+])('the time %s is normalized to %s', (time, expectedTime) => {
+  expect(parseReading({ takenAt: `2027-03-01T${time}` })).toHaveProperty(
+    'change.record.takenAt',
+    `2027-03-01T${expectedTime}`,
+  );
+});
+
 test('an instant with an offset is normalized to UTC', () => {
   expect(parseReading({ takenAt: '2027-03-01T09:00:00-05:00' })).toHaveProperty(
     'change.record.takenAt',

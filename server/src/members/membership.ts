@@ -1,5 +1,6 @@
 import type { Actor } from '@frimas/domain/sync/pushContext';
 import type { Database, DatabaseTransaction } from '../database/createDatabase';
+import { AS_PREPARED } from '../database/preparedStatements';
 import { ApiError } from '../http/ApiError';
 import { lockRestaurant } from '../sync/changeNumbers';
 
@@ -34,6 +35,7 @@ export async function getActor(
     .select('role')
     .where('restaurantId', '=', restaurantId)
     .where('userId', '=', userId)
+    .modifyEnd(AS_PREPARED)
     .executeTakeFirstOrThrow(() => createRevokedError(restaurantId));
   return { userId, restaurantId, role };
 }

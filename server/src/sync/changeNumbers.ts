@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { DatabaseTransaction } from '../database/createDatabase';
+import { AS_PREPARED } from '../database/preparedStatements';
 import { notifyRestaurant } from './notifications';
 
 /** PostgreSQL ends a lock holder that is idle for this long, such as one whose host lost power. */
@@ -20,6 +21,7 @@ export async function lockRestaurant(
     )
     .where('id', '=', restaurantId)
     .forNoKeyUpdate()
+    .modifyEnd(AS_PREPARED)
     .execute();
 }
 
@@ -49,6 +51,7 @@ export async function allocateChangeNumbers(
       lastChangeNumber: sql`${selectLastChangeNumber(restaurantId)} + ${count}`,
     })
     .returning('lastChangeNumber')
+    .modifyEnd(AS_PREPARED)
     .executeTakeFirstOrThrow();
   await notifyRestaurant(transaction, restaurantId);
   return lastChangeNumber - count + 1;

@@ -55,6 +55,20 @@ test('a record of every entity type is pulled exactly as it was pushed', async (
   );
 });
 
+test('each record of a batch keeps its own values', async () => {
+  const fieldSets = [
+    { valueC: 0, minC: null, note: null },
+    { valueC: -18.5, minC: -20, note: 'null' },
+    { valueC: 3.9, minC: 0, note: '["Bœuf"] 🍲\n\\' },
+  ];
+
+  await pushRecords(testServer, owner, 'reading', fieldSets.map(createReading));
+
+  expect(await pullRecords(testServer, owner, 'reading')).toEqual(
+    expect.arrayContaining(fieldSets.map(expect.objectContaining)),
+  );
+});
+
 describe('lost push response', () => {
   test('the retry is accepted', async () => {
     const changes = createSampleChanges(owner, getInstant(testServer.clock));

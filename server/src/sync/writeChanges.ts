@@ -5,10 +5,22 @@ import {
   type Change,
   type EntityType,
 } from '@frimas/domain/records/entities';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseTransaction } from '../database/createDatabase';
 import { allocateChangeNumbers } from './changeNumbers';
-import { getColumnName, RECORD_TABLES } from './recordTables';
+import { getColumnName, RECORD_TABLES, type ColumnType } from './recordTables';
+
+/** Builds the select-list item that yields each of `values` in turn. A value that all rows share is sent and parsed once. */
+function bindColumn(
+  values: unknown[],
+  columnType: ColumnType,
+): RawBuilder<unknown> {
+  const [firstValue] = values;
+  const type = sql.raw(columnType);
+  return columnType !== 'jsonb' && values.every(value => value === firstValue)
+    ? sql`${firstValue}::${type}`
+    : sql`json_array_elements_text(${JSON.stringify(values)})::${type}`;
+}
 
 async function writeRecords(
   transaction: DatabaseTransaction,
@@ -17,23 +29,29 @@ async function writeRecords(
   firstChangeNumber: number,
 ): Promise<void> {
   const { tableName, columnTypes } = RECORD_TABLES[entityType];
-  const fields = Object.keys(columnTypes);
-  const columns = [...fields, 'changeNumber'].map(getColumnName);
-  const jsonKeys = fields.map(field => `"${field}"`);
-  const jsonKeyTypes = Object.entries(columnTypes).map(
-    ([field, columnType]) => `"${field}" ${columnType}`,
+  const columns = [...Object.keys(columnTypes), 'changeNumber'].map(
+    getColumnName,
+  );
+  const fieldValues = Object.entries<ColumnType>(columnTypes).map(
+    ([field, columnType]) =>
+      bindColumn(
+        records.map(record => record[field as keyof typeof record]),
+        columnType,
+      ),
+  );
+  const changeNumbers = bindColumn(
+    records.map((_, index) => firstChangeNumber + index),
+    'bigint',
   );
   const assignments = columns.map(column => `${column} = excluded.${column}`);
   const conflictClause = hasEntityType({ entityType }, LAST_WRITER_WINS_TYPES)
     ? `on conflict (restaurant_id, id) do update set ${assignments.join()}`
     : '';
 
+  // PostgreSQL advances the set-returning functions of a select list together, one element per row.
   await sql`
     insert into ${sql.table(tableName)} (${sql.raw(columns.join())})
-    select ${sql.raw(jsonKeys.join())}, ${firstChangeNumber} + ordinality - 1
-    from rows from (
-      json_to_recordset(${JSON.stringify(records)}) as (${sql.raw(jsonKeyTypes.join())})
-    ) with ordinality
+    select ${sql.join(fieldValues)}, ${changeNumbers}
     ${sql.raw(conflictClause)}
   `.execute(transaction);
 }
