@@ -1,14 +1,17 @@
 import type { EntityType, RecordByType } from '@frimas/domain/records/entities';
 import { memoize } from '@frimas/domain/memoize';
+import { getEffectiveInstant } from '@frimas/domain/time/clockSkew';
 import {
   hasLotNumber,
   listSearchableLines,
 } from '@frimas/domain/traceability/recallIndex';
 import { getSearchKey } from '@frimas/domain/traceability/searchKey';
 import { sql } from 'kysely';
+import { storeKeySummaries } from './lotKeySummaries';
 import type { Database } from './schema';
 
 interface Lot {
+  date: string;
   product: string;
   supplier: string;
   lotOrOrigin: string;
@@ -18,16 +21,29 @@ const LOT_READERS: {
   [Type in EntityType]?: (record: RecordByType[Type]) => Lot[];
 } = {
   delivery: delivery =>
-    listSearchableLines(delivery).map(line => ({
-      ...line,
+    listSearchableLines(delivery).map(({ product, lotOrOrigin }) => ({
+      date: delivery.date,
+      product,
       supplier: delivery.supplier,
+      lotOrOrigin,
     })),
-  lotAssignment: ({ ingredientName, supplier, lotOrOrigin }) => [
-    { product: ingredientName, supplier, lotOrOrigin },
+  lotAssignment: ({
+    createdAt,
+    receivedAt,
+    ingredientName,
+    supplier,
+    lotOrOrigin,
+  }) => [
+    {
+      date: getEffectiveInstant(createdAt, receivedAt).slice(0, 10),
+      product: ingredientName,
+      supplier,
+      lotOrOrigin,
+    },
   ],
 };
 
-/** Writes the `lotKey` rows of `records`. Does nothing for a type that names no lot. */
+/** Writes the `lotKey` rows of `records`, and their summaries. Does nothing for a type that names no lot. */
 export async function storeLotKeys<Type extends EntityType>(
   database: Database,
   entityType: Type,
@@ -38,19 +54,30 @@ export async function storeLotKeys<Type extends EntityType>(
     return;
   }
   const getKey = memoize(getSearchKey);
-  const rows = records.flatMap(record =>
-    listLots(record).map((lot, lineIndex) => [
-      record.id,
+  const lots = records.flatMap(record =>
+    listLots(record).map((lot, lineIndex) => ({
+      date: lot.date,
+      recordId: record.id,
       lineIndex,
-      getKey(lot.product),
-      getKey(lot.supplier),
-      getKey(lot.lotOrOrigin),
-      hasLotNumber(lot),
-    ]),
+      keys: [
+        getKey(lot.product),
+        getKey(lot.supplier),
+        getKey(lot.lotOrOrigin),
+      ],
+      hasLotNumber: hasLotNumber(lot),
+    })),
   );
+  const rows = lots.map(lot => [
+    lot.date,
+    lot.recordId,
+    lot.lineIndex,
+    ...lot.keys,
+    lot.hasLotNumber,
+  ]);
   await sql`
     INSERT OR REPLACE INTO lotKey
-      (entityType, recordId, lineIndex, productKey, supplierKey, lotOrOriginKey, hasLotNumber)
-    SELECT ${entityType}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
+      (entityType, date, recordId, lineIndex, productKey, supplierKey, lotOrOriginKey, hasLotNumber)
+    SELECT ${entityType}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
     FROM json_each(${JSON.stringify(rows)})`.execute(database);
+  await storeKeySummaries(database, lots);
 }

@@ -26,14 +26,21 @@ export async function listRecordedUses(
 export async function listCurrentAssignmentIds(
   database: Database,
 ): Promise<string[]> {
+  const isCurrentLot = sql`
+    (dishId, ingredientId, ingredientName, supplier, lotOrOrigin)
+      = (lot.dishId, lot.ingredientId, lot.product, lot.supplier, lot.lotOrOrigin)
+    AND NOT isRemoval`;
+  // Without `max`, SQLite reads the ingredient's whole history in search of a second row to sort.
   const { rows } = await sql<{ id: string | null }>`
+    WITH lot (dishId, ingredientId, product, supplier, lotOrOrigin) AS MATERIALIZED (
+      SELECT dish.id, value ->> 'id', value ->> 'name', value ->> 'supplier', value ->> 'lotOrOrigin'
+      FROM dish, json_each(dish.ingredients))
     SELECT (
       SELECT id FROM lotAssignment
-      WHERE dishId = dish.id AND ingredientId = value ->> 'id' AND NOT isRemoval
-        AND (ingredientName, supplier, lotOrOrigin)
-          = (value ->> 'name', value ->> 'supplier', value ->> 'lotOrOrigin')
+      WHERE ${isCurrentLot}
+        AND assignedAt = (SELECT max(assignedAt) FROM lotAssignment WHERE ${isCurrentLot})
       ${NEWEST_FIRST} LIMIT 1) AS id
-    FROM dish, json_each(dish.ingredients)`.execute(database);
+    FROM lot`.execute(database);
   return rows.flatMap(({ id }) => id ?? []);
 }
 
@@ -43,7 +50,7 @@ export async function listProductAssignmentIds(
   isFoundProduct: (name: string) => boolean,
 ): Promise<string[]> {
   const nameRows = await database
-    .selectFrom('lotAssignment')
+    .selectFrom('assignedProduct')
     .select('ingredientName')
     .distinct()
     .execute();
@@ -56,8 +63,7 @@ export async function listProductAssignmentIds(
       WHERE dishId = used.dishId AND ingredientId = used.ingredientId
         AND ingredientName = used.ingredientName AND NOT isRemoval
       ${NEWEST_FIRST} LIMIT 1) AS id
-    FROM (
-      SELECT DISTINCT ingredientName, dishId, ingredientId FROM lotAssignment
-      WHERE ingredientName IN ${bindList(products)}) AS used`.execute(database);
+    FROM assignedProduct AS used
+    WHERE ingredientName IN ${bindList(products)}`.execute(database);
   return rows.flatMap(({ id }) => id ?? []);
 }

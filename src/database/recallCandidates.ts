@@ -1,18 +1,13 @@
-/** Each query selects a superset of the rows that `searchRecall` reports, and that rule decides among them. */
+/**
+ * Each query selects a superset of the rows that `searchRecall` reports, and that rule decides among them.
+ * CROSS JOIN makes SQLite read `lotKey` first, in date order, so that it stops at the limit.
+ */
 
-import {
-  listQueryStems,
-  MIN_PARTIAL_KEY_LENGTH,
-} from '@frimas/domain/traceability/lotMatcher';
 import { getSearchKey } from '@frimas/domain/traceability/searchKey';
 import { sql, type RawBuilder } from 'kysely';
+import type { LotKeyConditions } from './lotKeyConditions';
 import { bindList } from './records';
 import type { Database } from './schema';
-
-/** Bounds the statement's size when a whole notice is pasted. Fewer stems select more rows. */
-const MAX_STEM_COUNT = 8;
-
-const KEY_COLUMNS = ['productKey', 'supplierKey', 'lotOrOriginKey'];
 
 type Fragment = RawBuilder<unknown>;
 
@@ -22,99 +17,113 @@ interface Candidates {
   hasMore: boolean;
 }
 
-function matchAnyKey(createCondition: (key: Fragment) => Fragment): Fragment {
-  const conditions = KEY_COLUMNS.map(column =>
-    createCondition(sql.ref(column)),
-  );
-  return sql`(${sql.join(conditions, sql` OR `)})`;
+/** Keeps one row more than `limit`, which proves that there are more. */
+function limitRows(statement: Fragment, limit: number): Fragment {
+  return sql`${statement} LIMIT ${limit + 1}`;
 }
 
-/** The conditions of `LotMatcher` on a `lotKey` row. */
-function createKeyConditions(query: string): {
-  isMatch: Fragment;
-  isSimilar: Fragment;
-} {
-  const queryKey = getSearchKey(query);
-  const stemConditions = listQueryStems(query)
-    .slice(0, MAX_STEM_COUNT)
-    .map(stem => matchAnyKey(key => sql`instr(${key}, ${stem})`));
-  const isKeyInQuery = matchAnyKey(
-    key =>
-      sql`(instr(${queryKey}, ${key}) AND octet_length(${key}) >= ${MIN_PARTIAL_KEY_LENGTH})`,
-  );
-  return {
-    isMatch: matchAnyKey(key => sql`instr(${key}, ${queryKey})`),
-    isSimilar: sql`((${sql.join(stemConditions, sql` AND `)}) OR ${isKeyInQuery})`,
-  };
+/** Merges two statements that select `id` and `time`, newest first. */
+function mergeNewestRows(
+  first: Fragment,
+  second: Fragment,
+  limit: number,
+): Fragment {
+  return sql`
+    SELECT id, time FROM (${limitRows(first, limit)})
+    UNION SELECT id, time FROM (${limitRows(second, limit)})
+    ORDER BY time DESC`;
 }
 
+/** Collects the distinct ids of `statements`, in their order, until there are more than `limit`. */
 async function selectCandidates(
   database: Database,
-  statement: Fragment,
+  statements: Fragment[],
   limit: number,
 ): Promise<Candidates> {
-  const { rows } = await sql<{
-    id: string;
-  }>`${statement} LIMIT ${limit + 1}`.execute(database);
-  return {
-    ids: rows.slice(0, limit).map(({ id }) => id),
-    hasMore: rows.length > limit,
-  };
+  const ids = new Set<string>();
+  for (const statement of statements) {
+    const { rows } = await sql<{
+      id: string;
+    }>`${limitRows(statement, limit)}`.execute(database);
+    rows.forEach(({ id }) => ids.add(id));
+    if (ids.size > limit) {
+      break;
+    }
+  }
+  return { ids: [...ids].slice(0, limit), hasMore: ids.size > limit };
 }
 
-/** Lists the deliveries whose text may match `query`, by the id of their original: matches first, then newest first. */
+function selectNamedDeliveries(keyCondition: Fragment): Fragment {
+  return sql`
+    SELECT DISTINCT coalesce(amendsId, delivery.id) AS id
+    FROM lotKey CROSS JOIN delivery ON delivery.id = recordId
+    WHERE entityType = 'delivery' AND ${keyCondition}
+    ORDER BY lotKey.date DESC`;
+}
+
+/** Lists the deliveries whose text may match the query, by the id of their original: matches first, then newest first. */
 export function listNamedDeliveries(
   database: Database,
-  query: string,
+  { isMatch, isSimilar }: LotKeyConditions,
   limit: number,
 ): Promise<Candidates> {
-  const { isMatch, isSimilar } = createKeyConditions(query);
-  // CROSS JOIN makes SQLite scan the compact `lotKey` table first.
   return selectCandidates(
     database,
-    sql`
-      SELECT coalesce(amendsId, delivery.id) AS id
-      FROM lotKey CROSS JOIN delivery ON delivery.id = recordId
-      WHERE entityType = 'delivery' AND (${isMatch} OR ${isSimilar})
-      GROUP BY coalesce(amendsId, delivery.id)
-      ORDER BY max(${isMatch}) DESC, max(date) DESC`,
+    [selectNamedDeliveries(isMatch), selectNamedDeliveries(isSimilar)],
     limit,
   );
 }
 
-/** Lists the assignments whose text may match `query` or that come from `deliveryIds`: matches first, then newest first. */
+function selectNamedAssignments(keyCondition: Fragment): Fragment {
+  // A row dated after `assignedAt` is obsolete: it was stored under a fast clock, before the record had `receivedAt`.
+  return sql`
+    SELECT DISTINCT id, assignedAt AS time
+    FROM lotKey CROSS JOIN lotAssignment ON id = recordId AND lotKey.date <= assignedAt
+    WHERE entityType = 'lotAssignment' AND NOT isRemoval AND ${keyCondition}
+    ORDER BY lotKey.date DESC, assignedAt DESC`;
+}
+
+/** Lists the assignments whose text may match the query or that come from `deliveryIds`: matches first, then newest first. */
 export function listNamedAssignments(
   database: Database,
-  query: string,
+  { isMatch, isSimilar }: LotKeyConditions,
   deliveryIds: string[],
   limit: number,
 ): Promise<Candidates> {
-  const { isMatch, isSimilar } = createKeyConditions(query);
+  const appliedAssignments = sql`
+    SELECT id, assignedAt AS time FROM lotAssignment
+    WHERE deliveryId IN ${bindList(deliveryIds)} AND NOT isRemoval
+    ORDER BY assignedAt DESC`;
   return selectCandidates(
     database,
-    sql`
-      SELECT id
-      FROM lotKey CROSS JOIN lotAssignment ON id = recordId
-      WHERE entityType = 'lotAssignment' AND NOT isRemoval AND (
-        ${isMatch} OR ${isSimilar}
-        OR recordId IN (SELECT id FROM lotAssignment WHERE deliveryId IN ${bindList(deliveryIds)}))
-      ORDER BY ${isMatch} DESC, assignedAt DESC`,
+    [
+      selectNamedAssignments(isMatch),
+      mergeNewestRows(
+        selectNamedAssignments(isSimilar),
+        appliedAssignments,
+        limit,
+      ),
+    ],
     limit,
   );
 }
 
-const HAS_MISSING_LOT = sql`id IN (SELECT recordId FROM lotKey WHERE entityType = 'delivery' AND hasLotNumber = 0)`;
+function selectMissingLotDeliveries(
+  keyCondition: Fragment = sql`TRUE`,
+): Fragment {
+  return sql`
+    SELECT DISTINCT id, delivery.date AS time
+    FROM lotKey CROSS JOIN delivery ON id = recordId
+    WHERE entityType = 'delivery' AND hasLotNumber = 0 AND ${keyCondition}
+    ORDER BY lotKey.date DESC`;
+}
 
 /** Lists the deliveries that have a line with no lot number, newest first. */
 export function listMissingLotDeliveries(
   database: Database,
   limit: number,
 ): Promise<Candidates> {
-  return selectCandidates(
-    database,
-    sql`SELECT id FROM delivery WHERE ${HAS_MISSING_LOT} ORDER BY date DESC`,
-    limit,
-  );
+  return selectCandidates(database, [selectMissingLotDeliveries()], limit);
 }
 
 /** Lists the found suppliers' deliveries whose invoice may hold an untyped lot, newest first. */
@@ -129,12 +138,18 @@ export async function listSupplierDeliveries(
     .distinct()
     .execute();
   const suppliers = rows.map(row => row.supplier).filter(isFoundSupplier);
+  // SQLite uses the expression in `deliveryBySupplier` only for a comparison.
+  const photoDeliveries = sql`
+    SELECT id, date AS time FROM delivery
+    WHERE supplier IN ${bindList(suppliers)} AND (mediaId IS NOT NULL) = 1
+    ORDER BY date DESC`;
+  // `supplierKey` excludes the other suppliers' rows before the join.
+  const missingLotDeliveries = selectMissingLotDeliveries(
+    sql`supplierKey IN ${bindList(suppliers.map(getSearchKey))} AND supplier IN ${bindList(suppliers)}`,
+  );
   return selectCandidates(
     database,
-    sql`
-      SELECT id FROM delivery
-      WHERE supplier IN ${bindList(suppliers)} AND (mediaId IS NOT NULL OR ${HAS_MISSING_LOT})
-      ORDER BY date DESC`,
+    [mergeNewestRows(photoDeliveries, missingLotDeliveries, limit)],
     limit,
   );
 }

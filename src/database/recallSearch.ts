@@ -1,5 +1,8 @@
+import { compareDeliveries } from '@frimas/domain/traceability/deliveryOrder';
 import {
-  buildRecallIndex,
+  indexDeliveries,
+  indexUses,
+  type IndexedDelivery,
   type RecallIndex,
 } from '@frimas/domain/traceability/recallIndex';
 import {
@@ -10,6 +13,7 @@ import {
 import { sql } from 'kysely';
 import { selectDeliveryRows } from './deliveries';
 import { listDishes } from './dishes';
+import { loadLotKeyConditions } from './lotKeyConditions';
 import {
   listCurrentAssignmentIds,
   listProductAssignmentIds,
@@ -40,17 +44,22 @@ export interface RecallPage extends RecallResults<LocalRecord<'dish'>> {
   >;
 }
 
-async function loadRecallIndex(
+/** Returns `loadedDeliveries` and the other deliveries that have a row in `rowIds`, newest first. */
+async function loadDeliveries(
   database: Database,
-  deliveryIds: string[],
-  assignmentIds: string[],
-): Promise<RecallIndex> {
-  return buildRecallIndex(
-    await selectDeliveryRows(
-      database,
-      sql`WHERE id IN ${bindList(deliveryIds)}`,
-    ),
-    await listRecordedUses(database, assignmentIds),
+  rowIds: string[],
+  loadedDeliveries: IndexedDelivery[] = [],
+): Promise<IndexedDelivery[]> {
+  if (rowIds.length === 0) {
+    return loadedDeliveries;
+  }
+  const loadedIds = loadedDeliveries.map(({ id }) => id);
+  const rows = await selectDeliveryRows(
+    database,
+    sql`WHERE id IN ${bindList(rowIds)} AND coalesce(amendsId, id) NOT IN ${bindList(loadedIds)}`,
+  );
+  return [...loadedDeliveries, ...indexDeliveries(rows)].sort(
+    compareDeliveries,
   );
 }
 
@@ -60,15 +69,22 @@ export async function searchStoredLots(
   { query, limit }: RecallRequest,
 ): Promise<RecallPage> {
   const dishes = await listDishes(database);
-  const deliveries = await listNamedDeliveries(database, query, limit);
+  const conditions = await loadLotKeyConditions(database, query);
+  const deliveries = await listNamedDeliveries(database, conditions, limit);
   const assignments = await listNamedAssignments(
     database,
-    query,
+    conditions,
     deliveries.ids,
     limit,
   );
+  const namedIndex: RecallIndex = {
+    deliveries: await loadDeliveries(database, deliveries.ids),
+    recordedUsesByDishId: indexUses(
+      await listRecordedUses(database, assignments.ids),
+    ),
+  };
   const { isFoundProduct, isFoundSupplier } = findLots(
-    await loadRecallIndex(database, deliveries.ids, assignments.ids),
+    namedIndex,
     dishes,
     query,
   );
@@ -79,15 +95,21 @@ export async function searchStoredLots(
     limit,
   );
   const missingLotDeliveries = await listMissingLotDeliveries(database, limit);
-  const index = await loadRecallIndex(
-    database,
-    [...deliveries.ids, ...supplierDeliveries.ids, ...missingLotDeliveries.ids],
-    [
-      ...assignments.ids,
-      ...(await listCurrentAssignmentIds(database)),
-      ...(await listProductAssignmentIds(database, isFoundProduct)),
-    ],
-  );
+  const assignmentIds = [
+    ...assignments.ids,
+    ...(await listCurrentAssignmentIds(database)),
+    ...(await listProductAssignmentIds(database, isFoundProduct)),
+  ];
+  const index: RecallIndex = {
+    deliveries: await loadDeliveries(
+      database,
+      [...supplierDeliveries.ids, ...missingLotDeliveries.ids],
+      namedIndex.deliveries,
+    ),
+    recordedUsesByDishId: indexUses(
+      await listRecordedUses(database, assignmentIds),
+    ),
+  };
   return {
     ...searchRecall(index, dishes, query),
     query,

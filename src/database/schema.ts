@@ -64,6 +64,8 @@ export interface PhotoTable {
 /** The search keys of each delivery line and lot assignment, because SQLite cannot ignore accents. */
 interface LotKeyTable {
   entityType: 'delivery' | 'lotAssignment';
+  /** A delivery's `date`, or the UTC date of an assignment's `assignedAt`. */
+  date: string;
   recordId: string;
   lineIndex: number;
   productKey: string;
@@ -72,10 +74,27 @@ interface LotKeyTable {
   hasLotNumber: 0 | 1;
 }
 
+/** A summary of `lotKey`, small enough to scan for a substring at each search. */
+interface DailyLotKeysTable {
+  date: string;
+  /** The distinct keys of that date's rows, each between two spaces: ` riz sysco l2231 `. */
+  keys: string;
+}
+
+/** Each product that each ingredient ever had. A trigger on `lotAssignment` writes it. */
+interface AssignedProductTable {
+  ingredientName: string;
+  dishId: string;
+  ingredientId: string;
+}
+
 /** Each entity type has a table of the same name, with one column per record field. */
 export type Tables = { [Type in EntityType]: RecordRow<Type> } & {
   outbox: OutboxTable;
   lotKey: LotKeyTable;
+  dailyLotKeys: DailyLotKeysTable;
+  distinctLotKey: { key: string };
+  assignedProduct: AssignedProductTable;
   photo: PhotoTable;
   supersededEdit: { id: Generated<number>; change: string };
   deviceState: { section: string; field: string; value: string };

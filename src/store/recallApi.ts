@@ -17,6 +17,8 @@ export const recallApi = baseApi.injectEndpoints({
       ),
       providesTags: ['delivery', 'dish', 'lotAssignment'],
       keepUnusedDataFor: 0,
+      // No result card is memoized, so a deep comparison with the previous page saves no render.
+      structuralSharing: false,
     }),
     listQueuedPublicDishIds: build.query<string[], void>({
       queryFn: createQueryFn(({ database }) =>

@@ -2,14 +2,16 @@ import type { CorrectedRecord } from '../corrections/resolveCorrections';
 import type { Delivery } from '../records/delivery';
 import { getEffectiveInstant } from '../time/clockSkew';
 
-export function getLoggedAt({ original }: CorrectedRecord<Delivery>): string {
+type DeliveryVersions = Pick<CorrectedRecord<Delivery>, 'original' | 'current'>;
+
+export function getLoggedAt({ original }: DeliveryVersions): string {
   return getEffectiveInstant(original.createdAt, original.receivedAt);
 }
 
 /** Newest first: by current date, then by the time of the original, so that correcting a note changes no order. */
 export function compareDeliveries(
-  first: CorrectedRecord<Delivery>,
-  second: CorrectedRecord<Delivery>,
+  first: DeliveryVersions,
+  second: DeliveryVersions,
 ): number {
   if (first.current.date !== second.current.date) {
     return first.current.date > second.current.date ? -1 : 1;

@@ -18,6 +18,7 @@ export interface IndexedLine extends DeliveryLine {
 export interface IndexedDelivery {
   /** The id of the original row. */
   id: string;
+  original: Delivery;
   current: Delivery;
   lines: IndexedLine[];
   /** The lines of the versions that a correction replaced. */
@@ -26,6 +27,7 @@ export interface IndexedDelivery {
   hasMissingLot: boolean;
 }
 
+/** Holds every search key, so that a search only compares strings. */
 export interface RecallIndex {
   /** Newest first. */
   deliveries: IndexedDelivery[];
@@ -47,33 +49,32 @@ export function listSearchableLines({ lines }: Delivery): DeliveryLine[] {
   return lines.length > 0 ? lines : [BLANK_DELIVERY_LINE];
 }
 
-/** Computes every search key once, so that each search only compares strings. Voided deliveries stay searchable. `recordedUses` is newest first. */
-export function buildRecallIndex(
-  deliveryRows: readonly Delivery[],
-  recordedUses: readonly RecordedUse[],
-): RecallIndex {
+/** Returns the deliveries of `rows`, newest first. Voided ones stay searchable. */
+export function indexDeliveries(rows: readonly Delivery[]): IndexedDelivery[] {
   const getKey = memoize(getSearchKey);
 
   function indexLines(delivery: Delivery): IndexedLine[] {
     const { supplier } = delivery;
+    const supplierKey = getKey(supplier);
     return listSearchableLines(delivery).map(
       ({ product, lotOrOrigin, quantity }) => ({
         product,
         lotOrOrigin,
         quantity,
         supplier,
-        keys: [product, supplier, lotOrOrigin].map(getKey),
+        keys: [getKey(product), supplierKey, getKey(lotOrOrigin)],
       }),
     );
   }
 
-  const deliveries = groupCorrections(deliveryRows)
+  return groupCorrections(rows)
     .filter(({ status }) => status !== 'deleted')
     .sort(compareDeliveries)
     .map(({ original, corrections, current }) => {
       const lines = indexLines(current);
       return {
         id: original.id,
+        original,
         current,
         lines,
         formerLines: [original, ...corrections]
@@ -82,11 +83,21 @@ export function buildRecallIndex(
         hasMissingLot: !lines.every(hasLotNumber),
       };
     });
+}
 
-  const recordedUsesByDishId: Record<string, LotUse[]> = {};
+/** Groups `recordedUses` by dish, keeping their order. */
+export function indexUses(
+  recordedUses: readonly RecordedUse[],
+): Record<string, LotUse[]> {
+  const getKey = memoize(getSearchKey);
+  const usesByDishId: Record<string, LotUse[]> = {};
   for (const use of recordedUses) {
-    const keys = [use.product, use.supplier, use.lotOrOrigin].map(getKey);
-    (recordedUsesByDishId[use.dishId] ??= []).push({ ...use, keys });
+    const keys = [
+      getKey(use.product),
+      getKey(use.supplier),
+      getKey(use.lotOrOrigin),
+    ];
+    (usesByDishId[use.dishId] ??= []).push({ ...use, keys });
   }
-  return { deliveries, recordedUsesByDishId };
+  return usesByDishId;
 }

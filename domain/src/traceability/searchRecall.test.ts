@@ -4,7 +4,7 @@ import type { Dish } from '../records/dish';
 import { createDelivery, createDish, DISH_ID } from '../testing/factories';
 import { createIngredient } from '../testing/ingredients';
 import type { RecordedUse } from './lotUses';
-import { buildRecallIndex } from './recallIndex';
+import { indexDeliveries, indexUses } from './recallIndex';
 import { isSearchableQuery, searchRecall } from './searchRecall';
 
 const INGREDIENT_ID = randomUUID();
@@ -19,7 +19,11 @@ function searchRecords(
     dishes = [],
   }: { deliveries?: Delivery[]; uses?: RecordedUse[]; dishes?: Dish[] },
 ) {
-  return searchRecall(buildRecallIndex(deliveries, uses), dishes, query);
+  const index = {
+    deliveries: indexDeliveries(deliveries),
+    recordedUsesByDishId: indexUses(uses),
+  };
+  return searchRecall(index, dishes, query);
 }
 
 function createLotDelivery(lotOrOrigin: string, product = 'Peanuts') {

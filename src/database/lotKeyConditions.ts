@@ -1,0 +1,127 @@
+import {
+  listQueryStems,
+  MIN_PARTIAL_KEY_LENGTH,
+} from '@frimas/domain/traceability/lotMatcher';
+import { getSearchKey } from '@frimas/domain/traceability/searchKey';
+import { sql, type RawBuilder } from 'kysely';
+import { bindList } from './records';
+import type { Database } from './schema';
+
+/** Bounds the statement's size when a whole notice is pasted. Fewer stems select more rows. */
+const MAX_STEM_COUNT = 8;
+
+const KEY_COLUMNS = ['productKey', 'supplierKey', 'lotOrOriginKey'];
+
+/** Sorts after every character of a key. */
+const MAX_CHARACTER = sql`char(0x10FFFF)`;
+
+type Fragment = RawBuilder<unknown>;
+
+/** The conditions of `LotMatcher` on a `lotKey` row. */
+export interface LotKeyConditions {
+  isMatch: Fragment;
+  /** Also true wherever `isMatch` is. */
+  isSimilar: Fragment;
+}
+
+interface QueryTerms {
+  queryKey: string;
+  stems: string[];
+  containedKeys: string[];
+}
+
+function matchAnyKey(createCondition: (key: Fragment) => Fragment): Fragment {
+  const conditions = KEY_COLUMNS.map(column =>
+    createCondition(sql.ref(column)),
+  );
+  return sql`(${sql.join(conditions, sql` OR `)})`;
+}
+
+function matchEveryStem(
+  stems: string[],
+  createCondition: (stem: string) => Fragment,
+): Fragment {
+  return sql`(${sql.join(stems.map(createCondition), sql` AND `)})`;
+}
+
+/** Lists the stored keys that `queryKey` contains. From each position, a substring is extended for as long as it starts a key. */
+async function listContainedKeys(
+  database: Database,
+  queryKey: string,
+): Promise<string[]> {
+  const characters = [...queryKey];
+  const { rows } = await sql<{ key: string }>`
+    WITH RECURSIVE substring (text, lastPosition) AS (
+      SELECT value, key + 1 FROM json_each(${JSON.stringify(characters)})
+      UNION ALL
+      SELECT text || substr(${queryKey}, lastPosition + 1, 1), lastPosition + 1 FROM substring
+      WHERE lastPosition < ${characters.length} AND EXISTS (
+        SELECT 1 FROM distinctLotKey WHERE key > text AND key < text || ${MAX_CHARACTER}))
+    SELECT DISTINCT key FROM substring CROSS JOIN distinctLotKey ON key = text`.execute(
+    database,
+  );
+  // The stems already select `queryKey` itself.
+  return rows
+    .map(({ key }) => key)
+    .filter(key => key.length >= MIN_PARTIAL_KEY_LENGTH && key !== queryKey);
+}
+
+/** Restricts `lotKey` to the JSON array `datesJson`, unless it has most of the `dateCount` stored dates: the list would then cost more than it saves. */
+function matchAnyDate(datesJson: string, dateCount: number): Fragment {
+  const dates: string[] = JSON.parse(datesJson);
+  return dates.length > dateCount / 2
+    ? sql`TRUE`
+    : sql`lotKey.date IN ${bindList(dates)}`;
+}
+
+/** Returns conditions that exclude the dates whose keys, taken together, fail the key conditions. */
+async function loadDateConditions(
+  database: Database,
+  { queryKey, stems, containedKeys }: QueryTerms,
+): Promise<LotKeyConditions> {
+  const { rows } = await sql<{
+    matchDates: string;
+    similarDates: string;
+    dateCount: number;
+  }>`
+    WITH contained AS MATERIALIZED (SELECT ' ' || value || ' ' AS delimitedKey FROM ${bindList(containedKeys)})
+    SELECT json_group_array(date) FILTER (WHERE instr(keys, ${queryKey})) AS matchDates,
+      json_group_array(date) AS similarDates,
+      (SELECT count(*) FROM dailyLotKeys) AS dateCount
+    FROM dailyLotKeys
+    WHERE ${matchEveryStem(stems, stem => sql`instr(keys, ${stem})`)}
+      OR EXISTS (SELECT 1 FROM contained WHERE instr(keys, delimitedKey))`.execute(
+    database,
+  );
+  const { matchDates, similarDates, dateCount } = rows[0]!;
+  return {
+    isMatch: matchAnyDate(matchDates, dateCount),
+    isSimilar: matchAnyDate(similarDates, dateCount),
+  };
+}
+
+function matchSubstring(substring: string): Fragment {
+  return matchAnyKey(key => sql`instr(${key}, ${substring})`);
+}
+
+/** Returns the conditions for `query`. Each names the dates on which it can be true, so that SQLite reads no other `lotKey` rows. */
+export async function loadLotKeyConditions(
+  database: Database,
+  query: string,
+): Promise<LotKeyConditions> {
+  const queryKey = getSearchKey(query);
+  const stems = listQueryStems(query).slice(0, MAX_STEM_COUNT);
+  const containedKeys = await listContainedKeys(database, queryKey);
+  const dateConditions = await loadDateConditions(database, {
+    queryKey,
+    stems,
+    containedKeys,
+  });
+  const hasContainedKey = matchAnyKey(
+    key => sql`${key} IN ${bindList(containedKeys)}`,
+  );
+  return {
+    isMatch: sql`${dateConditions.isMatch} AND ${matchSubstring(queryKey)}`,
+    isSimilar: sql`${dateConditions.isSimilar} AND (${matchEveryStem(stems, matchSubstring)} OR ${hasContainedKey})`,
+  };
+}
