@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { INITIAL_SCHEMA } from './migrations/001-initial-schema';
 import { RECALL_INDEX } from './migrations/002-recall-index';
+import { POSTDATED_INDEXES } from './migrations/003-postdated-indexes';
 import type { Database } from './schema';
 
 /** The statements of each schema version. A migration that adds an entity type or a pulled column must also reset the cursor. */
-const MIGRATIONS = [INITIAL_SCHEMA, RECALL_INDEX];
+const MIGRATIONS = [INITIAL_SCHEMA, RECALL_INDEX, POSTDATED_INDEXES];
 
 /** Applies each missing migration in one transaction with its `user_version`. */
 export async function migrateDatabase(database: Database): Promise<void> {

@@ -115,7 +115,7 @@ test('the query selects the same current reading as the domain rule on the full 
 
       expect(getCurrentId(latestReadings)).toBe(getCurrentId(readings));
     }),
-    { seed: 1, numRuns: 40 },
+    { seed: 1, numRuns: 200 },
   );
 });
 

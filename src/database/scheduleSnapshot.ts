@@ -1,62 +1,13 @@
 import type { ScheduleSnapshot } from '@frimas/domain/schedule/snapshot';
 import { sql } from 'kysely';
-import {
-  bindList,
-  findRestaurant,
-  listRecords,
-  selectRecords,
-} from './records';
+import { listLatestRecords } from './latestRecords';
+import { findRestaurant, listRecords, selectRecords } from './records';
 import type { Database, LocalRecord, SyncState } from './schema';
 
 export interface LocalSnapshot extends ScheduleSnapshot {
   /** Covers `latestReadings` and `latestCompletions`. */
   syncStateById: Record<string, SyncState>;
   memberNameById: Record<string, string>;
-}
-
-const HISTORY_TABLES = {
-  reading: {
-    parentTable: 'appliance',
-    parentColumn: 'applianceId',
-    timeColumn: 'takenAt',
-  },
-  taskCompletion: {
-    parentTable: 'cleaningTask',
-    parentColumn: 'taskId',
-    timeColumn: 'doneAt',
-  },
-};
-
-/** Returns each parent's latest original that is not void, with its corrections. */
-async function listLatestRecords<Type extends keyof typeof HISTORY_TABLES>(
-  database: Database,
-  entityType: Type,
-): Promise<LocalRecord<Type>[]> {
-  const { parentTable, parentColumn, timeColumn } = HISTORY_TABLES[entityType];
-  const table = sql.table(entityType);
-  const ownTime = sql.ref(timeColumn);
-
-  // The outer ORDER BY matches the `ByEffectiveTime` index, so each parent costs one index seek.
-  const { rows } = await sql<{ id: string | null }>`
-    SELECT (
-      SELECT id FROM ${table} AS original
-      WHERE ${sql.ref(parentColumn)} = parent.id
-        AND amendsId IS NULL
-        AND NOT coalesce((
-          SELECT isVoid FROM ${table}
-          WHERE amendsId = original.id
-          ORDER BY receivedAt DESC NULLS FIRST, createdAt DESC, id DESC
-          LIMIT 1), isVoid)
-      ORDER BY min(${ownTime}, coalesce(receivedAt, ${ownTime})) DESC, ${ownTime} DESC, id DESC
-      LIMIT 1) AS id
-    FROM ${sql.table(parentTable)} AS parent`.execute(database);
-
-  const ids = bindList(rows.flatMap(({ id }) => id ?? []));
-  return selectRecords(
-    database,
-    entityType,
-    sql`WHERE id IN ${ids} OR amendsId IN ${ids}`,
-  );
 }
 
 /** Omits each uncorrected `done` or `scheduled` event that precedes, in time and in date, its appliance's last such `done` event. */
