@@ -35,6 +35,7 @@ const pushResponseSchema = z.object({
 
 const rowSetSchema = z.object({
   entityType: z.string(),
+  sharedValues: z.record(z.string(), z.string()),
   fields: z.array(z.string()),
   rows: z.custom<unknown[][]>(Array.isArray),
 });

@@ -78,22 +78,20 @@ export async function upsertRowSet(
   rowSet: RowSet,
   syncState: SyncState,
 ): Promise<void> {
-  const { entityType, fields, rows } = rowSet;
+  const { entityType, sharedValues, fields, rows } = rowSet;
   // A newer server may send more fields, and staff receive no `inviteCode`.
-  const columns = listColumns(entityType).filter(column =>
-    fields.includes(column),
-  );
-  const values = columns.map(
-    column => `fields ->> '$[${fields.indexOf(column)}]'`,
+  const columns = listColumns(entityType);
+  const values = columns.map(column =>
+    fields.includes(column)
+      ? sql.raw(`fields ->> '$[${fields.indexOf(column)}]'`)
+      : sql.val(sharedValues[column] ?? null),
   );
   // `->>` yields 0 or 1 for a boolean and JSON text for an array or object.
   // Materializing the JSONB parses each row once, and not once per column.
   await sql`
     WITH input AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(${JSON.stringify(rows)}))
     INSERT OR REPLACE INTO ${sql.table(entityType)} (syncState, ${sql.raw(columns.join())})
-    SELECT ${syncState}, ${sql.raw(values.join())} FROM input`.execute(
-    database,
-  );
+    SELECT ${syncState}, ${sql.join(values)} FROM input`.execute(database);
   if (entityType === 'delivery' || entityType === 'lotAssignment') {
     const records = listRowSetChanges(rowSet).map(({ record }) => record);
     await storeLotKeys(database, entityType as EntityType, records);

@@ -93,7 +93,14 @@ test('a page that fails to be stored is pulled again', async () => {
 
 test('an entity type from a newer server does not fail the pull', async () => {
   backend.routes['GET /sync/pull'] = () => ({
-    rowSets: [{ entityType: 'futureType', fields: ['id'], rows: [['1']] }],
+    rowSets: [
+      {
+        entityType: 'futureType',
+        sharedValues: {},
+        fields: ['id'],
+        rows: [['1']],
+      },
+    ],
     cursor: '1',
     hasMore: false,
   });

@@ -3,6 +3,8 @@ import type { Change, EntityType, RecordByType } from '../records/entities';
 /** Records of one type, as arrays of values. Naming each field once halves their JSON. */
 export interface RowSet<Type extends EntityType = EntityType> {
   entityType: Type;
+  /** Further fields, which have the same value in every record. */
+  sharedValues: Record<string, string>;
   fields: string[];
   /** Each row has one value per field, in the order of `fields`. */
   rows: unknown[][];
@@ -16,18 +18,20 @@ export function createRowSet<Type extends EntityType>(
   const rows = records.map(record =>
     fields.map(field => record[field as keyof typeof record]),
   );
-  return { entityType, fields, rows };
+  return { entityType, sharedValues: {}, fields, rows };
 }
 
 export function listRowSetChanges<Type extends EntityType>({
   entityType,
+  sharedValues,
   fields,
   rows,
 }: RowSet<Type>): Change<Type>[] {
   return rows.map(row => {
-    const record: unknown = Object.fromEntries(
-      fields.map((field, index) => [field, row[index]]),
-    );
+    const record: unknown = {
+      ...sharedValues,
+      ...Object.fromEntries(fields.map((field, index) => [field, row[index]])),
+    };
     return { entityType, record } as Change<Type>;
   });
 }

@@ -105,6 +105,7 @@ const pullPositionSchema = z.object({
 
 const rowSetSchema = z.object({
   entityType: z.enum(ENTITY_TYPES),
+  sharedValues: z.record(z.string(), z.string()),
   fields: z.array(z.string()),
   rows: z.array(z.array(z.unknown())),
 });

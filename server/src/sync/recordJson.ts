@@ -1,11 +1,13 @@
 /** Queries in which PostgreSQL writes the JSON of stored records. */
 
+import { memoize } from '@frimas/domain/memoize';
 import type { EntityType } from '@frimas/domain/records/entities';
 import type { Role } from '@frimas/domain/records/member';
 import { sql, type RawBuilder } from 'kysely';
 import { getColumnName, RECORD_TABLES, type ColumnType } from './recordTables';
 
 const ISO_INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
+const SHARED_FIELDS = ['restaurantId', 'submittedBy'];
 
 /** Determines which records are read, and the restaurant's `inviteCode` and `menuUrl`. */
 export interface ReadScope {
@@ -29,27 +31,43 @@ function formatField(field: string, columnType: ColumnType): string {
   return `${value} as "${field}"`;
 }
 
+function listColumns(fields: string[]): RawBuilder<unknown> {
+  return sql.raw(fields.map(field => `"${field}"`).join());
+}
+
+const getStoredFields = memoize(
+  (
+    entityType: EntityType,
+    role: Role,
+  ): { fields: string[]; selectList: string } => {
+    const columns = Object.entries(
+      RECORD_TABLES[entityType].columnTypes,
+    ).filter(([field]) => field !== 'inviteCode' || role === 'owner');
+    return {
+      fields: columns.map(([field]) => field),
+      selectList: columns
+        .map(([field, type]) => formatField(field, type))
+        .join(),
+    };
+  },
+);
+
 function selectRecords(
   entityType: EntityType,
-  scope: ReadScope,
+  { restaurantId, role, publicUrl }: ReadScope,
   condition: RawBuilder<unknown>,
 ): RecordQuery {
-  const { tableName, columnTypes } = RECORD_TABLES[entityType];
-  const visibleColumns = Object.entries(columnTypes).filter(
-    ([field]) => field !== 'inviteCode' || scope.role === 'owner',
-  );
-  const fields = visibleColumns.map(([field]) => field);
-  let values = sql.raw(
-    visibleColumns.map(([field, type]) => formatField(field, type)).join(),
-  );
+  const { fields, selectList } = getStoredFields(entityType, role);
+  const source = sql`
+    from ${sql.table(RECORD_TABLES[entityType].tableName)}
+    where restaurant_id = ${restaurantId} and ${condition}`;
   if (entityType === 'restaurant') {
-    fields.push('menuUrl');
-    values = sql`${values}, ${`${scope.publicUrl}/m/`} || menu_slug as "menuUrl"`;
+    return {
+      fields: [...fields, 'menuUrl'],
+      query: sql`select ${sql.raw(selectList)}, ${`${publicUrl}/m/`} || menu_slug as "menuUrl" ${source}`,
+    };
   }
-  const query = sql`
-    select ${values} from ${sql.table(tableName)}
-    where restaurant_id = ${scope.restaurantId} and ${condition}`;
-  return { fields, query };
+  return { fields, query: sql`select ${sql.raw(selectList)} ${source}` };
 }
 
 /** Builds a query that returns the JSON text of a `Change` for each record that meets `condition`. */
@@ -65,19 +83,21 @@ export function selectChangeJson(
     from (${query}) as record`;
 }
 
-/** Builds a query that returns the JSON text of one `RowSet`, or no row if no record meets `condition`. */
+/** Builds a query that returns the records that meet `condition` as the JSON text of `RowSet`s, one per submitter. */
 export function selectRowSetJson(
   entityType: EntityType,
   scope: ReadScope,
   condition: RawBuilder<unknown>,
 ): RawBuilder<{ json: string }> {
   const { fields, query } = selectRecords(entityType, scope, condition);
-  const prefix = sql.lit(
-    `{"entityType":"${entityType}","fields":${JSON.stringify(fields)},"rows":[`,
-  );
-  const values = sql.raw(fields.map(field => `"${field}"`).join());
+  const rowFields = fields.filter(field => !SHARED_FIELDS.includes(field));
+  const sharedMembers = SHARED_FIELDS.map(field => `'${field}', "${field}"`);
+  const prefix = `{"entityType":"${entityType}","fields":${JSON.stringify(rowFields)}`;
   return sql`
-    select ${prefix} || string_agg(json_build_array(${values})::text, ',') || ']}' as json
+    select concat(
+      ${sql.lit(prefix)},
+      ',"sharedValues":', json_build_object(${sql.raw(sharedMembers.join())}),
+      ',"rows":[', string_agg(json_build_array(${listColumns(rowFields)})::text, ','), ']}') as json
     from (${query}) as record
-    having count(*) > 0`;
+    group by ${listColumns(SHARED_FIELDS)}`;
 }
