@@ -2,22 +2,23 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 import modelFormat from './models/format.json';
-import { CHANNEL_COUNT, cropView, type Photo } from './photoPixels';
+import { CHANNEL_COUNT, cropView, type Photo, type Size } from './photoPixels';
 import type { RotatedBox } from './rotatedBox';
 
 // The worker pool already runs one photo on each core.
 env.wasm.numThreads = 1;
 
-/** Runs a network on one view of a photo. Each output is a list of rows along its last axis. */
-export type Network<OutputName extends string> = (
-  photo: Photo,
-  view: RotatedBox,
-) => Promise<Record<OutputName, number[][]>>;
+/** Each output is a list of rows along its last axis. */
+type Outputs<OutputName extends string> = Record<OutputName, number[][]>;
 
+/** Each function runs on one view of a photo. */
 export interface Networks {
-  runLocator: Network<'cells'>;
-  /** Their errors differ, so a proposal needs both to agree. */
-  recognizers: Network<'characters' | 'units'>[];
+  runLocator(photo: Photo, view: RotatedBox): Promise<Outputs<'cells'>>;
+  /** Returns the outputs of each recognizer. Their errors differ, so a proposal needs both to agree. */
+  runRecognizers(
+    photo: Photo,
+    view: RotatedBox,
+  ): Promise<Outputs<'characters' | 'units'>[]>;
 }
 
 function splitRows(tensor: Tensor): number[][] {
@@ -28,36 +29,60 @@ function splitRows(tensor: Tensor): number[][] {
   );
 }
 
-async function loadNetwork(
-  fileName: string,
-  size: { width: number; height: number },
-): Promise<Network<string>> {
-  const session = await InferenceSession.create(
+async function loadSession(fileName: string): Promise<InferenceSession> {
+  return InferenceSession.create(
     await readFile(path.join(__dirname, 'models', fileName)),
   );
-  return async (photo, view) => {
-    const pixels = new Tensor(await cropView(photo, view, size), [
-      1,
-      size.height,
-      size.width,
-      CHANNEL_COUNT,
-    ]);
-    const outputs = await session.run({ pixels });
-    return Object.fromEntries(
-      Object.entries(outputs).map(([outputName, tensor]) => [
-        outputName,
-        splitRows(tensor),
-      ]),
-    );
-  };
+}
+
+async function createInputTensor(
+  photo: Photo,
+  view: RotatedBox,
+  size: Size,
+): Promise<Tensor> {
+  return new Tensor(await cropView(photo, view, size), [
+    1,
+    size.height,
+    size.width,
+    CHANNEL_COUNT,
+  ]);
+}
+
+async function runSession(
+  session: InferenceSession,
+  pixels: Tensor,
+): Promise<Outputs<string>> {
+  const outputs = await session.run({ pixels });
+  return Object.fromEntries(
+    Object.entries(outputs).map(([outputName, tensor]) => [
+      outputName,
+      splitRows(tensor),
+    ]),
+  );
 }
 
 export async function loadNetworks(): Promise<Networks> {
+  const locator = await loadSession('locator.onnx');
+  const recognizers = [
+    await loadSession('recognizer-1.onnx'),
+    await loadSession('recognizer-2.onnx'),
+  ];
   return {
-    runLocator: await loadNetwork('locator.onnx', modelFormat.locator),
-    recognizers: [
-      await loadNetwork('recognizer-1.onnx', modelFormat.recognizer),
-      await loadNetwork('recognizer-2.onnx', modelFormat.recognizer),
-    ],
+    async runLocator(photo, view) {
+      const pixels = await createInputTensor(photo, view, modelFormat.locator);
+      return runSession(locator, pixels);
+    },
+    async runRecognizers(photo, view) {
+      const pixels = await createInputTensor(
+        photo,
+        view,
+        modelFormat.recognizer,
+      );
+      const outputs: Outputs<string>[] = [];
+      for (const recognizer of recognizers) {
+        outputs.push(await runSession(recognizer, pixels));
+      }
+      return outputs;
+    },
   };
 }

@@ -45,14 +45,13 @@ function listCrops(box: RotatedBox): RotatedBox[] {
 
 /** Recognizes the text in `box` once for each crop and each recognizer. */
 export async function recognizeText(
-  { recognizers }: Networks,
+  { runRecognizers }: Networks,
   photo: Photo,
   box: RotatedBox,
 ): Promise<Recognition[]> {
   const recognitions: Recognition[] = [];
   for (const crop of listCrops(box)) {
-    for (const runRecognizer of recognizers) {
-      const { characters, units } = await runRecognizer(photo, crop);
+    for (const { characters, units } of await runRecognizers(photo, crop)) {
       const unitProbabilities = units.flat().map(Math.exp);
       recognitions.push({
         textProbabilities: decodeCtc(characters, modelFormat.alphabet),
