@@ -1,4 +1,6 @@
 import { groupCorrections } from '@frimas/domain/corrections/resolveCorrections';
+import type { Delivery } from '@frimas/domain/records/delivery';
+import type { Ingredient } from '@frimas/domain/records/dish';
 import {
   getOfferDateRange,
   listLotOffers,
@@ -12,12 +14,7 @@ import {
 } from '@frimas/domain/traceability/withdrawnLots';
 import { sql, type RawBuilder } from 'kysely';
 import { listDishes } from './dishes';
-import {
-  bindList,
-  findRestaurant,
-  listRecords,
-  selectRecords,
-} from './records';
+import { bindList, findRestaurant, selectRecords } from './records';
 import type { Database, LocalRecord } from './schema';
 
 const RECENT_DELIVERY_COUNT = 100;
@@ -27,8 +24,16 @@ export interface DeliverySuggestions {
   suppliers: string[];
   /** The menu's ingredients, then the products of recent deliveries. */
   products: string[];
-  /** The same names in the same order, each with its supplier. A pair may repeat. */
-  suppliedProducts: { supplier: string; product: string }[];
+  /** Each supplier's products: those of the menu, then those of recent deliveries. */
+  suppliedProducts: { supplier: string; products: string[] }[];
+}
+
+/** Returns the SQL condition that a row belongs to a delivery that has a row selected by `clauses`. */
+function buildDeliveryCondition(
+  clauses: RawBuilder<unknown>,
+): RawBuilder<boolean> {
+  const originalIds = sql`(SELECT coalesce(amendsId, id) FROM delivery ${clauses})`;
+  return sql<boolean>`id IN ${originalIds} OR amendsId IN ${originalIds}`;
 }
 
 /** Returns the original and all corrections of each delivery that has a row selected by `clauses`. */
@@ -36,11 +41,10 @@ export function selectDeliveryRows(
   database: Database,
   clauses: RawBuilder<unknown>,
 ): Promise<LocalRecord<'delivery'>[]> {
-  const originalIds = sql`(SELECT coalesce(amendsId, id) FROM delivery ${clauses})`;
   return selectRecords(
     database,
     'delivery',
-    sql`WHERE id IN ${originalIds} OR amendsId IN ${originalIds}`,
+    sql`WHERE ${buildDeliveryCondition(clauses)}`,
   );
 }
 
@@ -101,32 +105,79 @@ export async function loadWithdrawnLots(
   });
 }
 
+/** Returns the current values of the recent deliveries that are not void, newest first. */
+async function listRecentDeliveries(
+  database: Database,
+): Promise<Pick<Delivery, 'supplier' | 'lines'>[]> {
+  const rows = await database
+    .selectFrom('delivery')
+    .select([
+      'id',
+      'amendsId',
+      'amendmentReason',
+      'isVoid',
+      'createdAt',
+      'receivedAt',
+      'date',
+      'supplier',
+      'lines',
+    ])
+    .where(
+      buildDeliveryCondition(
+        sql`ORDER BY date DESC LIMIT ${RECENT_DELIVERY_COUNT}`,
+      ),
+    )
+    .execute();
+  return groupCorrections(
+    rows.map(row => ({ ...row, isVoid: row.isVoid === 1 })),
+  )
+    .filter(({ current }) => !current.isVoid)
+    .sort(compareDeliveries)
+    .map(({ current }) => ({
+      supplier: current.supplier,
+      lines: JSON.parse(current.lines),
+    }));
+}
+
+async function listMenuIngredients(database: Database): Promise<Ingredient[]> {
+  const dishes = await database
+    .selectFrom('dish')
+    .select('ingredients')
+    .where('archived', '=', 0)
+    .execute();
+  return dishes.flatMap(({ ingredients }): Ingredient[] =>
+    JSON.parse(ingredients),
+  );
+}
+
 export async function loadDeliverySuggestions(
   database: Database,
 ): Promise<DeliverySuggestions> {
-  const rows = await selectDeliveryRows(
-    database,
-    sql`ORDER BY date DESC LIMIT ${RECENT_DELIVERY_COUNT}`,
-  );
-  const deliveries = groupCorrections(rows)
-    .sort(compareDeliveries)
-    .map(({ current }) => current)
-    .filter(({ isVoid }) => !isVoid);
-  const dishes = await listRecords(database, 'dish');
-  const ingredients = dishes.flatMap(dish =>
-    dish.archived ? [] : dish.ingredients,
-  );
-  const suppliedProducts = [
-    ...ingredients.map(({ supplier, name }) => ({ supplier, product: name })),
-    ...deliveries.flatMap(({ supplier, lines }) =>
-      lines.map(({ product }) => ({ supplier, product })),
-    ),
-  ];
+  const deliveries = await listRecentDeliveries(database);
+  const ingredients = await listMenuIngredients(database);
+  const allProducts = new Set<string>();
+  const productsBySupplier = new Map<string, Set<string>>();
+
+  function addProduct(supplier: string, product: string): void {
+    const products = productsBySupplier.get(supplier) ?? new Set();
+    productsBySupplier.set(supplier, products.add(product));
+    allProducts.add(product);
+  }
+
+  for (const { supplier, name } of ingredients) {
+    addProduct(supplier, name);
+  }
+  for (const { supplier, lines } of deliveries) {
+    lines.forEach(({ product }) => addProduct(supplier, product));
+  }
   return {
     suppliers: listDistinctNames(
       [...deliveries, ...ingredients].map(({ supplier }) => supplier),
     ),
-    products: listDistinctNames(suppliedProducts.map(({ product }) => product)),
-    suppliedProducts,
+    products: listDistinctNames([...allProducts]),
+    suppliedProducts: [...productsBySupplier].map(([supplier, products]) => ({
+      supplier,
+      products: [...products],
+    })),
   };
 }

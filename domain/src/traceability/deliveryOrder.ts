@@ -1,8 +1,14 @@
-import type { CorrectedRecord } from '../corrections/resolveCorrections';
+import type {
+  CorrectableRecord,
+  CorrectedRecord,
+} from '../corrections/resolveCorrections';
 import type { Delivery } from '../records/delivery';
 import { getEffectiveInstant } from '../time/clockSkew';
 
-type DeliveryVersions = Pick<CorrectedRecord<Delivery>, 'original' | 'current'>;
+type DeliveryVersions = Pick<
+  CorrectedRecord<CorrectableRecord & Pick<Delivery, 'date'>>,
+  'original' | 'current'
+>;
 
 export function getLoggedAt({ original }: DeliveryVersions): string {
   return getEffectiveInstant(original.createdAt, original.receivedAt);

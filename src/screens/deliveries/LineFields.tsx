@@ -23,9 +23,9 @@ function listKnownProducts(
   { suppliedProducts, products }: DeliverySuggestions,
   supplier: string,
 ): string[] {
-  const usualProducts = suppliedProducts
-    .filter(pair => pair.supplier === supplier.trim())
-    .map(({ product }) => product);
+  const usualProducts =
+    suppliedProducts.find(group => group.supplier === supplier.trim())
+      ?.products ?? [];
   return [...usualProducts, ...products];
 }
 
