@@ -1,6 +1,7 @@
 import {
   APPLIANCE_ID,
   createAppliance,
+  createMaintenanceEvent,
   createReading,
 } from '@frimas/domain/testing/factories';
 import type { Page } from '@playwright/test';
@@ -55,6 +56,33 @@ test('acceptance check 9: maintenance done today is next due in 90 days', async 
 
   await expect(page.getByText('17 févr. 2027 · Samuel')).toBeVisible();
   await expect(page.getByText('18 mai 2027 · Tous les 90 jours')).toBeVisible();
+});
+
+test('the maintenance log loads its older entries on request', async ({
+  environment,
+  openDevice,
+  owner,
+}) => {
+  const events = [1, 2, 3, 4, 5, 6, 7].map(day =>
+    createMaintenanceEvent({
+      date: `2027-02-0${day}`,
+      createdAt: `2027-02-0${day}T14:00:00.000Z`,
+      doneBy: owner.user.id,
+    }),
+  );
+  await environment.api.pushChanges(
+    owner,
+    events.map(record => ({ entityType: 'maintenanceEvent' as const, record })),
+  );
+  const { page } = await openDevice(owner);
+  await openApplianceDetail(page);
+  await expect(page.getByText('Condenser cleaned')).toHaveCount(5);
+
+  await page
+    .getByRole('button', { name: 'Afficher les 7 inscriptions' })
+    .click();
+
+  await expect(page.getByText('Condenser cleaned')).toHaveCount(7);
 });
 
 test('the chart’s accessible name summarizes the selected period', async ({

@@ -50,19 +50,27 @@ export async function loadNamedRecords(
   };
 }
 
+/** Returns the bounds of `range` as values of the time column of `entityType`. `end` is exclusive. */
+export function getColumnBounds(
+  entityType: CorrectableType,
+  { startDate, endDate }: DateRange,
+  timezone: string,
+): { start: string; end: string } {
+  const getBound = (date: string): string =>
+    TIME_COLUMNS[entityType] === 'date'
+      ? date
+      : new Date(getTimeMs(date, '00:00', timezone)).toISOString();
+  return { start: getBound(startDate), end: getBound(addDays(endDate, 1)) };
+}
+
 /** Returns the SQL condition that a row of `entityType` is dated in `range`. */
 export function buildRangeCondition(
   entityType: CorrectableType,
   range: DateRange,
   timezone: string,
 ): RawBuilder<boolean> {
-  const columnName = TIME_COLUMNS[entityType];
-  const [start, end] = [range.startDate, addDays(range.endDate, 1)].map(date =>
-    columnName === 'date'
-      ? date
-      : new Date(getTimeMs(date, '00:00', timezone)).toISOString(),
-  );
-  const column = sql.ref(columnName);
+  const { start, end } = getColumnBounds(entityType, range, timezone);
+  const column = sql.ref(TIME_COLUMNS[entityType]);
   return sql<boolean>`${column} >= ${start} AND ${column} < ${end}`;
 }
 
@@ -80,7 +88,7 @@ export function createLocalEntries<Type extends CorrectableType>(
   entityType: Type,
   rows: readonly LocalRecord<Type>[],
   timezone: string,
-): LocalEntry[] {
+): LocalEntry<Type>[] {
   const unsentStateById = new Map<string, SyncState>();
   for (const { id, amendsId, syncState } of rows) {
     if (
@@ -90,25 +98,39 @@ export function createLocalEntries<Type extends CorrectableType>(
       unsentStateById.set(amendsId ?? id, syncState);
     }
   }
-  return listHistoryEntries({ [entityType]: rows }, timezone).map(entry =>
+  // TypeScript does not infer `Type` from a computed key.
+  const entries = listHistoryEntries(
+    { [entityType]: rows },
+    timezone,
+  ) as HistoryEntry<Type>[];
+  return entries.map(entry =>
     Object.assign(entry, {
       syncState: unsentStateById.get(entry.id) ?? 'synced',
     }),
   );
 }
 
-/** Returns the entries whose original or any correction meets the SQL `condition`, oldest first. */
-export async function selectEntries(
+/** Returns the original and all corrections of each entry of which some row meets the SQL `condition`. */
+export function selectEntryRows<Type extends CorrectableType>(
   database: Database,
-  entityType: CorrectableType,
+  entityType: Type,
   condition: RawBuilder<unknown>,
-  timezone: string,
-): Promise<LocalEntry[]> {
-  const rows = await selectRecords(
+): Promise<LocalRecord<Type>[]> {
+  return selectRecords(
     database,
     entityType,
     sql`WHERE ${buildEntryCondition(entityType, condition)}`,
   );
+}
+
+/** Returns the entries whose original or any correction meets the SQL `condition`, oldest first. */
+export async function selectEntries<Type extends CorrectableType>(
+  database: Database,
+  entityType: Type,
+  condition: RawBuilder<unknown>,
+  timezone: string,
+): Promise<LocalEntry<Type>[]> {
+  const rows = await selectEntryRows(database, entityType, condition);
   return createLocalEntries(entityType, rows, timezone);
 }
 
@@ -125,22 +147,6 @@ export async function findEntry(
     timezone,
   );
   return entry ?? null;
-}
-
-/** Returns an appliance's maintenance entries, newest first. */
-export async function listMaintenanceEntries(
-  database: Database,
-  applianceId: string,
-): Promise<LocalEntry<'maintenanceEvent'>[]> {
-  const entries = await selectEntries(
-    database,
-    'maintenanceEvent',
-    sql`applianceId = ${applianceId}`,
-    await readTimezone(database),
-  );
-  return entries
-    .filter(entry => entry.entityType === 'maintenanceEvent')
-    .reverse();
 }
 
 /** Counts the pending and failed rows that would change an export of `range`, including a correction that moves its entry out of it. */

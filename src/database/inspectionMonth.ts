@@ -4,25 +4,38 @@ import {
   type GridView,
 } from '@frimas/domain/inspection/gridView';
 import {
-  buildMonthGrid,
+  buildGrid,
   getCompletionRange,
 } from '@frimas/domain/inspection/monthGrid';
 import type { Restaurant } from '@frimas/domain/records/restaurant';
 import type { DateRange } from '@frimas/domain/time/calendar';
 import { sql } from 'kysely';
+import { listGridEntries } from './gridEntries';
 import {
   buildRangeCondition,
-  createLocalEntries,
+  selectEntries,
   type LocalEntry,
 } from './historyEntries';
 import { findRestaurant, listRecords, selectRecords } from './records';
-import type { Database } from './schema';
+import type { Database, LocalRecord } from './schema';
 
 export interface InspectionMonth {
   restaurant: Restaurant;
   grid: GridView;
   outOfRangeEntries: LocalEntry[];
   maintenanceEntries: LocalEntry[];
+}
+
+/** Returns the `outOfService` and `inService` rows. A correction keeps its original's `kind`, so it is among them. */
+function listServiceEvents(
+  database: Database,
+): Promise<LocalRecord<'maintenanceEvent'>[]> {
+  // The `applianceId` term lets SQLite seek `maintenanceEventByAppliance` and not scan the table.
+  return selectRecords(
+    database,
+    'maintenanceEvent',
+    sql`WHERE applianceId IN (SELECT id FROM appliance) AND kind IN ('outOfService', 'inService')`,
+  );
 }
 
 export function loadInspectionMonth(
@@ -37,49 +50,49 @@ export function loadInspectionMonth(
     }
     const { timezone } = restaurant;
 
-    // A correction keeps its original's instant, so one range scan returns both.
-    async function listEntries(
-      entityType: 'reading' | 'taskCompletion',
-      entryRange: DateRange,
-    ): Promise<LocalEntry[]> {
-      const condition = buildRangeCondition(entityType, entryRange, timezone);
-      const rows = await selectRecords(
-        transaction,
-        entityType,
-        sql`WHERE ${condition}`,
-      );
-      return createLocalEntries(entityType, rows, timezone);
-    }
-
-    const readings = await listEntries('reading', range);
-    const completions = await listEntries(
+    const readings = await listGridEntries(
+      transaction,
+      'reading',
+      range,
+      timezone,
+    );
+    const completions = await listGridEntries(
+      transaction,
       'taskCompletion',
       getCompletionRange(range),
+      timezone,
     );
-    const maintenanceEvents = await listRecords(
+    // Any row of an entry can meet these conditions, so the result is filtered on current values.
+    const outOfRangeCandidates = await selectEntries(
+      transaction,
+      'reading',
+      sql`inRange = 0 AND ${buildRangeCondition('reading', range, timezone)}`,
+      timezone,
+    );
+    const maintenanceCandidates = await selectEntries(
       transaction,
       'maintenanceEvent',
+      buildRangeCondition('maintenanceEvent', range, timezone),
+      timezone,
     );
 
     return {
       restaurant,
       grid: createGridView(
-        buildMonthGrid({
+        buildGrid({
           range,
           restaurant,
           appliances: await listRecords(transaction, 'appliance'),
           tasks: await listRecords(transaction, 'cleaningTask'),
           entries: [...readings, ...completions],
-          maintenanceEvents,
+          maintenanceEvents: await listServiceEvents(transaction),
           nowMs,
         }),
       ),
-      outOfRangeEntries: readings.filter(isOutOfRangeEntry),
-      maintenanceEntries: createLocalEntries(
-        'maintenanceEvent',
-        maintenanceEvents,
-        timezone,
-      ).filter(({ date }) => range.startDate <= date && date <= range.endDate),
+      outOfRangeEntries: outOfRangeCandidates.filter(isOutOfRangeEntry),
+      maintenanceEntries: maintenanceCandidates.filter(
+        ({ date }) => range.startDate <= date && date <= range.endDate,
+      ),
     };
   });
 }

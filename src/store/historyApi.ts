@@ -2,7 +2,6 @@ import type { NamedRecords } from '@frimas/domain/history/describeEntry';
 import { CORRECTABLE_TYPES } from '@frimas/domain/records/entities';
 import {
   findEntry,
-  listMaintenanceEntries,
   loadNamedRecords,
   readTimezone,
   type EntryKey,
@@ -13,7 +12,14 @@ import {
   type HistoryPage,
   type HistoryQuery,
 } from '../database/historyPage';
+import {
+  loadMaintenanceLog,
+  type MaintenanceLogPage,
+  type MaintenanceLogQuery,
+} from '../database/maintenanceLog';
 import { baseApi, createQueryFn } from './baseApi';
+
+export const INITIAL_MAINTENANCE_LIMIT = 5;
 
 export const historyApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -37,14 +43,11 @@ export const historyApi = baseApi.injectEndpoints({
       queryFn: createQueryFn(({ database }, key) => findEntry(database, key)),
       providesTags: (_result, _error, key) => ['restaurant', key.entityType],
     }),
-    listMaintenanceEntries: build.query<
-      LocalEntry<'maintenanceEvent'>[],
-      string
-    >({
-      queryFn: createQueryFn(({ database }, applianceId) =>
-        listMaintenanceEntries(database, applianceId),
+    getMaintenanceLog: build.query<MaintenanceLogPage, MaintenanceLogQuery>({
+      queryFn: createQueryFn(({ database }, query) =>
+        loadMaintenanceLog(database, query),
       ),
-      providesTags: ['restaurant', 'maintenanceEvent'],
+      providesTags: ['maintenanceEvent'],
     }),
     getNamedRecords: build.query<NamedRecords & { timezone: string }, void>({
       queryFn: createQueryFn(async ({ database }) => ({
@@ -59,6 +62,6 @@ export const historyApi = baseApi.injectEndpoints({
 export const {
   useListHistoryInfiniteQuery,
   useGetHistoryEntryQuery,
-  useListMaintenanceEntriesQuery,
+  useGetMaintenanceLogQuery,
   useGetNamedRecordsQuery,
 } = historyApi;

@@ -1,4 +1,6 @@
 import type { DateRange } from '@frimas/domain/time/calendar';
+import { listCellEntries, type CellKey } from '../database/gridEntries';
+import type { LocalEntry } from '../database/historyEntries';
 import {
   loadInspectionMonth,
   type InspectionMonth,
@@ -24,7 +26,14 @@ export const inspectionApi = baseApi.injectEndpoints({
         'maintenanceEvent',
       ],
     }),
+    listCellEntries: build.query<LocalEntry[], CellKey>({
+      queryFn: createQueryFn(({ database }, key) =>
+        listCellEntries(database, key),
+      ),
+      providesTags: (_result, _error, key) => ['restaurant', key.entityType],
+    }),
   }),
 });
 
-export const { useGetInspectionMonthQuery } = inspectionApi;
+export const { useGetInspectionMonthQuery, useListCellEntriesQuery } =
+  inspectionApi;

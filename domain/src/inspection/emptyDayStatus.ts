@@ -1,5 +1,6 @@
 /** Why a day has no record. */
 
+import { memoize } from '../memoize';
 import type { Appliance } from '../records/appliance';
 import type { CleaningTask, TaskSchedule } from '../records/cleaningTask';
 import {
@@ -11,36 +12,49 @@ import {
 import { findPreviousSchedule } from '../schedule/previousSchedules';
 import { getTaskPeriod } from '../schedule/taskSchedule';
 import { addDays, listDates } from '../time/calendar';
-import { getTimeMs, type TimeRange } from '../time/zonedTime';
+import { getLocalDate, getTimeMs, type TimeRange } from '../time/zonedTime';
 import type { CellStatus } from './gridCell';
 
-export interface GridCalendar {
+interface GridCalendar {
   restaurant: RestaurantHours;
   currentDate: string;
+  getDayEndMs: (date: string) => number;
 }
 
 /** Returns the last instant of `date`, or of its hours if they end earlier. The schedule in force then decides the date. */
-function getDayEndMs(restaurant: RestaurantHours, date: string): number {
+function computeDayEndMs(restaurant: RestaurantHours, date: string): number {
   const midnightMs = getTimeMs(addDays(date, 1), '00:00', restaurant.timezone);
   const closingMs = getOpenPeriod(restaurant, date)?.endMs ?? midnightMs;
   return Math.min(closingMs, midnightMs) - 1;
 }
 
-export function getTaskScheduleOn(
+export function createGridCalendar(
   restaurant: RestaurantHours,
+  nowMs: number,
+): GridCalendar {
+  return {
+    restaurant,
+    currentDate: getLocalDate(nowMs, restaurant.timezone),
+    // Every row of the grid asks for the same dates.
+    getDayEndMs: memoize((date: string) => computeDayEndMs(restaurant, date)),
+  };
+}
+
+export function getTaskScheduleOn(
+  { getDayEndMs }: GridCalendar,
   task: CleaningTask,
   date: string,
 ): TaskSchedule {
-  return findPreviousSchedule(task, getDayEndMs(restaurant, date)) ?? task;
+  return findPreviousSchedule(task, getDayEndMs(date)) ?? task;
 }
 
 export function getEmptyApplianceStatus(
-  { restaurant, currentDate }: GridCalendar,
+  { restaurant, currentDate, getDayEndMs }: GridCalendar,
   appliance: Appliance,
   outOfServicePeriods: readonly TimeRange[],
   date: string,
 ): CellStatus {
-  const dayEndMs = getDayEndMs(restaurant, date);
+  const dayEndMs = getDayEndMs(date);
   const { archived, usageHours } =
     findPreviousSchedule(appliance, dayEndMs) ?? appliance;
   if (archived || dayEndMs < Date.parse(appliance.createdAt)) {
@@ -69,13 +83,14 @@ export function getEmptyApplianceStatus(
 }
 
 export function getEmptyTaskStatus(
-  { restaurant, currentDate }: GridCalendar,
+  calendar: GridCalendar,
   task: CleaningTask,
   completionDates: readonly string[],
   date: string,
 ): CellStatus {
-  const { active, frequency } = getTaskScheduleOn(restaurant, task, date);
-  if (!active || getDayEndMs(restaurant, date) < Date.parse(task.createdAt)) {
+  const { restaurant, currentDate, getDayEndMs } = calendar;
+  const { active, frequency } = getTaskScheduleOn(calendar, task, date);
+  if (!active || getDayEndMs(date) < Date.parse(task.createdAt)) {
     return 'inactive';
   }
   if (date > currentDate) {

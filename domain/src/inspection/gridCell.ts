@@ -1,6 +1,4 @@
-import { isAmendedRecord } from '../corrections/resolveCorrections';
-import { isOutOfRangeEntry, type HistoryEntry } from '../history/historyEntry';
-import type { Reading } from '../records/reading';
+import type { GridEntry, GridReading } from './gridEntry';
 
 /**
  * - `inRange`, `outOfRange`, `done`: the day has a record that counts. These win over every other status.
@@ -20,8 +18,6 @@ export type CellStatus =
   | 'inactive'
   | 'future';
 
-export type GridEntry = HistoryEntry<'reading' | 'taskCompletion'>;
-
 export interface GridCell {
   date: string;
   status: CellStatus;
@@ -34,26 +30,30 @@ export interface GridCell {
 }
 
 /** Returns the distance to the nearest limit, which is negative out of range. */
-function getSafetyMarginC({ valueC, minC, maxC }: Reading): number {
+function getSafetyMarginC({ valueC, minC, maxC }: GridReading): number {
   return Math.min(valueC - (minC ?? -Infinity), (maxC ?? Infinity) - valueC);
 }
 
-function findLeastSafeReading(entries: GridEntry[]): Reading | null {
-  let leastSafeReading: Reading | null = null;
-  for (const { entityType, current } of entries) {
+function findLeastSafeReading(entries: GridEntry[]): GridReading | null {
+  let leastSafeReading: GridReading | null = null;
+  for (const { reading } of entries) {
     if (
-      entityType === 'reading' &&
+      reading &&
       (!leastSafeReading ||
-        getSafetyMarginC(current) <= getSafetyMarginC(leastSafeReading))
+        getSafetyMarginC(reading) <= getSafetyMarginC(leastSafeReading))
     ) {
-      leastSafeReading = current;
+      leastSafeReading = reading;
     }
   }
   return leastSafeReading;
 }
 
-export function isCountingEntry(entry: HistoryEntry): boolean {
-  return !entry.current.isVoid;
+function hasOutOfRangeReading({ reading }: GridEntry): boolean {
+  return reading !== null && !reading.inRange;
+}
+
+export function isCountingEntry(entry: GridEntry): boolean {
+  return !entry.isVoid;
 }
 
 /** `getEmptyStatus` gives the status of a day with no record that counts. */
@@ -67,7 +67,9 @@ export function createGridCell(
 
   let status: CellStatus;
   if (reading) {
-    status = entries.some(isOutOfRangeEntry) ? 'outOfRange' : 'inRange';
+    status = countingEntries.some(hasOutOfRangeReading)
+      ? 'outOfRange'
+      : 'inRange';
   } else {
     status = countingEntries.length > 0 ? 'done' : getEmptyStatus(date);
   }
@@ -76,7 +78,7 @@ export function createGridCell(
     date,
     status,
     valueC: reading?.valueC ?? null,
-    hasAmendment: entries.some(isAmendedRecord),
+    hasAmendment: entries.some(({ isAmended }) => isAmended),
     entries,
   };
 }

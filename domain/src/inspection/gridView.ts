@@ -3,11 +3,11 @@
 import type { SafeRange } from '../readings/safeRange';
 import type { TaskFrequency } from '../records/cleaningTask';
 import type { CellStatus, GridCell } from './gridCell';
-import type { MonthGrid } from './monthGrid';
+import type { Grid } from './monthGrid';
 
-/** A cell that names its entries and does not hold them. */
+/** A cell without its entries, which load when it is opened. */
 export interface ViewCell extends Omit<GridCell, 'entries'> {
-  entryIds: string[];
+  hasEntries: boolean;
 }
 
 /** `id` is the appliance's or the task's. */
@@ -25,15 +25,21 @@ export interface GridView {
 /** `notSynced`: this device has no record for the day, and another device may have. */
 export type ViewStatus = CellStatus | 'notSynced';
 
-function createViewCell({ entries, ...cell }: GridCell): ViewCell {
-  return { ...cell, entryIds: entries.map(({ id }) => id) };
+function createViewCell({
+  date,
+  status,
+  valueC,
+  hasAmendment,
+  entries,
+}: GridCell): ViewCell {
+  return { date, status, valueC, hasAmendment, hasEntries: entries.length > 0 };
 }
 
 export function createGridView({
   dates,
   applianceRows,
   taskRows,
-}: MonthGrid): GridView {
+}: Grid): GridView {
   return {
     dates,
     applianceRows: applianceRows.map(({ appliance, safeRanges, cells }) => ({

@@ -16,22 +16,21 @@ import {
   listDates,
   type DateRange,
 } from '../time/calendar';
-import { getLocalDate } from '../time/zonedTime';
 import {
+  createGridCalendar,
   getEmptyApplianceStatus,
   getEmptyTaskStatus,
   getTaskScheduleOn,
-  type GridCalendar,
 } from './emptyDayStatus';
 import {
   createGridCell,
   isCountingEntry,
   type CellStatus,
   type GridCell,
-  type GridEntry,
 } from './gridCell';
+import { createGridEntry, type GridEntry } from './gridEntry';
 
-interface MonthGridInput {
+interface GridInput<Entry> {
   /** A month, or part of one. */
   range: DateRange;
   restaurant: RestaurantHours;
@@ -39,9 +38,9 @@ interface MonthGridInput {
   appliances: readonly Appliance[];
   /** Inactive ones included. */
   tasks: readonly CleaningTask[];
-  /** The readings of `range` and the completions of `getCompletionRange(range)`. Other entries are ignored. */
-  entries: readonly HistoryEntry[];
-  /** Every stored row, since an appliance can have been out of service from any earlier date. */
+  /** The readings of `range` and the completions of `getCompletionRange(range)`, each oldest first. Other entries are ignored. */
+  entries: readonly Entry[];
+  /** Every `outOfService` and `inService` row, since an appliance can have been out of service from any earlier date. */
   maintenanceEvents: readonly MaintenanceEvent[];
   nowMs: number;
 }
@@ -60,10 +59,13 @@ export interface TaskRow {
   cells: GridCell[];
 }
 
-export interface MonthGrid {
+export interface Grid {
   dates: string[];
   applianceRows: ApplianceRow[];
   taskRows: TaskRow[];
+}
+
+export interface MonthGrid extends Grid {
   outOfRangeEntries: HistoryEntry<'reading'>[];
 }
 
@@ -76,27 +78,51 @@ export function getCompletionRange(range: DateRange): DateRange {
   };
 }
 
+function groupEntries(
+  entries: readonly GridEntry[],
+  field: 'subjectId' | 'date',
+): Map<string, GridEntry[]> {
+  const groups = new Map<string, GridEntry[]>();
+  for (const entry of entries) {
+    const group = groups.get(entry[field]);
+    if (group) {
+      group.push(entry);
+    } else {
+      groups.set(entry[field], [entry]);
+    }
+  }
+  return groups;
+}
+
 function createCells(
   dates: string[],
   entries: GridEntry[],
   getEmptyStatus: (date: string) => CellStatus,
 ): GridCell[] {
-  const entriesByDate = new Map<string, GridEntry[]>(
-    dates.map(date => [date, []]),
-  );
-  for (const entry of entries) {
-    entriesByDate.get(entry.date)?.push(entry);
-  }
-  return [...entriesByDate].map(([date, dayEntries]) =>
-    createGridCell(date, dayEntries, getEmptyStatus),
+  const entriesByDate = groupEntries(entries, 'date');
+  return dates.map(date =>
+    createGridCell(date, entriesByDate.get(date) ?? [], getEmptyStatus),
   );
 }
 
-function listDistinctRanges(ranges: SafeRange[]): SafeRange[] {
-  const rangesByKey = new Map(
-    ranges.map(({ minC, maxC }) => [`${minC} ${maxC}`, { minC, maxC }]),
-  );
-  return [...rangesByKey.values()];
+function listSafeRanges(appliance: Appliance, cells: GridCell[]): SafeRange[] {
+  const ranges: SafeRange[] = [];
+  for (const { entries } of cells) {
+    for (const { reading } of entries) {
+      if (
+        reading &&
+        !ranges.some(
+          ({ minC, maxC }) => minC === reading.minC && maxC === reading.maxC,
+        )
+      ) {
+        ranges.push(reading);
+      }
+    }
+  }
+  return (ranges.length > 0 ? ranges : [appliance]).map(({ minC, maxC }) => ({
+    minC,
+    maxC,
+  }));
 }
 
 function hasActiveCell({ cells }: ApplianceRow | TaskRow): boolean {
@@ -114,7 +140,7 @@ function compareTasks(first: CleaningTask, second: CleaningTask): number {
 }
 
 /** Returns one row per appliance and task that existed in `range`, with one cell per day. */
-export function buildMonthGrid({
+export function buildGrid({
   range,
   restaurant,
   appliances,
@@ -122,49 +148,32 @@ export function buildMonthGrid({
   entries,
   maintenanceEvents,
   nowMs,
-}: MonthGridInput): MonthGrid {
+}: GridInput<GridEntry>): Grid {
   const dates = listDates(range);
-  const calendar: GridCalendar = {
-    restaurant,
-    currentDate: getLocalDate(nowMs, restaurant.timezone),
-  };
-  const readings = entries
-    .filter(entry => entry.entityType === 'reading')
-    .filter(({ date }) => range.startDate <= date && date <= range.endDate);
-  const completions = entries.filter(
-    entry => entry.entityType === 'taskCompletion',
-  );
+  const calendar = createGridCalendar(restaurant, nowMs);
+  const entriesBySubjectId = groupEntries(entries, 'subjectId');
 
   function createApplianceRow(appliance: Appliance): ApplianceRow {
     const outOfServicePeriods = listOutOfServicePeriods(
       maintenanceEvents.filter(event => event.applianceId === appliance.id),
       restaurant.timezone,
     );
-    const applianceEntries = readings.filter(
-      ({ original }) => original.applianceId === appliance.id,
-    );
-    const safeRanges = listDistinctRanges(
-      applianceEntries.length > 0
-        ? applianceEntries.map(({ original }) => original)
-        : [appliance],
-    );
+    const applianceEntries = entriesBySubjectId.get(appliance.id) ?? [];
     const cells = createCells(dates, applianceEntries, date =>
       getEmptyApplianceStatus(calendar, appliance, outOfServicePeriods, date),
     );
-    return { appliance, safeRanges, cells };
+    return { appliance, safeRanges: listSafeRanges(appliance, cells), cells };
   }
 
   function createTaskRow(task: CleaningTask): TaskRow {
-    const taskEntries = completions.filter(
-      ({ original }) => original.taskId === task.id,
-    );
+    const taskEntries = entriesBySubjectId.get(task.id) ?? [];
     const completionDates = taskEntries
       .filter(isCountingEntry)
       .map(({ date }) => date);
     const cells = createCells(dates, taskEntries, date =>
       getEmptyTaskStatus(calendar, task, completionDates, date),
     );
-    const { frequency } = getTaskScheduleOn(restaurant, task, range.endDate);
+    const { frequency } = getTaskScheduleOn(calendar, task, range.endDate);
     return { task, frequency, cells };
   }
 
@@ -178,6 +187,23 @@ export function buildMonthGrid({
       .sort(compareTasks)
       .map(createTaskRow)
       .filter(hasActiveCell),
+  };
+}
+
+/** Returns the grid of full history entries, with the out-of-range readings of `range`. */
+export function buildMonthGrid(input: GridInput<HistoryEntry>): MonthGrid {
+  const { range, entries } = input;
+  const readings = entries
+    .filter(entry => entry.entityType === 'reading')
+    .filter(({ date }) => range.startDate <= date && date <= range.endDate);
+  const completions = entries.filter(
+    entry => entry.entityType === 'taskCompletion',
+  );
+  return {
+    ...buildGrid({
+      ...input,
+      entries: [...readings, ...completions].map(createGridEntry),
+    }),
     outOfRangeEntries: readings.filter(isOutOfRangeEntry),
   };
 }

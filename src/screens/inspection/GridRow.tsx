@@ -47,7 +47,8 @@ export function GridRow({
     : TASK_FREQUENCY_LABELS[row.frequency][locale];
 
   function renderCell(cell: ViewCell, index: number): ReactElement {
-    const { date, valueC, hasAmendment, entryIds } = cell;
+    const { date, valueC, hasAmendment, hasEntries } = cell;
+    const key = { entityType: row.entityType, subjectId: row.id, date };
     const status = getViewStatus(cell, lastSyncDate);
     const labelParts = [
       name,
@@ -62,10 +63,9 @@ export function GridRow({
         aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={() =>
           onSelect({
-            entityType: row.entityType,
-            entryIds,
+            kind: 'cell',
             date,
-            cell: { name, status },
+            cell: { key, hasEntries, name, status },
           })
         }
         style={gridStyles.column}

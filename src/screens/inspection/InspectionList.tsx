@@ -99,7 +99,13 @@ export function InspectionList({
             entry={row.entry}
             context={context}
             isDateVisible
-            onPress={() => setSelection({ entityType, entryIds: [id], date })}
+            onPress={() =>
+              setSelection({
+                kind: 'entry',
+                date,
+                entryKey: { entityType, id },
+              })
+            }
           />
         );
       }

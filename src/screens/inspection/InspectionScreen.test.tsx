@@ -56,6 +56,15 @@ test('an out-of-range reading is listed with its corrective action', async () =>
   expect(await screen.findByText('Aliments déplacés')).toBeOnTheScreen();
 });
 
+test('a cell opens the readings of its day', async () => {
+  await saveReading(device, { valueC: 2, note: 'Après le dégivrage' });
+  const user = await openInspection();
+
+  await user.press(await screen.findByLabelText(/^Walk-in, jeudi 5 mars/));
+
+  expect(await screen.findByText('Après le dégivrage')).toBeOnTheScreen();
+});
+
 test('a month before the first appliance has no grid', async () => {
   const user = await openInspection();
 

@@ -1,26 +1,30 @@
 import { formatTitleDate } from '@frimas/domain/format/dateTime';
 import type { ViewStatus } from '@frimas/domain/inspection/gridView';
-import type { CorrectableType } from '@frimas/domain/records/entities';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { QueryContent } from '../../components/QueryContent';
 import { Text } from '../../components/Text';
+import type { CellKey } from '../../database/gridEntries';
 import type { EntryKey } from '../../database/historyEntries';
 import { useGetHistoryEntryQuery } from '../../store/historyApi';
+import { useListCellEntriesQuery } from '../../store/inspectionApi';
 import { sizes, spacing } from '../../theme/layout';
 import { EntryDetails } from '../history/EntryDetails';
 import type { EntryContext } from '../history/useEntryContext';
 import { StatusTile } from './StatusTile';
 import { useStatusLabel } from './useStatusLabel';
 
-export interface RecordSelection {
-  entityType: CorrectableType;
-  entryIds: string[];
-  date: string;
-  /** Explains a grid cell that has no entry. */
-  cell?: { name?: string; status: ViewStatus };
+interface SelectedCell {
+  key: CellKey;
+  hasEntries: boolean;
+  name?: string;
+  status: ViewStatus;
 }
+
+export type RecordSelection = { date: string } & (
+  { kind: 'entry'; entryKey: EntryKey } | { kind: 'cell'; cell: SelectedCell }
+);
 
 interface RecordsSheetProps {
   selection: RecordSelection;
@@ -43,29 +47,55 @@ function SheetEntry({
   );
 }
 
+function EmptyCell({ cell }: { cell: SelectedCell }): ReactElement {
+  const getStatusLabel = useStatusLabel();
+  return (
+    <View style={styles.emptyCell}>
+      <StatusTile status={cell.status} style={styles.tile} />
+      <View style={styles.labels}>
+        <Text variant="bodyStrong">{cell.name}</Text>
+        <Text color="textSecondary">{getStatusLabel(cell.status)}</Text>
+      </View>
+    </View>
+  );
+}
+
+function SheetCell({
+  cell,
+  context,
+}: {
+  cell: SelectedCell;
+  context: EntryContext;
+}): ReactElement {
+  const query = useListCellEntriesQuery(cell.key, { skip: !cell.hasEntries });
+  if (!cell.hasEntries) {
+    return <EmptyCell cell={cell} />;
+  }
+  return (
+    <QueryContent query={query}>
+      {entries =>
+        entries.map(entry => (
+          <EntryDetails key={entry.id} entry={entry} context={context} />
+        ))
+      }
+    </QueryContent>
+  );
+}
+
 export function RecordsSheet({
   selection,
   context,
   onClose,
 }: RecordsSheetProps): ReactElement {
-  const getStatusLabel = useStatusLabel();
-  const { entityType, entryIds, date, cell } = selection;
   return (
     <BottomSheet
-      title={formatTitleDate(date, context.locale, 'weekdayAndDay')}
+      title={formatTitleDate(selection.date, context.locale, 'weekdayAndDay')}
       onClose={onClose}
     >
-      {entryIds.map(id => (
-        <SheetEntry key={id} entryKey={{ entityType, id }} context={context} />
-      ))}
-      {cell && entryIds.length === 0 && (
-        <View style={styles.emptyCell}>
-          <StatusTile status={cell.status} style={styles.tile} />
-          <View style={styles.labels}>
-            <Text variant="bodyStrong">{cell.name}</Text>
-            <Text color="textSecondary">{getStatusLabel(cell.status)}</Text>
-          </View>
-        </View>
+      {selection.kind === 'entry' ? (
+        <SheetEntry entryKey={selection.entryKey} context={context} />
+      ) : (
+        <SheetCell cell={selection.cell} context={context} />
       )}
     </BottomSheet>
   );

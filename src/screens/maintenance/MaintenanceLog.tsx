@@ -6,10 +6,11 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import type { LocalSnapshot } from '../../database/scheduleSnapshot';
-import { useListMaintenanceEntriesQuery } from '../../store/historyApi';
+import {
+  INITIAL_MAINTENANCE_LIMIT,
+  useGetMaintenanceLogQuery,
+} from '../../store/historyApi';
 import { MaintenanceLogRow } from './MaintenanceLogRow';
-
-const COLLAPSED_ENTRY_COUNT = 5;
 
 interface MaintenanceLogProps {
   snapshot: LocalSnapshot;
@@ -23,20 +24,24 @@ export function MaintenanceLog({
 }: MaintenanceLogProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const query = useListMaintenanceEntriesQuery(applianceId);
-  const entryCount = query.data?.length ?? 0;
-  const visibleCount = isExpanded ? entryCount : COLLAPSED_ENTRY_COUNT;
+  const query = useGetMaintenanceLogQuery({
+    applianceId,
+    timezone: snapshot.restaurant.timezone,
+    limit: isExpanded ? null : INITIAL_MAINTENANCE_LIMIT,
+  });
+  const entryCount = query.data?.entryCount ?? 0;
+  const visibleCount = query.data?.entries.length ?? 0;
 
   return (
     <>
       <SectionTitle title={t('maintenance.logTitle')} />
       <QueryContent query={query}>
-        {entries =>
+        {({ entries }) =>
           entries.length === 0 ? (
             <Text color="textSecondary">{t('maintenance.emptyLog')}</Text>
           ) : (
             <RowGroup>
-              {entries.slice(0, visibleCount).map(entry => (
+              {entries.map(entry => (
                 <MaintenanceLogRow
                   key={entry.id}
                   entry={entry}
