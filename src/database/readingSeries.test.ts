@@ -1,22 +1,20 @@
 import type { Reading } from '@frimas/domain/records/reading';
+import { listCountingRecords } from '@frimas/domain/schedule/countingRecords';
 import {
   APPLIANCE_ID,
   createAppliance,
   createReading,
 } from '@frimas/domain/testing/factories';
 import { convertToInstant } from '@frimas/domain/testing/schedule';
-import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
-import { createDatabase } from './createDatabase';
-import { migrateDatabase } from './migrateDatabase';
+import fc from 'fast-check';
+import { generateCorrectedRows } from '../testing/correctedRows';
+import { createSeededDatabase } from '../testing/createSeededDatabase';
 import { loadReadingSeries } from './readingSeries';
-import { upsertRecords } from './records';
 
 const TAKEN_AT = convertToInstant('2027-03-03T09:00-05:00');
 
 async function loadPoints(readings: Reading[]) {
-  const database = createDatabase(createNodeSqlConnection());
-  await migrateDatabase(database);
-  await upsertRecords(database, 'reading', readings, 'synced');
+  const database = await createSeededDatabase({ reading: readings });
   const series = await loadReadingSeries(database, {
     applianceId: APPLIANCE_ID,
     endDate: '2027-03-07',
@@ -106,4 +104,34 @@ test('a reading from a fast clock is at its receivedAt', async () => {
   expect(await loadPoints([reading])).toMatchObject([
     { timeMs: Date.parse(TAKEN_AT) },
   ]);
+});
+
+test('the points are the counting records since the start of the range', async () => {
+  const startMs = Date.parse('2027-03-01T00:00-05:00');
+  const instant = fc
+    .integer({ min: -1, max: 3 })
+    .map(offsetMs => new Date(startMs + offsetMs).toISOString());
+  const history = generateCorrectedRows(
+    fc.record({ takenAt: instant }),
+    fc.record({
+      valueC: fc.integer({ min: -400, max: 400 }).map(tenths => tenths / 10),
+    }),
+    instant,
+  ).map(rows => rows.map(createReading));
+
+  await fc.assert(
+    fc.asyncProperty(history, async readings => {
+      const expectedPoints = listCountingRecords(readings, row => row.takenAt)
+        .filter(({ effectiveAtMs }) => effectiveAtMs >= startMs)
+        .map(({ original, current, effectiveAtMs }) => ({
+          id: original.id,
+          timeMs: effectiveAtMs,
+          valueC: current.valueC,
+          inRange: current.inRange,
+        }));
+
+      expect(await loadPoints(readings)).toEqual(expectedPoints);
+    }),
+    { seed: 1, numRuns: 40 },
+  );
 });

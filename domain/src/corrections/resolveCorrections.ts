@@ -27,11 +27,25 @@ export interface CorrectedRecord<Row extends CorrectableRecord> {
   status: CorrectionStatus;
 }
 
+export type SortableCorrection = Pick<
+  CorrectableRecord,
+  'id' | 'createdAt' | 'receivedAt'
+>;
+
 // Sorts after every ISO 8601 instant.
 const PENDING_SORT_KEY = 'pending';
 
-function getSortKey({ receivedAt, createdAt, id }: CorrectableRecord): string {
+function getSortKey({ receivedAt, createdAt, id }: SortableCorrection): string {
   return `${receivedAt ?? PENDING_SORT_KEY} ${createdAt} ${id}`;
+}
+
+/** Returns `corrections` oldest first. The last one of an original holds its current values. */
+export function sortCorrections<Row extends SortableCorrection>(
+  corrections: readonly Row[],
+): Row[] {
+  return [...corrections].sort((first, second) =>
+    getSortKey(first) < getSortKey(second) ? -1 : 1,
+  );
 }
 
 /** A correction that reached the server after the edit window is an amendment even with no reason, so a clock set back hides nothing. */
@@ -61,9 +75,7 @@ export function resolveCorrections<Row extends CorrectableRecord>(
   original: Row,
   unsortedCorrections: readonly Row[],
 ): CorrectedRecord<Row> {
-  const corrections = [...unsortedCorrections].sort((first, second) =>
-    getSortKey(first) < getSortKey(second) ? -1 : 1,
-  );
+  const corrections = sortCorrections(unsortedCorrections);
   const current = corrections[corrections.length - 1];
   if (!current) {
     return { original, corrections, current: original, status: 'original' };

@@ -1,11 +1,20 @@
-import type { CorrectableRecord } from '../corrections/resolveCorrections';
+import {
+  sortCorrections,
+  type SortableCorrection,
+} from '../corrections/resolveCorrections';
 import type { Reading } from '../records/reading';
-import { listCountingRecords } from '../schedule/countingRecords';
+import { createEffectiveTimeComparator } from '../schedule/countingRecords';
 import type { DateRange } from '../time/calendar';
+import { getEffectiveInstant } from '../time/clockSkew';
 import { getTimeRange } from '../time/zonedTime';
 
-type SeriesRow = CorrectableRecord &
-  Pick<Reading, 'takenAt' | 'valueC' | 'inRange'>;
+export type SeriesOriginal = Pick<
+  Reading,
+  'id' | 'takenAt' | 'receivedAt' | 'valueC' | 'inRange'
+>;
+
+export type SeriesCorrection = SortableCorrection &
+  Pick<Reading, 'amendsId' | 'isVoid' | 'valueC' | 'inRange'>;
 
 export interface ReadingPoint {
   /** The original's id. */
@@ -29,21 +38,39 @@ export interface SeriesSummary {
   outOfRangeCount: number;
 }
 
-/** Returns the current value of each reading that is not void. `rows` are one appliance's, corrections included. */
+/** Returns the current value of each of one appliance's readings that is not void. */
 export function buildReadingSeries(
-  rows: readonly SeriesRow[],
+  originals: readonly SeriesOriginal[],
+  corrections: readonly SeriesCorrection[],
   range: DateRange,
   timezone: string,
 ): ReadingSeries {
   const { startMs } = getTimeRange(range, timezone);
-  const points = listCountingRecords(rows, ({ takenAt }) => takenAt)
-    .filter(({ effectiveAtMs }) => effectiveAtMs >= startMs)
-    .map(({ original, current, effectiveAtMs }) => ({
-      id: original.id,
-      timeMs: effectiveAtMs,
-      valueC: current.valueC,
-      inRange: current.inRange,
-    }));
+  const lastCorrectionById = new Map(
+    sortCorrections(corrections).map(correction => [
+      correction.amendsId,
+      correction,
+    ]),
+  );
+  const points = originals
+    .map(original => ({
+      original,
+      correction: lastCorrectionById.get(original.id),
+      effectiveAtMs: Date.parse(
+        getEffectiveInstant(original.takenAt, original.receivedAt),
+      ),
+    }))
+    .filter(
+      ({ correction, effectiveAtMs }) =>
+        !correction?.isVoid && effectiveAtMs >= startMs,
+    )
+    .sort(
+      createEffectiveTimeComparator(({ takenAt }: SeriesOriginal) => takenAt),
+    )
+    .map(({ original, correction, effectiveAtMs }) => {
+      const { valueC, inRange } = correction ?? original;
+      return { id: original.id, timeMs: effectiveAtMs, valueC, inRange };
+    });
   return { range, timezone, points };
 }
 

@@ -13,15 +13,27 @@ export interface CountingRecord<
   effectiveAtMs: number;
 }
 
+interface TimedRecord<Row> {
+  original: Row;
+  effectiveAtMs: number;
+}
+
+/** Orders oldest first. Records of one push from a fast clock share `effectiveAtMs`; their own times order them. */
+export function createEffectiveTimeComparator<Row extends { id: string }>(
+  getOwnInstant: (row: Row) => string,
+): (first: TimedRecord<Row>, second: TimedRecord<Row>) => number {
+  const getTiebreakKey = ({ original }: TimedRecord<Row>): string =>
+    `${getOwnInstant(original)} ${original.id}`;
+  return (first, second) =>
+    first.effectiveAtMs - second.effectiveAtMs ||
+    (getTiebreakKey(first) < getTiebreakKey(second) ? -1 : 1);
+}
+
 /** Resolves the corrections in `rows`, drops void records, and sorts the rest oldest first. */
 export function listCountingRecords<Row extends CorrectableRecord>(
   rows: readonly Row[],
   getOwnInstant: (row: Row) => string,
 ): CountingRecord<Row>[] {
-  // Records of one push from a fast clock share `effectiveAtMs`; their own times order them.
-  const getTiebreakKey = ({ original }: CorrectedRecord<Row>): string =>
-    `${getOwnInstant(original)} ${original.id}`;
-
   return groupCorrections(rows)
     .filter(({ current }) => !current.isVoid)
     .map(record => ({
@@ -33,9 +45,5 @@ export function listCountingRecords<Row extends CorrectableRecord>(
         ),
       ),
     }))
-    .sort(
-      (first, second) =>
-        first.effectiveAtMs - second.effectiveAtMs ||
-        (getTiebreakKey(first) < getTiebreakKey(second) ? -1 : 1),
-    );
+    .sort(createEffectiveTimeComparator(getOwnInstant));
 }
