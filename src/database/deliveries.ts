@@ -1,4 +1,7 @@
-import { groupCorrections } from '@frimas/domain/corrections/resolveCorrections';
+import {
+  groupCorrections,
+  type CorrectableRecord,
+} from '@frimas/domain/corrections/resolveCorrections';
 import type { Delivery } from '@frimas/domain/records/delivery';
 import type { Ingredient } from '@frimas/domain/records/dish';
 import {
@@ -13,9 +16,11 @@ import {
   type WithdrawnLot,
 } from '@frimas/domain/traceability/withdrawnLots';
 import { sql, type RawBuilder } from 'kysely';
+import type { ColumnEncoding } from './columns';
 import { listDishes } from './dishes';
 import { bindList, findRestaurant, selectRecords } from './records';
 import type { Database, LocalRecord } from './schema';
+import { selectRows } from './selectRows';
 
 const RECENT_DELIVERY_COUNT = 100;
 
@@ -105,38 +110,38 @@ export async function loadWithdrawnLots(
   });
 }
 
+type RecentDelivery = CorrectableRecord &
+  Pick<Delivery, 'date' | 'supplier' | 'lines'>;
+
+const RECENT_DELIVERY_COLUMNS: Record<keyof RecentDelivery, ColumnEncoding> = {
+  id: 'scalar',
+  amendsId: 'scalar',
+  amendmentReason: 'scalar',
+  isVoid: 'boolean',
+  createdAt: 'scalar',
+  receivedAt: 'scalar',
+  date: 'scalar',
+  supplier: 'scalar',
+  lines: 'json',
+};
+
 /** Returns the current values of the recent deliveries that are not void, newest first. */
 async function listRecentDeliveries(
   database: Database,
-): Promise<Pick<Delivery, 'supplier' | 'lines'>[]> {
-  const rows = await database
-    .selectFrom('delivery')
-    .select([
-      'id',
-      'amendsId',
-      'amendmentReason',
-      'isVoid',
-      'createdAt',
-      'receivedAt',
-      'date',
-      'supplier',
-      'lines',
-    ])
-    .where(
-      buildDeliveryCondition(
-        sql`ORDER BY date DESC LIMIT ${RECENT_DELIVERY_COUNT}`,
-      ),
-    )
-    .execute();
-  return groupCorrections(
-    rows.map(row => ({ ...row, isVoid: row.isVoid === 1 })),
-  )
-    .filter(({ current }) => !current.isVoid)
+): Promise<RecentDelivery[]> {
+  const condition = buildDeliveryCondition(
+    sql`ORDER BY date DESC LIMIT ${RECENT_DELIVERY_COUNT}`,
+  );
+  const rows = await selectRows<RecentDelivery>(
+    database,
+    'delivery',
+    RECENT_DELIVERY_COLUMNS,
+    sql`WHERE ${condition}`,
+  );
+  return groupCorrections(rows)
     .sort(compareDeliveries)
-    .map(({ current }) => ({
-      supplier: current.supplier,
-      lines: JSON.parse(current.lines),
-    }));
+    .map(({ current }) => current)
+    .filter(({ isVoid }) => !isVoid);
 }
 
 async function listMenuIngredients(database: Database): Promise<Ingredient[]> {
