@@ -28,10 +28,11 @@ export function listRowSetChanges<Type extends EntityType>({
   rows,
 }: RowSet<Type>): Change<Type>[] {
   return rows.map(row => {
-    const record: unknown = {
-      ...sharedValues,
-      ...Object.fromEntries(fields.map((field, index) => [field, row[index]])),
-    };
-    return { entityType, record } as Change<Type>;
+    const record: Record<string, unknown> = {};
+    fields.forEach((field, index) => {
+      record[field] = row[index];
+    });
+    Object.assign(record, sharedValues);
+    return { entityType, record } as unknown as Change<Type>;
   });
 }
