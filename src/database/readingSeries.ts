@@ -17,6 +17,7 @@ export interface ReadingSeriesQuery {
   timezone: string;
 }
 
+/** `receivedAt` is `null` unless it precedes `takenAt`, the only case in which it moves the point. */
 type OriginalTuple = [
   id: string,
   takenAt: string,
@@ -57,7 +58,7 @@ export async function loadReadingSeries(
   // JSON text reaches JavaScript several times faster than one row per reading.
   const { rows } = await sql<{ originals: string; corrections: string }>`
     SELECT
-      json_group_array(json_array(id, takenAt, receivedAt, valueC, inRange))
+      json_group_array(json_array(id, takenAt, iif(receivedAt < takenAt, receivedAt, NULL), valueC, inRange))
         FILTER (WHERE amendsId IS NULL) AS originals,
       json_group_array(json_object(
         'id', id, 'createdAt', createdAt, 'receivedAt', receivedAt,

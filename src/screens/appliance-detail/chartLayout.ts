@@ -83,7 +83,7 @@ export function computeChartLayout(
       line<PlottedPoint>(
         ({ x }) => x,
         ({ y }) => y,
-      )(points) ?? '',
+      ).digits(1)(points) ?? '',
     safeBand:
       limitsC.length === 0
         ? null
