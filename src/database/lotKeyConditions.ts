@@ -66,37 +66,41 @@ async function listContainedKeys(
     .filter(key => key.length >= MIN_PARTIAL_KEY_LENGTH && key !== queryKey);
 }
 
-/** Restricts `lotKey` to the JSON array `datesJson`, unless it has most of the `dateCount` stored dates: the list would then cost more than it saves. */
-function matchAnyDate(datesJson: string, dateCount: number): Fragment {
-  const dates: string[] = JSON.parse(datesJson);
-  return dates.length > dateCount / 2
-    ? sql`TRUE`
-    : sql`lotKey.date IN ${bindList(dates)}`;
+/** Aggregates the dates that satisfy `condition` into a JSON array, or `NULL` if most dates do: a list would then cost more than it saves. */
+function aggregateDates(condition: Fragment): Fragment {
+  return sql`iif(
+    count(*) FILTER (WHERE ${condition}) > (SELECT count(*) / 2 FROM dailyLotKeys),
+    NULL,
+    json_group_array(date) FILTER (WHERE ${condition}))`;
 }
 
-/** Returns conditions that exclude the dates whose keys, taken together, fail the key conditions. */
+function matchAnyDate(datesJson: string | null): Fragment {
+  return datesJson === null
+    ? sql`TRUE`
+    : sql`lotKey.date IN (SELECT value FROM json_each(${datesJson}))`;
+}
+
+/** Returns conditions that exclude the dates on which even all keys together fail `LotMatcher`. */
 async function loadDateConditions(
   database: Database,
   { queryKey, stems, containedKeys }: QueryTerms,
 ): Promise<LotKeyConditions> {
   const { rows } = await sql<{
-    matchDates: string;
-    similarDates: string;
-    dateCount: number;
+    matchDates: string | null;
+    similarDates: string | null;
   }>`
     WITH contained AS MATERIALIZED (SELECT ' ' || value || ' ' AS delimitedKey FROM ${bindList(containedKeys)})
-    SELECT json_group_array(date) FILTER (WHERE instr(keys, ${queryKey})) AS matchDates,
-      json_group_array(date) AS similarDates,
-      (SELECT count(*) FROM dailyLotKeys) AS dateCount
+    SELECT ${aggregateDates(sql`instr(keys, ${queryKey})`)} AS matchDates,
+      ${aggregateDates(sql`TRUE`)} AS similarDates
     FROM dailyLotKeys
     WHERE ${matchEveryStem(stems, stem => sql`instr(keys, ${stem})`)}
       OR EXISTS (SELECT 1 FROM contained WHERE instr(keys, delimitedKey))`.execute(
     database,
   );
-  const { matchDates, similarDates, dateCount } = rows[0]!;
+  const { matchDates, similarDates } = rows[0]!;
   return {
-    isMatch: matchAnyDate(matchDates, dateCount),
-    isSimilar: matchAnyDate(similarDates, dateCount),
+    isMatch: matchAnyDate(matchDates),
+    isSimilar: matchAnyDate(similarDates),
   };
 }
 
@@ -104,7 +108,7 @@ function matchSubstring(substring: string): Fragment {
   return matchAnyKey(key => sql`instr(${key}, ${substring})`);
 }
 
-/** Returns the conditions for `query`. Each names the dates on which it can be true, so that SQLite reads no other `lotKey` rows. */
+/** Returns the conditions for `query`. Each starts with the dates on which it can be true, so that SQLite skips the other `lotKey` rows. */
 export async function loadLotKeyConditions(
   database: Database,
   query: string,
