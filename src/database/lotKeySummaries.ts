@@ -1,4 +1,4 @@
-import type { LotKeys } from '@frimas/domain/traceability/lotMatcher';
+import type { LotKeys } from '@frimas/domain/traceability/lotKeys';
 import { sql } from 'kysely';
 import type { Database, Tables } from './schema';
 

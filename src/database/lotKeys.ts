@@ -1,24 +1,23 @@
 import type { EntityType, RecordByType } from '@frimas/domain/records/entities';
-import { memoize } from '@frimas/domain/memoize';
 import { getEffectiveInstant } from '@frimas/domain/time/clockSkew';
+import {
+  createLotKeysGetter,
+  type Lot,
+} from '@frimas/domain/traceability/lotKeys';
 import {
   hasLotNumber,
   listSearchableLines,
 } from '@frimas/domain/traceability/recallIndex';
-import { getSearchKey } from '@frimas/domain/traceability/searchKey';
 import { sql } from 'kysely';
 import { storeKeySummaries } from './lotKeySummaries';
 import type { Database } from './schema';
 
-interface Lot {
+interface DatedLot extends Lot {
   date: string;
-  product: string;
-  supplier: string;
-  lotOrOrigin: string;
 }
 
 const LOT_READERS: {
-  [Type in EntityType]?: (record: RecordByType[Type]) => Lot[];
+  [Type in EntityType]?: (record: RecordByType[Type]) => DatedLot[];
 } = {
   delivery: delivery =>
     listSearchableLines(delivery).map(({ product, lotOrOrigin }) => ({
@@ -53,17 +52,13 @@ export async function storeLotKeys<Type extends EntityType>(
   if (!listLots) {
     return;
   }
-  const getKey = memoize(getSearchKey);
+  const getLotKeys = createLotKeysGetter();
   const lots = records.flatMap(record =>
     listLots(record).map((lot, lineIndex) => ({
       date: lot.date,
       recordId: record.id,
       lineIndex,
-      keys: [
-        getKey(lot.product),
-        getKey(lot.supplier),
-        getKey(lot.lotOrOrigin),
-      ],
+      keys: getLotKeys(lot),
       hasLotNumber: hasLotNumber(lot),
     })),
   );

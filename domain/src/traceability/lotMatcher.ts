@@ -1,10 +1,8 @@
 import { memoize } from '../memoize';
+import type { LotKeys } from './lotKeys';
 import { getSearchKey, listWordStems } from './searchKey';
 
 export const MIN_PARTIAL_KEY_LENGTH = 3;
-
-/** The search keys of a product, its supplier and its lot. */
-export type LotKeys = readonly string[];
 
 export interface LotMatcher {
   /** One field contains the whole query. */

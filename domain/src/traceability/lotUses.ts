@@ -1,6 +1,5 @@
 import type { Dish, Ingredient } from '../records/dish';
-import type { LotKeys } from './lotMatcher';
-import { getSearchKey } from './searchKey';
+import type { LotKeys, LotKeysGetter } from './lotKeys';
 
 /** A period during which one ingredient of a dish used one lot. */
 export interface RecordedUse {
@@ -31,6 +30,7 @@ function isUseOf(use: LotUse, ingredient: Ingredient): boolean {
 function createUnrecordedUse(
   dish: Dish,
   { id, name, supplier, lotOrOrigin }: Ingredient,
+  getLotKeys: LotKeysGetter,
 ): LotUse {
   return {
     dishId: dish.id,
@@ -41,7 +41,7 @@ function createUnrecordedUse(
     deliveryId: null,
     startedAt: dish.createdAt,
     endedAt: null,
-    keys: [name, supplier, lotOrOrigin].map(getSearchKey),
+    keys: getLotKeys({ product: name, supplier, lotOrOrigin }),
   };
 }
 
@@ -63,11 +63,12 @@ function closeUse(use: LotUse, { updatedAt }: Dish): LotUse {
 export function listLotUses(
   dish: Dish,
   recordedUses: readonly LotUse[],
+  getLotKeys: LotKeysGetter,
 ): LotUse[] {
   const latestUses = dish.ingredients.map(
     ingredient =>
       recordedUses.find(use => isUseOf(use, ingredient)) ??
-      createUnrecordedUse(dish, ingredient),
+      createUnrecordedUse(dish, ingredient, getLotKeys),
   );
   const formerUses = recordedUses.filter(use => !latestUses.includes(use));
   return [

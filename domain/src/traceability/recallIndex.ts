@@ -5,10 +5,8 @@ import {
   type DeliveryLine,
 } from '../records/delivery';
 import { compareDeliveries } from './deliveryOrder';
-import type { LotKeys } from './lotMatcher';
+import { createLotKeysGetter, type LotKeys } from './lotKeys';
 import type { LotUse, RecordedUse } from './lotUses';
-import { memoize } from '../memoize';
-import { getSearchKey } from './searchKey';
 
 export interface IndexedLine extends DeliveryLine {
   supplier: string;
@@ -51,18 +49,17 @@ export function listSearchableLines({ lines }: Delivery): DeliveryLine[] {
 
 /** Returns the deliveries of `rows`, newest first. Voided ones stay searchable. */
 export function indexDeliveries(rows: readonly Delivery[]): IndexedDelivery[] {
-  const getKey = memoize(getSearchKey);
+  const getLotKeys = createLotKeysGetter();
 
   function indexLines(delivery: Delivery): IndexedLine[] {
     const { supplier } = delivery;
-    const supplierKey = getKey(supplier);
     return listSearchableLines(delivery).map(
       ({ product, lotOrOrigin, quantity }) => ({
         product,
         lotOrOrigin,
         quantity,
         supplier,
-        keys: [getKey(product), supplierKey, getKey(lotOrOrigin)],
+        keys: getLotKeys({ product, supplier, lotOrOrigin }),
       }),
     );
   }
@@ -89,15 +86,10 @@ export function indexDeliveries(rows: readonly Delivery[]): IndexedDelivery[] {
 export function indexUses(
   recordedUses: readonly RecordedUse[],
 ): Record<string, LotUse[]> {
-  const getKey = memoize(getSearchKey);
+  const getLotKeys = createLotKeysGetter();
   const usesByDishId: Record<string, LotUse[]> = {};
   for (const use of recordedUses) {
-    const keys = [
-      getKey(use.product),
-      getKey(use.supplier),
-      getKey(use.lotOrOrigin),
-    ];
-    (usesByDishId[use.dishId] ??= []).push({ ...use, keys });
+    (usesByDishId[use.dishId] ??= []).push({ ...use, keys: getLotKeys(use) });
   }
   return usesByDishId;
 }

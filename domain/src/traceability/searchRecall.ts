@@ -1,4 +1,5 @@
 import type { Dish } from '../records/dish';
+import { createLotKeysGetter } from './lotKeys';
 import {
   createLotMatcher,
   createNameMatcher,
@@ -140,10 +141,12 @@ export function findLots<StoredDish extends Dish>(
     delivery => matchDelivery(delivery, matcher) ?? [],
   );
   const isFromMatchingLine = createSourceMatcher(foundDeliveries);
+  const getLotKeys = createLotKeysGetter();
   const searchedDishes = dishes.map(dish => {
     const allUses = listLotUses(
       dish,
       index.recordedUsesByDishId[dish.id] ?? [],
+      getLotKeys,
     );
     const found = matchUses(allUses, matcher, isFromMatchingLine);
     return { dish, allUses, found };
