@@ -12,8 +12,8 @@ import {
 import { addDays, HOUR_MS } from '@frimas/domain/time/calendar';
 import { createOwnerDevice } from '../testing/testDevice';
 import { loadHistoryPage, PAGE_ROW_COUNT } from './historyPage';
-import { upsertRecords } from './records';
 import type { Database, SyncState } from './schema';
+import { upsertRecords } from './upsertRecords';
 
 let database: Database;
 

@@ -1,4 +1,5 @@
 import type { EntityType, RecordByType } from '@frimas/domain/records/entities';
+import { listRowSetChanges, type RowSet } from '@frimas/domain/sync/rowSet';
 import { getEffectiveInstant } from '@frimas/domain/time/clockSkew';
 import {
   createLotKeysGetter,
@@ -42,18 +43,18 @@ const LOT_READERS: {
   ],
 };
 
-/** Writes the `lotKey` rows of `records`, and their summaries. Does nothing for a type that names no lot. */
+/** Writes the `lotKey` rows of `rowSet`, and their summaries. Does nothing for a type that names no lot. */
 export async function storeLotKeys<Type extends EntityType>(
   database: Database,
-  entityType: Type,
-  records: readonly RecordByType[Type][],
+  rowSet: RowSet<Type>,
 ): Promise<void> {
+  const { entityType } = rowSet;
   const listLots = LOT_READERS[entityType];
   if (!listLots) {
     return;
   }
   const getLotKeys = createLotKeysGetter();
-  const lots = records.flatMap(record =>
+  const lots = listRowSetChanges(rowSet).flatMap(({ record }) =>
     listLots(record).map((lot, lineIndex) => ({
       date: lot.date,
       recordId: record.id,

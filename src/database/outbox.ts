@@ -8,9 +8,10 @@ import { formatRecordKey } from '@frimas/domain/sync/references';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import { loadChangesByKey } from './localChanges';
 import { detachPhoto } from './photos';
-import { bindList, setSyncState, upsertRecords } from './records';
+import { bindList, setSyncState } from './records';
 import type { Database, OutboxTable } from './schema';
 import { selectRows } from './selectRows';
+import { upsertRecords } from './upsertRecords';
 
 /** A record is `failed` after this many `rejected` results. */
 export const MAX_REJECTION_COUNT = 3;

@@ -19,8 +19,8 @@ import { saveDelivery } from '../testing/traceabilityRecords';
 import { clearAccountData } from './clearAccountData';
 import { discardFailedRecord, MAX_REJECTION_COUNT } from './outbox';
 import { searchStoredLots } from './recallSearch';
-import { upsertRecords } from './records';
 import type { Database } from './schema';
+import { upsertRecords } from './upsertRecords';
 
 const INGREDIENT_ID = createUuid();
 const MARCH_2 = '2026-03-02T14:00:00.000Z';
@@ -108,6 +108,23 @@ test('a use from a fast clock starts at its receivedAt', async () => {
 
   expect((await searchLots('L-2231')).dishes).toMatchObject([
     { uses: [{ startedAt: MARCH_2 }] },
+  ]);
+});
+
+test('a use from a fast clock is found between its push and the next pull', async () => {
+  await device.runtime.saveRecords([
+    { entityType: 'dish', record: createLotDish('L-3000') },
+    {
+      entityType: 'lotAssignment',
+      record: createAssignment('L-2231', MARCH_9),
+    },
+  ]);
+  device.network.setFaults({ isOffline: true, url: '/sync/pull' });
+
+  await expect(device.sync()).rejects.toThrow();
+
+  expect((await searchLots('L-2231')).dishes).toMatchObject([
+    { uses: [{ lotOrOrigin: 'L-2231', startedAt: MARCH_2 }] },
   ]);
 });
 

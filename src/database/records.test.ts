@@ -3,7 +3,8 @@ import * as factories from '@frimas/domain/testing/factories';
 import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
 import { createDatabase } from './createDatabase';
 import { migrateDatabase } from './migrateDatabase';
-import { listRecords, upsertRecords } from './records';
+import { listRecords } from './records';
+import { upsertRecords } from './upsertRecords';
 
 const LUNCH_HOURS = { opensAt: '11:00', closesAt: '14:00' };
 const RECORDS_BY_TYPE = {

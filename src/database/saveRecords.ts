@@ -18,8 +18,9 @@ import { getActor, readDeviceState } from './deviceState';
 import { enqueueChange } from './enqueueChanges';
 import { loadChangesByKey } from './localChanges';
 import { attachPhoto } from './photos';
-import { listEntityTypes, upsertChanges } from './records';
+import { listEntityTypes } from './records';
 import type { Database } from './schema';
+import { upsertChanges } from './upsertRecords';
 
 /** A record to save. Fields with a default are optional, and `saveRecords` sets `updatedAt`. */
 export type RecordDraft<Type extends EntityType = EntityType> = {

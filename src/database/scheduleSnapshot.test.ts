@@ -17,8 +17,8 @@ import fc from 'fast-check';
 import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
 import { createDatabase } from './createDatabase';
 import { migrateDatabase } from './migrateDatabase';
-import { upsertRecords } from './records';
 import { loadScheduleSnapshot } from './scheduleSnapshot';
+import { upsertRecords } from './upsertRecords';
 
 interface StoredRecords {
   readings?: Reading[];

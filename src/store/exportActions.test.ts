@@ -5,7 +5,7 @@ import {
 } from '@frimas/domain/testing/factories';
 import type { DateRange } from '@frimas/domain/time/calendar';
 import { createResponse } from '../../dev/fake-server/networkFaults';
-import { upsertRecords } from '../database/records';
+import { upsertRecords } from '../database/upsertRecords';
 import {
   createFakeBackend,
   createOwnerDevice,

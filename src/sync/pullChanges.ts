@@ -15,8 +15,9 @@ import {
   setServerRecord,
   type OutboxEntry,
 } from '../database/outbox';
-import { listEntityTypes, upsertRowSet } from '../database/records';
+import { listEntityTypes } from '../database/records';
 import type { Database } from '../database/schema';
+import { upsertRowSet } from '../database/upsertRecords';
 import { runSyncTransaction, type SyncContext } from './SyncContext';
 
 /** A queued record is not overwritten: its outbox entry keeps the pulled version, for a later discard. */

@@ -13,9 +13,10 @@ import {
   setServerRecord,
   type OutboxEntry,
 } from '../database/outbox';
-import { bindList, upsertChanges } from '../database/records';
+import { bindList } from '../database/records';
 import type { Database } from '../database/schema';
 import { insertSupersededEdit } from '../database/supersededEdits';
+import { upsertChanges } from '../database/upsertRecords';
 
 /** Updates the rows in place: replacing them would rewrite every index. */
 async function markRecordsReceived(
@@ -78,6 +79,12 @@ export async function storePushResults(
     syncedEntryIds.push(entry.id);
     if (serverChange) {
       serverChanges.push(serverChange);
+    } else if (entry.change.entityType === 'lotAssignment') {
+      // `receivedAt` can change the date of its search keys, which only an upsert rewrites.
+      serverChanges.push({
+        entityType: 'lotAssignment',
+        record: { ...entry.change.record, ...serverFields },
+      });
     } else {
       receivedEntries.push(entry);
     }

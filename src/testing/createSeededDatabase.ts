@@ -6,8 +6,8 @@ import {
 import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
 import { createDatabase } from '../database/createDatabase';
 import { migrateDatabase } from '../database/migrateDatabase';
-import { upsertRecords } from '../database/records';
 import type { Database } from '../database/schema';
+import { upsertRecords } from '../database/upsertRecords';
 
 /** Returns an in-memory database that holds `recordsByType` as synced. */
 export async function createSeededDatabase(recordsByType: {

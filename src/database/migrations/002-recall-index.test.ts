@@ -9,8 +9,8 @@ import { searchEveryRecord } from '../../testing/searchEveryRecord';
 import { createDatabase } from '../createDatabase';
 import { migrateDatabase } from '../migrateDatabase';
 import { searchStoredLots } from '../recallSearch';
-import { upsertRecords } from '../records';
 import type { Database } from '../schema';
+import { upsertRecords } from '../upsertRecords';
 import { INITIAL_SCHEMA } from './001-initial-schema';
 
 const RECALL_TABLES = ['dish', 'delivery', 'lotAssignment', 'lotKey'];

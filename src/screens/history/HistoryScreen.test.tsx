@@ -5,7 +5,7 @@ import {
 } from '@frimas/domain/testing/factories';
 import { HOUR_MS } from '@frimas/domain/time/calendar';
 import { screen } from '@testing-library/react-native';
-import { upsertRecords } from '../../database/records';
+import { upsertRecords } from '../../database/upsertRecords';
 import { renderApp } from '../../testing/renderApp';
 import { createOwnerDevice, type TestDevice } from '../../testing/testDevice';
 import { saveAppliance, saveReading } from '../../testing/testRecords';
