@@ -35,7 +35,7 @@ function decideDemoPush(instant: string) {
     now.getTime(),
   );
   return decidePush({
-    parseResults: events.map(parseChange),
+    parseResults: events.map(event => parseChange(event)),
     storedChanges: [
       { entityType: 'restaurant', record: restaurant },
       { entityType: 'member', record: createMember({ id: OWNER_ID }) },

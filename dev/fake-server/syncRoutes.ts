@@ -62,7 +62,7 @@ export function createSyncRoutes(state: ServerState, pageSize: number): Routes {
       );
       const receivedAt = getServerTime(state);
       const { results, writes } = decidePush({
-        parseResults: changes.map(parseChange),
+        parseResults: changes.map(change => parseChange(change)),
         storedChanges: listLogEntries(state, actor.restaurantId).map(
           ({ change }) => redactChange(change, actor),
         ),

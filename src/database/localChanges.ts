@@ -1,8 +1,11 @@
 import type { Change, RecordKey } from '@frimas/domain/records/entities';
-import { formatChangeKey } from '@frimas/domain/sync/references';
+import {
+  formatChangeKey,
+  groupIdsByType,
+} from '@frimas/domain/sync/references';
 import { sql } from 'kysely';
 import { COLUMN_ENCODINGS } from './columns';
-import { bindList, listEntityTypes } from './records';
+import { bindList } from './records';
 import type { Database } from './schema';
 import { selectRows } from './selectRows';
 
@@ -12,10 +15,7 @@ export async function loadChangesByKey(
   keys: readonly RecordKey[],
 ): Promise<Map<string, Change>> {
   const changesByKey = new Map<string, Change>();
-  for (const entityType of listEntityTypes(keys)) {
-    const ids = keys
-      .filter(key => key.entityType === entityType)
-      .map(key => key.id);
+  for (const { entityType, ids } of groupIdsByType(keys)) {
     const records = await selectRows(
       database,
       entityType,

@@ -34,8 +34,11 @@ function formatIssues(error: z.ZodError): string {
     .join('; ');
 }
 
-/** Validates one element of a push's `changes`. */
-export function parseChange(input: unknown): ParseResult {
+/** Validates one element of a push's `changes`. The server passes compiled `recordSchemas`. */
+export function parseChange(
+  input: unknown,
+  recordSchemas = RECORD_SCHEMAS,
+): ParseResult {
   const pushedId = pushedIdSchema.safeParse(input).data?.record.id ?? null;
 
   const envelope = envelopeSchema.safeParse(input);
@@ -49,7 +52,7 @@ export function parseChange(input: unknown): ParseResult {
   }
 
   const { entityType, editScope } = envelope.data;
-  const record = RECORD_SCHEMAS[entityType].safeParse(envelope.data.record);
+  const record = recordSchemas[entityType].safeParse(envelope.data.record);
   if (!record.success) {
     const id = idSchema.safeParse(pushedId).data;
     return {

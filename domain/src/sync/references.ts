@@ -1,5 +1,10 @@
 import { getAuthorId } from '../records/author';
-import type { Change, ParsedChange, RecordKey } from '../records/entities';
+import type {
+  Change,
+  EntityType,
+  ParsedChange,
+  RecordKey,
+} from '../records/entities';
 import type { ParseResult } from './parseChange';
 
 export function formatRecordKey({ entityType, id }: RecordKey): string {
@@ -41,9 +46,9 @@ export function getOriginalKey({
     : null;
 }
 
-/** Lists, once each, the stored records that `decidePush` needs for `parseResults`. */
+/** Lists the stored records that `decidePush` needs for `parseResults`. A key may repeat. */
 export function listReferencedKeys(parseResults: ParseResult[]): RecordKey[] {
-  const keys = parseResults
+  return parseResults
     .flatMap(result =>
       result.isValid
         ? [
@@ -55,5 +60,19 @@ export function listReferencedKeys(parseResults: ParseResult[]): RecordKey[] {
         : [result.key],
     )
     .filter(key => key !== null);
-  return [...new Map(keys.map(key => [formatRecordKey(key), key])).values()];
+}
+
+/** Returns the distinct ids of each entity type in `keys`. */
+export function groupIdsByType(
+  keys: readonly RecordKey[],
+): { entityType: EntityType; ids: string[] }[] {
+  const idsByType = new Map<EntityType, Set<string>>();
+  for (const { entityType, id } of keys) {
+    const ids = idsByType.get(entityType) ?? new Set();
+    idsByType.set(entityType, ids.add(id));
+  }
+  return [...idsByType].map(([entityType, ids]) => ({
+    entityType,
+    ids: [...ids],
+  }));
 }

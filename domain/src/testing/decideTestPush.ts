@@ -26,7 +26,7 @@ export function decideTestPush(
 ) {
   return decidePush({
     actor,
-    parseResults: changes.map(parseChange),
+    parseResults: changes.map(change => parseChange(change)),
     storedChanges,
     sentAt,
     receivedAt: RECEIVED_AT,

@@ -1,9 +1,9 @@
-import {
-  ENTITY_TYPES,
-  type Change,
-  type EntityType,
-  type RecordKey,
+import type {
+  Change,
+  EntityType,
+  RecordKey,
 } from '@frimas/domain/records/entities';
+import { groupIdsByType } from '@frimas/domain/sync/references';
 import { sql } from 'kysely';
 import type { Database } from '../database/createDatabase';
 import { selectChangeJson, type ReadScope } from './recordJson';
@@ -17,14 +17,9 @@ export async function readChanges<Type extends EntityType>(
   if (keys.length === 0) {
     return [];
   }
-  const queries = ENTITY_TYPES.flatMap(entityType => {
-    const ids = keys
-      .filter(key => key.entityType === entityType)
-      .map(key => key.id);
-    return ids.length > 0
-      ? [selectChangeJson(entityType, scope, sql`id = any(${ids})`)]
-      : [];
-  });
+  const queries = groupIdsByType(keys).map(({ entityType, ids }) =>
+    selectChangeJson(entityType, scope, sql`id = any(${ids})`),
+  );
   const { rows } = await sql<{
     json: string;
   }>`${sql.join(queries, sql` union all `)}`.execute(database);
