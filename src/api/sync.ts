@@ -33,12 +33,17 @@ const pushResponseSchema = z.object({
   ),
 });
 
-const rowSetSchema = z.object({
-  entityType: z.string(),
-  sharedValues: z.record(z.string(), z.string()),
-  fields: z.array(z.string()),
-  rows: z.custom<unknown[][]>(Array.isArray),
-});
+const rowSetSchema = z
+  .object({
+    entityType: z.string(),
+    sharedValues: z.record(z.string(), z.string()),
+    fields: z.array(z.string()).refine(fields => fields.includes('id')),
+    rows: z.custom<unknown[][]>(Array.isArray),
+  })
+  // A row of another length would be stored with values in the wrong columns.
+  .refine(({ fields, rows }) =>
+    rows.every(row => Array.isArray(row) && row.length === fields.length),
+  );
 
 const pullResponseSchema = z.object({
   rowSets: z
