@@ -10,6 +10,7 @@ import {
 } from '@frimas/domain/api/sync';
 import type { Change } from '@frimas/domain/records/entities';
 import { decidePush } from '@frimas/domain/sync/decidePush';
+import { groupRecordsByType } from '@frimas/domain/sync/groupByType';
 import { parseChange } from '@frimas/domain/sync/parseChange';
 import { parseReceipt } from '@frimas/domain/sync/parseReceipt';
 import type { Actor } from '@frimas/domain/sync/pushContext';
@@ -30,8 +31,16 @@ function redactChange(change: Change, { role }: Actor): Change {
     : change;
 }
 
-function convertToRowSet({ entityType, record }: Change): RowSet {
-  return createRowSet(entityType, Object.keys(record), [record]);
+function createRowSets(changes: Change[], restaurantId: string): RowSet[] {
+  return groupRecordsByType(changes).map(({ entityType, records }) => {
+    const fields = Object.keys(records[0]!).filter(
+      field => field !== 'restaurantId',
+    );
+    return {
+      ...createRowSet(entityType, fields, records),
+      sharedValues: { restaurantId },
+    };
+  });
 }
 
 export function createSyncRoutes(state: ServerState, pageSize: number): Routes {
@@ -88,8 +97,9 @@ export function createSyncRoutes(state: ServerState, pageSize: number): Routes {
       );
       const page = entries.slice(0, pageSize);
       return {
-        rowSets: page.map(({ change }) =>
-          convertToRowSet(redactChange(change, actor)),
+        rowSets: createRowSets(
+          page.map(({ change }) => redactChange(change, actor)),
+          actor.restaurantId,
         ),
         cursor: page.at(-1)?.cursor ?? request.query.since ?? '',
         hasMore: entries.length > page.length,

@@ -1,8 +1,6 @@
 import type { Change, RecordKey } from '@frimas/domain/records/entities';
-import {
-  formatChangeKey,
-  groupIdsByType,
-} from '@frimas/domain/sync/references';
+import { groupIdsByType } from '@frimas/domain/sync/groupByType';
+import { formatChangeKey } from '@frimas/domain/sync/references';
 import { sql } from 'kysely';
 import { COLUMN_ENCODINGS } from './columns';
 import { bindList } from './records';

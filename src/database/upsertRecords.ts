@@ -3,11 +3,11 @@ import type {
   EntityType,
   RecordByType,
 } from '@frimas/domain/records/entities';
+import { groupRecordsByType } from '@frimas/domain/sync/groupByType';
 import { createRowSet, type RowSet } from '@frimas/domain/sync/rowSet';
 import { sql } from 'kysely';
 import { listColumns } from './columns';
 import { storeLotKeys } from './lotKeys';
-import { listEntityTypes } from './records';
 import type { Database, SyncState } from './schema';
 
 /** Inserts or replaces the records of `rowSet` in one statement, then their search keys. */
@@ -49,10 +49,7 @@ export async function upsertChanges(
   changes: readonly Change[],
   syncState: SyncState,
 ): Promise<void> {
-  for (const entityType of listEntityTypes(changes)) {
-    const records = changes
-      .filter(change => change.entityType === entityType)
-      .map(change => change.record);
+  for (const { entityType, records } of groupRecordsByType(changes)) {
     await upsertRecords(database, entityType, records, syncState);
   }
 }

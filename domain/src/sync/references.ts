@@ -1,10 +1,5 @@
 import { getAuthorId } from '../records/author';
-import type {
-  Change,
-  EntityType,
-  ParsedChange,
-  RecordKey,
-} from '../records/entities';
+import type { Change, ParsedChange, RecordKey } from '../records/entities';
 import type { ParseResult } from './parseChange';
 
 export function formatRecordKey({ entityType, id }: RecordKey): string {
@@ -60,19 +55,4 @@ export function listReferencedKeys(parseResults: ParseResult[]): RecordKey[] {
         : [result.key],
     )
     .filter(key => key !== null);
-}
-
-/** Returns the distinct ids of each entity type in `keys`. */
-export function groupIdsByType(
-  keys: readonly RecordKey[],
-): { entityType: EntityType; ids: string[] }[] {
-  const idsByType = new Map<EntityType, Set<string>>();
-  for (const { entityType, id } of keys) {
-    const ids = idsByType.get(entityType) ?? new Set();
-    idsByType.set(entityType, ids.add(id));
-  }
-  return [...idsByType].map(([entityType, ids]) => ({
-    entityType,
-    ids: [...ids],
-  }));
 }

@@ -3,7 +3,7 @@ import type {
   EntityType,
   RecordKey,
 } from '@frimas/domain/records/entities';
-import { groupIdsByType } from '@frimas/domain/sync/references';
+import { groupIdsByType } from '@frimas/domain/sync/groupByType';
 import { sql } from 'kysely';
 import type { Database } from '../database/createDatabase';
 import { selectChangeJson, type ReadScope } from './recordJson';

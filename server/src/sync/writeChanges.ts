@@ -1,10 +1,10 @@
 import {
-  ENTITY_TYPES,
   hasEntityType,
   LAST_WRITER_WINS_TYPES,
   type Change,
   type EntityType,
 } from '@frimas/domain/records/entities';
+import { groupRecordsByType } from '@frimas/domain/sync/groupByType';
 import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseTransaction } from '../database/createDatabase';
 import { allocateChangeNumbers } from './changeNumbers';
@@ -70,13 +70,8 @@ export async function writeChanges(
     restaurantId,
     changes.length,
   );
-  for (const entityType of ENTITY_TYPES) {
-    const records = changes
-      .filter(change => change.entityType === entityType)
-      .map(change => change.record);
-    if (records.length > 0) {
-      await writeRecords(transaction, entityType, records, changeNumber);
-      changeNumber += records.length;
-    }
+  for (const { entityType, records } of groupRecordsByType(changes)) {
+    await writeRecords(transaction, entityType, records, changeNumber);
+    changeNumber += records.length;
   }
 }
