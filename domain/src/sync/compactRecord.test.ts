@@ -1,4 +1,5 @@
-import { ENTITY_TYPES, type Change } from '../records/entities';
+import type { z } from 'zod';
+import { ENTITY_TYPES, RECORD_SCHEMAS, type Change } from '../records/entities';
 import * as factories from '../testing/factories';
 import { compactRecord } from './compactRecord';
 import { parseChange } from './parseChange';
@@ -56,6 +57,33 @@ test('a reading with only defaults keeps only its required fields', () => {
     'takenBy',
     'createdAt',
   ]);
+});
+
+// Released apps omit these values, so a changed default would alter their records.
+test('the defaults other than null and [] are the released ones', () => {
+  const defaultEntries = ENTITY_TYPES.flatMap(entityType =>
+    Object.entries<z.ZodType>(RECORD_SCHEMAS[entityType].shape).map(
+      ([field, schema]) => [
+        `${entityType}.${field}`,
+        schema.safeParse(undefined).data ?? null,
+      ],
+    ),
+  ).filter(([, value]) => value !== null && !Array.isArray(value));
+
+  expect(Object.fromEntries(defaultEntries)).toEqual({
+    'restaurant.maintenanceReminderTime': '09:00',
+    'restaurant.isAlertEmailEnabled': true,
+    'restaurant.isOverdueEmailEnabled': true,
+    'member.role': 'staff',
+    'member.active': true,
+    'appliance.archived': false,
+    'dish.archived': false,
+    'reading.isVoid': false,
+    'taskCompletion.isVoid': false,
+    'maintenanceEvent.isVoid': false,
+    'delivery.isVoid': false,
+    'lotAssignment.isRemoval': false,
+  });
 });
 
 test('a synced record keeps its receipt', () => {

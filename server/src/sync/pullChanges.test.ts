@@ -1,3 +1,4 @@
+import type { Change } from '@frimas/domain/records/entities';
 import { formatChangeKey } from '@frimas/domain/sync/references';
 import { listRowSetChanges } from '@frimas/domain/sync/rowSet';
 import {
@@ -183,7 +184,7 @@ test('a page is compressed for a client that accepts gzip', async () => {
 });
 
 describe('format=rowSets', () => {
-  async function pullRowSetChanges(member: TestMember) {
+  async function pullRowSetChanges(member: TestMember): Promise<Change[]> {
     const response = await sendRequest(
       testServer,
       member,
@@ -192,7 +193,7 @@ describe('format=rowSets', () => {
     return response.json().rowSets.flatMap(listRowSetChanges);
   }
 
-  function indexByKey(changes) {
+  function indexByKey(changes: Change[]) {
     return new Map(changes.map(change => [formatChangeKey(change), change]));
   }
 
@@ -209,6 +210,20 @@ describe('format=rowSets', () => {
     );
   });
 
+  test('gives each record of a type its own submitter', async () => {
+    const staff = await signUpStaff(testServer, owner);
+
+    const changes = await pullRowSetChanges(owner);
+
+    expect(changes.map(change => change.record)).toEqual(
+      expect.arrayContaining(
+        [owner, staff].map(({ user }) =>
+          expect.objectContaining({ id: user.id, submittedBy: user.id }),
+        ),
+      ),
+    );
+  });
+
   test('omits inviteCode for staff', async () => {
     const staff = await signUpStaff(testServer, owner);
 
@@ -216,7 +231,7 @@ describe('format=rowSets', () => {
 
     const { record } = changes.find(
       change => change.entityType === 'restaurant',
-    );
+    )!;
     expect(record).not.toHaveProperty('inviteCode');
   });
 });

@@ -1,25 +1,16 @@
 import type { PushRequest, PushResponse } from '@frimas/domain/api/sync';
-import { ENTITY_TYPES, RECORD_SCHEMAS } from '@frimas/domain/records/entities';
 import { decidePush } from '@frimas/domain/sync/decidePush';
 import { parseChange } from '@frimas/domain/sync/parseChange';
 import { parseReceipt } from '@frimas/domain/sync/parseReceipt';
 import type { Actor } from '@frimas/domain/sync/pushContext';
 import { listReferencedKeys } from '@frimas/domain/sync/references';
-import { z } from 'zod';
 import { getInstant } from '../clock';
 import type { ServerDependencies } from '../dependencies';
 import { runAsMember } from '../members/membership';
+import { COMPILED_RECORD_SCHEMAS } from './compiledRecordSchemas';
 import { getLatestCursor, hasLostCursor, signCursor } from './cursor';
 import { readChanges } from './readChanges';
 import { writeChanges } from './writeChanges';
-
-/** They give the same results as `RECORD_SCHEMAS`, in a third of the time. */
-const COMPILED_SCHEMAS = Object.fromEntries(
-  ENTITY_TYPES.map(entityType => [
-    entityType,
-    z.compile(RECORD_SCHEMAS[entityType]),
-  ]),
-) as typeof RECORD_SCHEMAS;
 
 export function pushChanges(
   { database, clock, configuration }: ServerDependencies,
@@ -27,7 +18,7 @@ export function pushChanges(
   request: PushRequest,
 ): Promise<PushResponse> {
   const parseResults = request.changes.map(change =>
-    parseChange(change, COMPILED_SCHEMAS),
+    parseChange(change, COMPILED_RECORD_SCHEMAS),
   );
 
   return runAsMember(database, caller, async (transaction, actor) => {
