@@ -66,6 +66,7 @@ async function selectEntries(
     const change = changesByKey.get(formatRecordKey(getRecordKey(row)));
     if (change) {
       const syncState = getSyncState(row.rejectionCount);
+      // A spread would copy every row of a push.
       entries.push(Object.assign(row, { change, syncState }));
     }
   }

@@ -23,11 +23,11 @@ export async function selectRows<Row>(
   encodingsByColumn: Record<string, ColumnEncoding>,
   clauses: RawBuilder<unknown>,
 ): Promise<Row[]> {
-  const members = Object.entries(encodingsByColumn).map(
+  const keyValuePairs = Object.entries(encodingsByColumn).map(
     ([column, encoding]) => `'${column}', ${formatJsonValue(column, encoding)}`,
   );
   const { rows } = await sql<{ json: string }>`
-    SELECT json_object(${sql.raw(members.join())}) AS json
+    SELECT json_object(${sql.raw(keyValuePairs.join())}) AS json
     FROM ${sql.table(tableName)} ${clauses}`.execute(database);
   return rows.map(({ json }) => JSON.parse(json));
 }

@@ -17,17 +17,17 @@ export async function upsertRowSet(
   syncState: SyncState,
 ): Promise<void> {
   const { entityType, sharedValues, fields, rows } = rowSet;
-  // A newer server may send more fields, and staff receive no `inviteCode`.
+  // A field with no column (from a newer server) is ignored. A column with no field (`inviteCode` for staff) is NULL.
   const columns = listColumns(entityType);
   const values = columns.map(column =>
     fields.includes(column)
-      ? sql.raw(`fields ->> '$[${fields.indexOf(column)}]'`)
+      ? sql.raw(`rowValues ->> '$[${fields.indexOf(column)}]'`)
       : sql.val(sharedValues[column] ?? null),
   );
   // `->>` yields 0 or 1 for a boolean and JSON text for an array or object.
   // Materializing the JSONB parses each row once, and not once per column.
   await sql`
-    WITH input AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(${JSON.stringify(rows)}))
+    WITH input AS MATERIALIZED (SELECT jsonb(value) AS rowValues FROM json_each(${JSON.stringify(rows)}))
     INSERT OR REPLACE INTO ${sql.table(entityType)} (syncState, ${sql.raw(columns.join())})
     SELECT ${syncState}, ${sql.join(values)} FROM input`.execute(database);
   await storeLotKeys(database, rowSet);

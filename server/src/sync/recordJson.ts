@@ -31,7 +31,7 @@ function formatField(field: string, columnType: ColumnType): string {
   return `${value} as "${field}"`;
 }
 
-function listColumns(fields: string[]): RawBuilder<unknown> {
+function formatColumnList(fields: string[]): RawBuilder<unknown> {
   return sql.raw(fields.map(field => `"${field}"`).join());
 }
 
@@ -52,7 +52,7 @@ const getStoredFields = memoize(
   },
 );
 
-function selectRecords(
+function buildRecordQuery(
   entityType: EntityType,
   { restaurantId, role, publicUrl }: ReadScope,
   condition: RawBuilder<unknown>,
@@ -76,7 +76,7 @@ export function selectChangeJson(
   scope: ReadScope,
   condition: RawBuilder<unknown>,
 ): RawBuilder<{ json: string }> {
-  const { query } = selectRecords(entityType, scope, condition);
+  const { query } = buildRecordQuery(entityType, scope, condition);
   const prefix = sql.lit(`{"entityType":"${entityType}","record":`);
   return sql`
     select ${prefix} || row_to_json(record)::text || '}' as json
@@ -89,15 +89,15 @@ export function selectRowSetJson(
   scope: ReadScope,
   condition: RawBuilder<unknown>,
 ): RawBuilder<{ json: string }> {
-  const { fields, query } = selectRecords(entityType, scope, condition);
+  const { fields, query } = buildRecordQuery(entityType, scope, condition);
   const rowFields = fields.filter(field => !SHARED_FIELDS.includes(field));
-  const sharedMembers = SHARED_FIELDS.map(field => `'${field}', "${field}"`);
+  const sharedPairs = SHARED_FIELDS.map(field => `'${field}', "${field}"`);
   const prefix = `{"entityType":"${entityType}","fields":${JSON.stringify(rowFields)}`;
   return sql`
     select concat(
       ${sql.lit(prefix)},
-      ',"sharedValues":', json_build_object(${sql.raw(sharedMembers.join())}),
-      ',"rows":[', string_agg(json_build_array(${listColumns(rowFields)})::text, ','), ']}') as json
+      ',"sharedValues":', json_build_object(${sql.raw(sharedPairs.join())}),
+      ',"rows":[', string_agg(json_build_array(${formatColumnList(rowFields)})::text, ','), ']}') as json
     from (${query}) as record
-    group by ${listColumns(SHARED_FIELDS)}`;
+    group by ${formatColumnList(SHARED_FIELDS)}`;
 }

@@ -17,6 +17,7 @@ function bindColumn(
 ): RawBuilder<unknown> {
   const [firstValue] = values;
   const type = sql.raw(columnType);
+  // `pg` would bind a jsonb array as a PostgreSQL array.
   return columnType !== 'jsonb' && values.every(value => value === firstValue)
     ? sql`${firstValue}::${type}`
     : sql`json_array_elements_text(${JSON.stringify(values)})::${type}`;
