@@ -75,10 +75,9 @@ export function listNamedDeliveries(
 }
 
 function selectNamedAssignments(keyCondition: Fragment): Fragment {
-  // A row dated after `assignedAt` is obsolete: it was stored under a fast clock, before the record had `receivedAt`.
   return sql`
     SELECT DISTINCT id, assignedAt AS time
-    FROM lotKey CROSS JOIN lotAssignment ON id = recordId AND lotKey.date <= assignedAt
+    FROM lotKey CROSS JOIN lotAssignment ON id = recordId
     WHERE entityType = 'lotAssignment' AND NOT isRemoval AND ${keyCondition}
     ORDER BY lotKey.date DESC, assignedAt DESC`;
 }

@@ -128,6 +128,22 @@ test('a use from a fast clock is found between its push and the next pull', asyn
   ]);
 });
 
+test('a use from a fast clock is found after an UPDATE sets its receivedAt', async () => {
+  await storeRecords({
+    dish: [createLotDish('L-3000')],
+    lotAssignment: [createAssignment('L-2231', MARCH_9)],
+  });
+
+  await database
+    .updateTable('lotAssignment')
+    .set({ receivedAt: MARCH_2 })
+    .execute();
+
+  expect((await searchLots('L-2231')).dishes).toMatchObject([
+    { uses: [{ lotOrOrigin: 'L-2231' }] },
+  ]);
+});
+
 test('a pasted notice of 2,000 words finds the lot that it names', async () => {
   await storeRecords({
     delivery: [createLotDelivery('L-2231', '2026-03-02')],

@@ -24,6 +24,10 @@ export const RECALL_INDEX = [
     JOIN undatedLotKey USING (entityType, recordId)`,
   'DROP TABLE undatedLotKey',
   'CREATE INDEX lotKeyWithoutLotNumber ON lotKey (entityType, hasLotNumber, date, supplierKey) WHERE hasLotNumber = 0',
+  // The keys of a pending assignment are dated by `createdAt`. An earlier `receivedAt` gives them another date.
+  `CREATE TRIGGER deletePostdatedLotKey AFTER INSERT ON lotAssignment WHEN new.createdAt > new.receivedAt BEGIN
+    DELETE FROM lotKey WHERE entityType = 'lotAssignment' AND date = substr(new.createdAt, 1, 10) AND recordId = new.id;
+  END`,
 
   'CREATE TABLE distinctLotKey (key TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID',
   `INSERT INTO distinctLotKey SELECT DISTINCT key FROM ${DATED_KEYS}`,
