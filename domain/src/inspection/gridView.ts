@@ -57,6 +57,16 @@ export function createGridView({
   };
 }
 
+export function findViewCell(
+  { applianceRows, taskRows }: GridView,
+  rowId: string,
+  date: string,
+): ViewCell | undefined {
+  return [...applianceRows, ...taskRows]
+    .find(row => row.id === rowId)
+    ?.cells.find(cell => cell.date === date);
+}
+
 /** A day counts as missed only if it had ended when the device last synced. */
 export function getViewStatus(
   { status, date }: Pick<ViewCell, 'status' | 'date'>,

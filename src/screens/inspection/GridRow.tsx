@@ -47,8 +47,8 @@ export function GridRow({
     : TASK_FREQUENCY_LABELS[row.frequency][locale];
 
   function renderCell(cell: ViewCell, index: number): ReactElement {
-    const { date, valueC, hasAmendment, hasEntries } = cell;
-    const key = { entityType: row.entityType, subjectId: row.id, date };
+    const { date, valueC, hasAmendment } = cell;
+    const cellKey = { entityType: row.entityType, subjectId: row.id, date };
     const status = getViewStatus(cell, lastSyncDate);
     const labelParts = [
       name,
@@ -61,13 +61,7 @@ export function GridRow({
       <Touchable
         key={index}
         aria-label={labelParts.filter(Boolean).join(', ')}
-        onPress={() =>
-          onSelect({
-            kind: 'cell',
-            date,
-            cell: { key, hasEntries, name, status },
-          })
-        }
+        onPress={() => onSelect({ kind: 'cell', cellKey, name })}
         style={gridStyles.column}
       >
         <StatusTile

@@ -133,6 +133,8 @@ export function InspectionList({
       {selection && (
         <RecordsSheet
           selection={selection}
+          grid={month.grid}
+          lastSyncDate={lastSyncDate}
           context={context}
           onClose={() => setSelection(null)}
         />

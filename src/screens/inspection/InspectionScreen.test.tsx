@@ -1,5 +1,5 @@
 import { DAY_MS } from '@frimas/domain/time/calendar';
-import { screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { renderApp } from '../../testing/renderApp';
 import { createOwnerDevice, type TestDevice } from '../../testing/testDevice';
 import { saveAppliance, saveReading } from '../../testing/testRecords';
@@ -63,6 +63,26 @@ test('a cell opens the readings of its day', async () => {
   await user.press(await screen.findByLabelText(/^Walk-in, jeudi 5 mars/));
 
   expect(await screen.findByText('Après le dégivrage')).toBeOnTheScreen();
+});
+
+test('an open empty cell shows a reading that is stored for its day', async () => {
+  const user = await openInspection();
+  await user.press(await screen.findByLabelText(/^Walk-in, jeudi 5 mars/));
+
+  await act(() => saveReading(device, { note: 'Après le dégivrage' }));
+
+  expect(await screen.findByText('Après le dégivrage')).toBeOnTheScreen();
+});
+
+test('an open cell shows its status once its only reading is deleted', async () => {
+  const { id, takenAt } = await saveReading(device);
+  const user = await openInspection();
+  await user.press(await screen.findByLabelText(/^Walk-in, jeudi 5 mars/));
+
+  await act(() => saveReading(device, { amendsId: id, takenAt, isVoid: true }));
+
+  const sheet = within(screen.getByLabelText('Jeudi 5 mars'));
+  expect(await sheet.findByText('À venir')).toBeOnTheScreen();
 });
 
 test('a month before the first appliance has no grid', async () => {

@@ -1,5 +1,10 @@
 import { formatTitleDate } from '@frimas/domain/format/dateTime';
-import type { ViewStatus } from '@frimas/domain/inspection/gridView';
+import {
+  findViewCell,
+  getViewStatus,
+  type GridView,
+  type ViewStatus,
+} from '@frimas/domain/inspection/gridView';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
@@ -15,19 +20,14 @@ import type { EntryContext } from '../history/useEntryContext';
 import { StatusTile } from './StatusTile';
 import { useStatusLabel } from './useStatusLabel';
 
-interface SelectedCell {
-  key: CellKey;
-  hasEntries: boolean;
-  name?: string;
-  status: ViewStatus;
-}
-
-export type RecordSelection = { date: string } & (
-  { kind: 'entry'; entryKey: EntryKey } | { kind: 'cell'; cell: SelectedCell }
-);
+export type RecordSelection =
+  | { kind: 'entry'; entryKey: EntryKey; date: string }
+  | { kind: 'cell'; cellKey: CellKey; name?: string };
 
 interface RecordsSheetProps {
   selection: RecordSelection;
+  grid: GridView;
+  lastSyncDate: string | null;
   context: EntryContext;
   onClose: () => void;
 }
@@ -47,30 +47,14 @@ function SheetEntry({
   );
 }
 
-function EmptyCell({ cell }: { cell: SelectedCell }): ReactElement {
-  const getStatusLabel = useStatusLabel();
-  return (
-    <View style={styles.emptyCell}>
-      <StatusTile status={cell.status} style={styles.tile} />
-      <View style={styles.labels}>
-        <Text variant="bodyStrong">{cell.name}</Text>
-        <Text color="textSecondary">{getStatusLabel(cell.status)}</Text>
-      </View>
-    </View>
-  );
-}
-
-function SheetCell({
-  cell,
+function CellEntries({
+  cellKey,
   context,
 }: {
-  cell: SelectedCell;
+  cellKey: CellKey;
   context: EntryContext;
 }): ReactElement {
-  const query = useListCellEntriesQuery(cell.key, { skip: !cell.hasEntries });
-  if (!cell.hasEntries) {
-    return <EmptyCell cell={cell} />;
-  }
+  const query = useListCellEntriesQuery(cellKey);
   return (
     <QueryContent query={query}>
       {entries =>
@@ -82,21 +66,54 @@ function SheetCell({
   );
 }
 
+function EmptyCell({
+  name,
+  status,
+}: {
+  name?: string;
+  status: ViewStatus;
+}): ReactElement {
+  const getStatusLabel = useStatusLabel();
+  return (
+    <View style={styles.emptyCell}>
+      <StatusTile status={status} style={styles.tile} />
+      <View style={styles.labels}>
+        <Text variant="bodyStrong">{name}</Text>
+        <Text color="textSecondary">{getStatusLabel(status)}</Text>
+      </View>
+    </View>
+  );
+}
+
 export function RecordsSheet({
   selection,
+  grid,
+  lastSyncDate,
   context,
   onClose,
 }: RecordsSheetProps): ReactElement {
+  const { date } = selection.kind === 'entry' ? selection : selection.cellKey;
+
+  function renderContent(): ReactElement {
+    if (selection.kind === 'entry') {
+      return <SheetEntry entryKey={selection.entryKey} context={context} />;
+    }
+    const { cellKey, name } = selection;
+    // A sync can change the cell while it is open, or remove its row if no cell of it stays active.
+    const cell = findViewCell(grid, cellKey.subjectId, date);
+    if (cell?.hasEntries) {
+      return <CellEntries cellKey={cellKey} context={context} />;
+    }
+    const status = cell ? getViewStatus(cell, lastSyncDate) : 'inactive';
+    return <EmptyCell name={name} status={status} />;
+  }
+
   return (
     <BottomSheet
-      title={formatTitleDate(selection.date, context.locale, 'weekdayAndDay')}
+      title={formatTitleDate(date, context.locale, 'weekdayAndDay')}
       onClose={onClose}
     >
-      {selection.kind === 'entry' ? (
-        <SheetEntry entryKey={selection.entryKey} context={context} />
-      ) : (
-        <SheetCell cell={selection.cell} context={context} />
-      )}
+      {renderContent()}
     </BottomSheet>
   );
 }
