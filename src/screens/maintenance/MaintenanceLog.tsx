@@ -52,10 +52,11 @@ export function MaintenanceLog({
           )
         }
       </QueryContent>
-      {visibleCount < entryCount && (
+      {visibleCount < entryCount && !query.isError && (
         <Button
           label={t('maintenance.showAll', { eventCount: entryCount })}
           variant="text"
+          isLoading={isExpanded}
           onPress={() => setIsExpanded(true)}
         />
       )}
