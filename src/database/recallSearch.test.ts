@@ -1,4 +1,3 @@
-import type { EntityType, RecordByType } from '@frimas/domain/records/entities';
 import type { LotAssignment } from '@frimas/domain/records/lotAssignment';
 import {
   createDelivery,
@@ -9,6 +8,7 @@ import {
 import { createIngredient } from '@frimas/domain/testing/ingredients';
 import fc from 'fast-check';
 import { v4 as createUuid } from 'uuid';
+import { seedDatabase } from '../testing/createSeededDatabase';
 import {
   recallQueryArbitrary,
   recallRecordsArbitrary,
@@ -20,7 +20,6 @@ import { clearAccountData } from './clearAccountData';
 import { discardFailedRecord, MAX_REJECTION_COUNT } from './outbox';
 import { searchStoredLots } from './recallSearch';
 import type { Database } from './schema';
-import { upsertRecords } from './upsertRecords';
 
 const INGREDIENT_ID = createUuid();
 const MARCH_2 = '2026-03-02T14:00:00.000Z';
@@ -33,15 +32,6 @@ beforeEach(async () => {
   device = await createOwnerDevice();
   ({ database } = device.runtime);
 });
-
-async function storeRecords(recordsByType: {
-  [Type in EntityType]?: RecordByType[Type][];
-}) {
-  for (const entityType of Object.keys(recordsByType) as EntityType[]) {
-    const records = recordsByType[entityType] ?? [];
-    await upsertRecords(database, entityType, records, 'synced');
-  }
-}
 
 function searchLots(query: string, limit = 100) {
   return searchStoredLots(database, { query, limit });
@@ -71,7 +61,7 @@ function createLotDelivery(lotOrOrigin: string, date: string) {
 }
 
 test('l 2231 finds the period of use of the former lot L-2231', async () => {
-  await storeRecords({
+  await seedDatabase(database, {
     dish: [createLotDish('L-3000')],
     lotAssignment: [
       createAssignment('L-3000', MARCH_9),
@@ -85,7 +75,7 @@ test('l 2231 finds the period of use of the former lot L-2231', async () => {
 });
 
 test('the lot of an archived dish ends at its removal', async () => {
-  await storeRecords({
+  await seedDatabase(database, {
     dish: [{ ...createLotDish('L-2231'), archived: true }],
     lotAssignment: [
       createAssignment('L-2231', MARCH_2),
@@ -99,7 +89,7 @@ test('the lot of an archived dish ends at its removal', async () => {
 });
 
 test('a use from a fast clock starts at its receivedAt', async () => {
-  await storeRecords({
+  await seedDatabase(database, {
     dish: [createLotDish('L-2231')],
     lotAssignment: [
       createAssignment('L-2231', MARCH_9, { receivedAt: MARCH_2 }),
@@ -129,7 +119,7 @@ test('a use from a fast clock is found between its push and the next pull', asyn
 });
 
 test('a use from a fast clock is found after an UPDATE sets its receivedAt', async () => {
-  await storeRecords({
+  await seedDatabase(database, {
     dish: [createLotDish('L-3000')],
     lotAssignment: [createAssignment('L-2231', MARCH_9)],
   });
@@ -145,7 +135,7 @@ test('a use from a fast clock is found after an UPDATE sets its receivedAt', asy
 });
 
 test('a pasted notice of 2,000 words finds the lot that it names', async () => {
-  await storeRecords({
+  await seedDatabase(database, {
     delivery: [createLotDelivery('L-2231', '2026-03-02')],
   });
 
@@ -155,8 +145,12 @@ test('a pasted notice of 2,000 words finds the lot that it names', async () => {
 });
 
 test('a lot is still found after another is stored for the same date', async () => {
-  await storeRecords({ delivery: [createLotDelivery('L-2231', '2026-03-02')] });
-  await storeRecords({ delivery: [createLotDelivery('L-3000', '2026-03-02')] });
+  await seedDatabase(database, {
+    delivery: [createLotDelivery('L-2231', '2026-03-02')],
+  });
+  await seedDatabase(database, {
+    delivery: [createLotDelivery('L-3000', '2026-03-02')],
+  });
 
   expect((await searchLots('lot L-2231')).deliveries).toHaveLength(1);
 });
@@ -179,7 +173,9 @@ test.each([
   'distinctLotKey',
   'assignedProduct',
 ] as const)('clearAccountData empties %s', async table => {
-  await storeRecords({ lotAssignment: [createAssignment('L-2231', MARCH_2)] });
+  await seedDatabase(database, {
+    lotAssignment: [createAssignment('L-2231', MARCH_2)],
+  });
 
   await clearAccountData(database);
 
@@ -188,7 +184,7 @@ test.each([
 
 describe('with more candidates than limit', () => {
   beforeEach(() =>
-    storeRecords({
+    seedDatabase(database, {
       delivery: [
         createLotDelivery('L-2231', '2021-03-02'),
         createLotDelivery('223', '2026-03-02'),
@@ -208,7 +204,7 @@ describe('with more candidates than limit', () => {
 });
 
 test('limit keeps the newest matching delivery', async () => {
-  await storeRecords({
+  await seedDatabase(database, {
     delivery: [
       createLotDelivery('L-2231', '2026-03-02'),
       createLotDelivery('L-2232', '2026-03-09'),
@@ -222,7 +218,7 @@ test('limit keeps the newest matching delivery', async () => {
 });
 
 test('limit keeps the latest matching use of one date', async () => {
-  await storeRecords({
+  await seedDatabase(database, {
     dish: [createLotDish('L-3000')],
     lotAssignment: [
       createAssignment('L-2231', '2026-03-02T14:00:00.000Z'),
@@ -238,12 +234,12 @@ test('limit keeps the latest matching use of one date', async () => {
 
 test('limit orders a use from a fast clock by the receivedAt of its push', async () => {
   const fastAssignment = createAssignment('L-2231', '2030-01-01T00:00:00.000Z');
-  await storeRecords({
+  await seedDatabase(database, {
     dish: [createLotDish('L-3000')],
     lotAssignment: [fastAssignment, createAssignment('L-2232', MARCH_9)],
   });
 
-  await storeRecords({
+  await seedDatabase(database, {
     lotAssignment: [{ ...fastAssignment, receivedAt: MARCH_2 }],
   });
 
@@ -260,7 +256,7 @@ test('a page that reports nothing older equals a search of every record', async 
       fc.constantFrom(1, 2, 4),
       async (recordsByType, query, limit) => {
         await clearAccountData(database);
-        await storeRecords(recordsByType);
+        await seedDatabase(database, recordsByType);
 
         const page = await searchLots(query, limit);
 
@@ -279,7 +275,7 @@ test('a page that fits in limit equals a search of every record', async () => {
       recallQueryArbitrary,
       async (recordsByType, query) => {
         await clearAccountData(database);
-        await storeRecords(recordsByType);
+        await seedDatabase(database, recordsByType);
 
         expect(await searchLots(query)).toMatchObject(
           await searchEveryRecord(database, query),

@@ -17,9 +17,20 @@ const PRODUCTS = [
   'Riz',
   '豆腐',
   '𠮷𠮷',
+  '🍅',
 ];
 const SUPPLIERS = ['Ferme d’Orléans', 'FERME', 'Océan 100 %', 'JG'];
-const LOTS = ['', 'L-2231', '2231', 'l 22', '7', 'Québec', 'A/310', 'm²'];
+const LOTS = [
+  '',
+  'L-2231',
+  '2231',
+  '02231',
+  'l 22',
+  '7',
+  'Québec',
+  'A/310',
+  'm²',
+];
 const INSTANTS = [
   '2026-02-01T14:00:00.000Z',
   '2026-03-02T14:00:00.000Z',

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { createNodeSqlConnection } from '../../../dev/fakes/nodeSqlConnection';
+import { createSeededDatabase } from '../../testing/createSeededDatabase';
 import {
   recallQueryArbitrary,
   recallRecordsArbitrary,
@@ -10,7 +11,6 @@ import { createDatabase } from '../createDatabase';
 import { migrateDatabase } from '../migrateDatabase';
 import { searchStoredLots } from '../recallSearch';
 import type { Database } from '../schema';
-import { upsertRecords } from '../upsertRecords';
 import { INITIAL_SCHEMA } from './001-initial-schema';
 
 const RECALL_TABLES = ['dish', 'delivery', 'lotAssignment', 'lotKey'];
@@ -43,12 +43,8 @@ test('a search of a migrated 1.0.0 database equals a search of every record', as
     fc.asyncProperty(
       recallRecordsArbitrary,
       fc.array(recallQueryArbitrary, { minLength: 5, maxLength: 5 }),
-      async ({ dish, delivery, lotAssignment }, queries) => {
-        const source = createDatabase(createNodeSqlConnection());
-        await migrateDatabase(source);
-        await upsertRecords(source, 'dish', dish, 'synced');
-        await upsertRecords(source, 'delivery', delivery, 'synced');
-        await upsertRecords(source, 'lotAssignment', lotAssignment, 'synced');
+      async (recordsByType, queries) => {
+        const source = await createSeededDatabase(recordsByType);
         const database = await copyToInitialSchema(source);
 
         await migrateDatabase(database);
