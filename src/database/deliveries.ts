@@ -15,9 +15,10 @@ import {
   listWithdrawnLots,
   type WithdrawnLot,
 } from '@frimas/domain/traceability/withdrawnLots';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { ColumnEncoding } from './columns';
 import { listDishes } from './dishes';
+import { buildEntryCondition, selectEntryRows } from './entryRows';
 import { bindList, findRestaurant, selectRecords } from './records';
 import type { Database, LocalRecord } from './schema';
 import { selectRows } from './selectRows';
@@ -31,26 +32,6 @@ export interface DeliverySuggestions {
   products: string[];
   /** Each supplier's products: those of the menu, then those of recent deliveries. */
   suppliedProducts: { supplier: string; products: string[] }[];
-}
-
-/** Returns the SQL condition that a row belongs to a delivery that has a row selected by `clauses`. */
-function buildDeliveryCondition(
-  clauses: RawBuilder<unknown>,
-): RawBuilder<boolean> {
-  const originalIds = sql`(SELECT coalesce(amendsId, id) FROM delivery ${clauses})`;
-  return sql<boolean>`id IN ${originalIds} OR amendsId IN ${originalIds}`;
-}
-
-/** Returns the original and all corrections of each delivery that has a row selected by `clauses`. */
-export function selectDeliveryRows(
-  database: Database,
-  clauses: RawBuilder<unknown>,
-): Promise<LocalRecord<'delivery'>[]> {
-  return selectRecords(
-    database,
-    'delivery',
-    sql`WHERE ${buildDeliveryCondition(clauses)}`,
-  );
 }
 
 /** Returns the latest assignment of each ingredient of each dish. */
@@ -82,9 +63,10 @@ export async function loadLotOffers(
   return listLotOffers(
     {
       timezone,
-      deliveryRows: await selectDeliveryRows(
+      deliveryRows: await selectEntryRows(
         database,
-        sql`WHERE date >= ${startDate}`,
+        'delivery',
+        sql`date >= ${startDate}`,
       ),
       dishes: await listDishes(database),
       latestAssignments: await listLatestAssignments(database),
@@ -102,9 +84,10 @@ export async function loadWithdrawnLots(
   );
   return listWithdrawnLots({
     latestAssignments,
-    deliveryRows: await selectDeliveryRows(
+    deliveryRows: await selectEntryRows(
       database,
-      sql`WHERE id IN ${bindList(deliveryIds)}`,
+      'delivery',
+      sql`id IN ${bindList(deliveryIds)}`,
     ),
     dishes: await listDishes(database),
   });
@@ -129,8 +112,9 @@ const RECENT_DELIVERY_COLUMNS: Record<keyof RecentDelivery, ColumnEncoding> = {
 async function listRecentDeliveries(
   database: Database,
 ): Promise<RecentDelivery[]> {
-  const condition = buildDeliveryCondition(
-    sql`ORDER BY date DESC LIMIT ${RECENT_DELIVERY_COUNT}`,
+  const condition = buildEntryCondition(
+    'delivery',
+    sql`rowid IN (SELECT rowid FROM delivery ORDER BY date DESC LIMIT ${RECENT_DELIVERY_COUNT})`,
   );
   const rows = await selectRows<RecentDelivery>(
     database,

@@ -5,13 +5,13 @@ import {
 } from '@frimas/domain/inspection/gridEntry';
 import { listDates, type DateRange } from '@frimas/domain/time/calendar';
 import { sql } from 'kysely';
+import { selectEntryRows } from './entryRows';
 import {
   buildRangeCondition,
+  createLocalEntries,
   getColumnBounds,
   readTimezone,
   selectEntries,
-  selectEntryRows,
-  createLocalEntries,
   TIME_COLUMNS,
   type LocalEntry,
 } from './historyEntries';

@@ -11,7 +11,8 @@ import { DEFAULT_TIMEZONE } from '@frimas/domain/records/restaurant';
 import { addDays, type DateRange } from '@frimas/domain/time/calendar';
 import { getTimeMs } from '@frimas/domain/time/zonedTime';
 import { sql, type RawBuilder } from 'kysely';
-import { listRecords, selectRecords } from './records';
+import { buildEntryCondition, selectEntryRows } from './entryRows';
+import { listRecords } from './records';
 import type { Database, LocalRecord, SyncState } from './schema';
 
 /** `syncState` is `synced` only when the original and all of its corrections are. */
@@ -74,15 +75,6 @@ export function buildRangeCondition(
   return sql<boolean>`${column} >= ${start} AND ${column} < ${end}`;
 }
 
-/** Returns the SQL condition that a row belongs to an entry of which some row meets `condition`. */
-function buildEntryCondition(
-  entityType: CorrectableType,
-  condition: RawBuilder<unknown>,
-): RawBuilder<boolean> {
-  const originalIds = sql`(SELECT coalesce(amendsId, id) FROM ${sql.table(entityType)} WHERE ${condition})`;
-  return sql<boolean>`(id IN ${originalIds} OR amendsId IN ${originalIds})`;
-}
-
 /** Returns the entries of `rows`, oldest first. `rows` must hold each original with all of its corrections. */
 export function createLocalEntries<Type extends CorrectableType>(
   entityType: Type,
@@ -107,19 +99,6 @@ export function createLocalEntries<Type extends CorrectableType>(
     Object.assign(entry, {
       syncState: unsentStateById.get(entry.id) ?? 'synced',
     }),
-  );
-}
-
-/** Returns the original and all corrections of each entry of which some row meets the SQL `condition`. */
-export function selectEntryRows<Type extends CorrectableType>(
-  database: Database,
-  entityType: Type,
-  condition: RawBuilder<unknown>,
-): Promise<LocalRecord<Type>[]> {
-  return selectRecords(
-    database,
-    entityType,
-    sql`WHERE ${buildEntryCondition(entityType, condition)}`,
   );
 }
 

@@ -15,7 +15,7 @@ const KEY_COLUMNS = ['productKey', 'supplierKey', 'lotOrOriginKey'];
 /** Sorts after every character of a key. */
 const MAX_CHARACTER = sql`char(0x10FFFF)`;
 
-type Fragment = RawBuilder<unknown>;
+export type Fragment = RawBuilder<unknown>;
 
 /** The conditions of `LotMatcher` on a `lotKey` row. */
 export interface LotKeyConditions {

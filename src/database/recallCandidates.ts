@@ -4,12 +4,10 @@
  */
 
 import { getSearchKey } from '@frimas/domain/traceability/searchKey';
-import { sql, type RawBuilder } from 'kysely';
-import type { LotKeyConditions } from './lotKeyConditions';
+import { sql } from 'kysely';
+import type { Fragment, LotKeyConditions } from './lotKeyConditions';
 import { bindList } from './records';
 import type { Database } from './schema';
-
-type Fragment = RawBuilder<unknown>;
 
 interface Candidates {
   ids: string[];

@@ -11,8 +11,8 @@ import {
   type RecallResults,
 } from '@frimas/domain/traceability/searchRecall';
 import { sql } from 'kysely';
-import { selectDeliveryRows } from './deliveries';
 import { listDishes } from './dishes';
+import { selectEntryRows } from './entryRows';
 import { loadLotKeyConditions } from './lotKeyConditions';
 import {
   listCurrentAssignmentIds,
@@ -54,9 +54,10 @@ async function loadDeliveries(
     return loadedDeliveries;
   }
   const loadedIds = loadedDeliveries.map(({ id }) => id);
-  const rows = await selectDeliveryRows(
+  const rows = await selectEntryRows(
     database,
-    sql`WHERE id IN ${bindList(rowIds)} AND coalesce(amendsId, id) NOT IN ${bindList(loadedIds)}`,
+    'delivery',
+    sql`id IN ${bindList(rowIds)} AND coalesce(amendsId, id) NOT IN ${bindList(loadedIds)}`,
   );
   return [...loadedDeliveries, ...indexDeliveries(rows)].sort(
     compareDeliveries,
