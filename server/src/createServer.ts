@@ -54,8 +54,8 @@ export async function createServer(
   await server.register(compress, {
     encodings: ['gzip'],
     zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
-    // A stream costs more than it saves for a body this small, such as the results of a full push.
-    syncThreshold: 64 * 1024,
+    // A pulled page is compressed in a few milliseconds, and a stream would take longer.
+    syncThreshold: 1024 * 1024,
     globalDecompression: false,
   });
 

@@ -31,8 +31,18 @@ function formatField(field: string, columnType: ColumnType): string {
   return `${value} as "${field}"`;
 }
 
-function formatColumnList(fields: string[]): RawBuilder<unknown> {
-  return sql.raw(fields.map(field => `"${field}"`).join());
+/** Returns the SQL for the JSON text of a field. `to_json` is slow, so a type that needs no escaping avoids it. */
+function formatJsonText(field: string, columnType?: ColumnType): string {
+  switch (columnType) {
+    case 'boolean':
+    case 'numeric':
+      return `"${field}"::text`;
+    case 'timestamptz':
+    case 'uuid':
+      return `'"' || "${field}" || '"'`;
+    default:
+      return `to_json("${field}")::text`;
+  }
 }
 
 const getStoredFields = memoize(
@@ -91,13 +101,19 @@ export function selectRowSetJson(
 ): RawBuilder<{ json: string }> {
   const { fields, query } = buildRecordQuery(entityType, scope, condition);
   const rowFields = fields.filter(field => !SHARED_FIELDS.includes(field));
+  const columnTypes: Record<string, ColumnType> =
+    RECORD_TABLES[entityType].columnTypes;
+  const rowValues = rowFields.map(
+    field => `coalesce(${formatJsonText(field, columnTypes[field])}, 'null')`,
+  );
+  const sharedColumns = SHARED_FIELDS.map(field => `"${field}"`);
   const sharedPairs = SHARED_FIELDS.map(field => `'${field}', "${field}"`);
   const prefix = `{"entityType":"${entityType}","fields":${JSON.stringify(rowFields)}`;
   return sql`
     select concat(
       ${sql.lit(prefix)},
       ',"sharedValues":', json_build_object(${sql.raw(sharedPairs.join())}),
-      ',"rows":[', string_agg(json_build_array(${formatColumnList(rowFields)})::text, ','), ']}') as json
+      ',"rows":[[', string_agg(concat_ws(',', ${sql.raw(rowValues.join())}), '],['), ']]}') as json
     from (${query}) as record
-    group by ${formatColumnList(SHARED_FIELDS)}`;
+    group by ${sql.raw(sharedColumns.join())}`;
 }
