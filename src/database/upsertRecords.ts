@@ -5,10 +5,28 @@ import type {
 } from '@frimas/domain/records/entities';
 import { groupRecordsByType } from '@frimas/domain/sync/groupByType';
 import { createRowSet, type RowSet } from '@frimas/domain/sync/rowSet';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { listColumns } from './columns';
 import { storeLotKeys } from './lotKeys';
 import type { Database, SyncState } from './schema';
+
+/** Returns the SQL for `column` of an `input` row. `->>` yields 0 or 1 for a boolean, and JSON text for an array or object. */
+function selectColumnValue(
+  { sharedValues, fields, rows }: RowSet,
+  column: string,
+): RawBuilder<unknown> {
+  const index = fields.indexOf(column);
+  if (index === -1) {
+    // Staff receive no `inviteCode`.
+    return sql.val(sharedValues[column] ?? null);
+  }
+  const value = `rowValues ->> '$[${index}]'`;
+  const firstValue = rows[0]?.[index];
+  // SQLite evaluates an uncorrelated subquery once, and not once per row.
+  return rows.every(row => row[index] === firstValue)
+    ? sql.raw(`(SELECT ${value} FROM input LIMIT 1)`)
+    : sql.raw(value);
+}
 
 /** Inserts or replaces the records of `rowSet` in one statement, then their search keys. */
 export async function upsertRowSet(
@@ -16,15 +34,10 @@ export async function upsertRowSet(
   rowSet: RowSet,
   syncState: SyncState,
 ): Promise<void> {
-  const { entityType, sharedValues, fields, rows } = rowSet;
-  // A field with no column (from a newer server) is ignored. A column with no field (`inviteCode` for staff) is NULL.
+  const { entityType, rows } = rowSet;
+  // A field with no column, from a newer server, is ignored.
   const columns = listColumns(entityType);
-  const values = columns.map(column =>
-    fields.includes(column)
-      ? sql.raw(`rowValues ->> '$[${fields.indexOf(column)}]'`)
-      : sql.val(sharedValues[column] ?? null),
-  );
-  // `->>` yields 0 or 1 for a boolean and JSON text for an array or object.
+  const values = columns.map(column => selectColumnValue(rowSet, column));
   // Materializing the JSONB parses each row once, and not once per column.
   await sql`
     WITH input AS MATERIALIZED (SELECT jsonb(value) AS rowValues FROM json_each(${JSON.stringify(rows)}))
