@@ -9,7 +9,7 @@ import {
   type DishContent,
 } from '@frimas/domain/menu/dishContent';
 import { getNextSortOrder, sortDishes } from '@frimas/domain/menu/menuOrder';
-import { createRecordId } from './recordId';
+import { createRecordId } from '@frimas/domain/records/recordId';
 import { findRecord, listRecords } from './records';
 import { readActor } from './saveRecords';
 import type { Database, LocalRecord } from './schema';

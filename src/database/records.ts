@@ -1,4 +1,4 @@
-import type { EntityType, RecordByType } from '@frimas/domain/records/entities';
+import type { EntityType } from '@frimas/domain/records/entities';
 import { sql, type RawBuilder } from 'kysely';
 import { COLUMN_ENCODINGS } from './columns';
 import type { Database, LocalRecord, SyncState } from './schema';

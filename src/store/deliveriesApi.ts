@@ -1,10 +1,10 @@
+import { createRecordId } from '@frimas/domain/records/recordId';
 import {
   includesOffer,
   listOfferChanges,
   type LotOffer,
 } from '@frimas/domain/traceability/lotOffers';
 import type { WithdrawnLot } from '@frimas/domain/traceability/withdrawnLots';
-import { createRecordId } from '../database/recordId';
 import { listRecords } from '../database/records';
 import {
   loadDeliverySuggestions,

@@ -1,4 +1,5 @@
 import type { Appliance } from '@frimas/domain/records/appliance';
+import { createRecordId } from '@frimas/domain/records/recordId';
 import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import { useSaveAction } from '../../components/form/useSaveAction';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
-import { createRecordId } from '../../database/recordId';
 import type { RecordDraft } from '../../database/saveRecords';
 import { useLocale } from '../../i18n/useLocale';
 import { useSaveRecordsMutation } from '../../store/recordsApi';

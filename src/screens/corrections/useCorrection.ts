@@ -8,10 +8,10 @@ import {
   getEntryVersion,
   type HistoryEntry,
 } from '@frimas/domain/history/historyEntry';
+import { createRecordId } from '@frimas/domain/records/recordId';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
-import { createRecordId } from '../../database/recordId';
 import { useStackNavigation } from '../../navigation/stack';
 import { useAppSelector } from '../../store/hooks';
 import { useSaveRecordsMutation } from '../../store/recordsApi';

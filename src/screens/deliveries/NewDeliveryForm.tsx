@@ -1,3 +1,4 @@
+import { createRecordId } from '@frimas/domain/records/recordId';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -7,7 +8,6 @@ import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
-import { createRecordId } from '../../database/recordId';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { DeliveryFields } from './DeliveryFields';

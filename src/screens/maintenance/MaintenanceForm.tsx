@@ -7,6 +7,7 @@ import {
   maintenanceEventSchema,
   type MaintenanceKind,
 } from '@frimas/domain/records/maintenanceEvent';
+import { createRecordId } from '@frimas/domain/records/recordId';
 import { getMaintenanceDateLimits } from '@frimas/domain/schedule/maintenanceDateLimits';
 import { getRecordTimeMs } from '@frimas/domain/time/clockSkew';
 import { getLocalDate } from '@frimas/domain/time/zonedTime';
@@ -24,7 +25,6 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useServices } from '../../context/ServicesContext';
 import { useNowMs } from '../../context/useNowMs';
-import { createRecordId } from '../../database/recordId';
 import { useLocale } from '../../i18n/useLocale';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { APPLIANCE_ICONS } from '../appliances/applianceIcons';

@@ -1,4 +1,5 @@
 import { MAX_INGREDIENT_COUNT } from '@frimas/domain/limits';
+import { createRecordId } from '@frimas/domain/records/recordId';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { Keyboard } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
-import { createRecordId } from '../../database/recordId';
 import { IngredientRow } from './IngredientRow';
 import type { IngredientInput } from './IngredientFields';
 import { IngredientSheet } from './IngredientSheet';

@@ -7,12 +7,12 @@ import {
 } from '@frimas/domain/menu/dishContent';
 import { mergeDishContent } from '@frimas/domain/menu/mergeDishContent';
 import type { Dish } from '@frimas/domain/records/dish';
+import { createRecordId } from '@frimas/domain/records/recordId';
 import { useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { useZodForm } from '../../components/form/useZodForm';
-import { createRecordId } from '../../database/recordId';
 import type { Failure } from '../../store/failure';
 import { useSaveDishMutation } from '../../store/menuApi';
 import { useAsyncAction } from '../../store/useAsyncAction';

@@ -1,6 +1,7 @@
 import { formatTemperature } from '@frimas/domain/format/temperature';
 import { isInRange } from '@frimas/domain/readings/safeRange';
 import type { Appliance } from '@frimas/domain/records/appliance';
+import { createRecordId } from '@frimas/domain/records/recordId';
 import { getRecordTimeMs } from '@frimas/domain/time/clockSkew';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
-import { createRecordId } from '../../database/recordId';
 import { useLocale } from '../../i18n/useLocale';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { spacing } from '../../theme/layout';

@@ -1,4 +1,5 @@
 import { longTextSchema } from '@frimas/domain/records/fields';
+import { createRecordId } from '@frimas/domain/records/recordId';
 import type { TaskState } from '@frimas/domain/schedule/snapshot';
 import { getTaskStatus } from '@frimas/domain/schedule/taskSchedule';
 import type { ReactElement } from 'react';
@@ -13,7 +14,6 @@ import { useSaveAction } from '../../components/form/useSaveAction';
 import { useZodForm } from '../../components/form/useZodForm';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../context/ServicesContext';
-import { createRecordId } from '../../database/recordId';
 import { useStackNavigation } from '../../navigation/stack';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import type { TodayProps } from '../today/TodayProps';

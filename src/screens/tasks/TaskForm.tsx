@@ -4,6 +4,7 @@ import {
   TASK_FREQUENCIES,
   type CleaningTask,
 } from '@frimas/domain/records/cleaningTask';
+import { createRecordId } from '@frimas/domain/records/recordId';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,6 @@ import { OptionRow } from '../../components/OptionRow';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../context/ServicesContext';
-import { createRecordId } from '../../database/recordId';
 import { useLocale } from '../../i18n/useLocale';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 

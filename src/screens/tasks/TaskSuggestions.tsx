@@ -1,4 +1,5 @@
 import type { CleaningTask } from '@frimas/domain/records/cleaningTask';
+import { createRecordId } from '@frimas/domain/records/recordId';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +10,6 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { Text } from '../../components/Text';
 import { useSaveAction } from '../../components/form/useSaveAction';
 import { useServices } from '../../context/ServicesContext';
-import { createRecordId } from '../../database/recordId';
 import { useLocale } from '../../i18n/useLocale';
 import { useSaveRecordsMutation } from '../../store/recordsApi';
 import { describeTask } from './describeTask';

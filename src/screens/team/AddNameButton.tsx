@@ -1,6 +1,7 @@
 import { isDuplicateName } from '@frimas/domain/members/memberLists';
 import { nameSchema } from '@frimas/domain/records/fields';
 import type { Member } from '@frimas/domain/records/member';
+import { createRecordId } from '@frimas/domain/records/recordId';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -9,7 +10,6 @@ import { Dialog } from '../../components/Dialog';
 import { FailureBanner } from '../../components/FailureBanner';
 import { FormTextField } from '../../components/form/FormFields';
 import { useZodForm } from '../../components/form/useZodForm';
-import { createRecordId } from '../../database/recordId';
 import {
   useListMembersQuery,
   useSaveRecordsMutation,
