@@ -13,16 +13,19 @@ const changeArbitrary = generateChange([APPLIANCE_ID]);
 test.each([
   ['a generated change', changeArbitrary],
   ['a corrupted change', changeArbitrary.chain(corruptValue)],
-])('the compiled and the plain schemas parse %s alike', (_, arbitrary) => {
-  fc.assert(
-    fc.property(arbitrary, input => {
-      expect(parseChange(input, COMPILED_RECORD_SCHEMAS)).toEqual(
-        parseChange(input),
-      );
-    }),
-    PROPERTY_OPTIONS,
-  );
-});
+])(
+  'compiling the schemas does not change the result for %s',
+  (_, arbitrary) => {
+    fc.assert(
+      fc.property(arbitrary, input => {
+        expect(parseChange(input, COMPILED_RECORD_SCHEMAS)).toEqual(
+          parseChange(input),
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  },
+);
 
 test('a compact record is parsed as the whole one', () => {
   fc.assert(

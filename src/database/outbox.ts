@@ -50,7 +50,7 @@ function getRecordKey({ entityType, recordId }: OutboxRow): RecordKey {
   return { entityType, id: recordId };
 }
 
-async function selectEntries(
+async function selectOutboxEntries(
   database: Database,
   clauses: RawBuilder<unknown>,
 ): Promise<OutboxEntry[]> {
@@ -108,7 +108,7 @@ export function listEntriesByIds(
   transaction: Database,
   ids: number[],
 ): Promise<OutboxEntry[]> {
-  return selectEntries(
+  return selectOutboxEntries(
     transaction,
     sql`WHERE id IN ${bindList(ids)} ORDER BY pushOrder, id`,
   );
@@ -119,7 +119,7 @@ export function listOutboxEntries(
   database: Database,
   limit: number,
 ): Promise<OutboxEntry[]> {
-  return selectEntries(
+  return selectOutboxEntries(
     database,
     sql`ORDER BY rejectionCount DESC, id DESC LIMIT ${limit}`,
   );
@@ -129,7 +129,10 @@ export function listOutboxEntries(
 export function listOrphanedEntries(
   database: Database,
 ): Promise<OutboxEntry[]> {
-  return selectEntries(database, sql`WHERE errorCode = 'parent_not_found'`);
+  return selectOutboxEntries(
+    database,
+    sql`WHERE errorCode = 'parent_not_found'`,
+  );
 }
 
 export async function getRevisionsById(

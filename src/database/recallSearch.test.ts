@@ -101,7 +101,7 @@ test('a use from a fast clock starts at its receivedAt', async () => {
   ]);
 });
 
-test('a use from a fast clock is found between its push and the next pull', async () => {
+test('a pushed postdated assignment is found before the next pull', async () => {
   await device.runtime.saveRecords([
     { entityType: 'dish', record: createLotDish('L-3000') },
     {
@@ -118,7 +118,7 @@ test('a use from a fast clock is found between its push and the next pull', asyn
   ]);
 });
 
-test('a use from a fast clock is found after an UPDATE sets its receivedAt', async () => {
+test('a postdated assignment is found after an UPDATE sets its receivedAt', async () => {
   await seedDatabase(database, {
     dish: [createLotDish('L-3000')],
     lotAssignment: [createAssignment('L-2231', MARCH_9)],
@@ -232,15 +232,18 @@ test('limit keeps the latest matching use of one date', async () => {
   ]);
 });
 
-test('limit orders a use from a fast clock by the receivedAt of its push', async () => {
-  const fastAssignment = createAssignment('L-2231', '2030-01-01T00:00:00.000Z');
+test('limit orders a postdated assignment by its receivedAt', async () => {
+  const postdatedAssignment = createAssignment(
+    'L-2231',
+    '2030-01-01T00:00:00.000Z',
+  );
   await seedDatabase(database, {
     dish: [createLotDish('L-3000')],
-    lotAssignment: [fastAssignment, createAssignment('L-2232', MARCH_9)],
+    lotAssignment: [postdatedAssignment, createAssignment('L-2232', MARCH_9)],
   });
 
   await seedDatabase(database, {
-    lotAssignment: [{ ...fastAssignment, receivedAt: MARCH_2 }],
+    lotAssignment: [{ ...postdatedAssignment, receivedAt: MARCH_2 }],
   });
 
   expect((await searchLots('L-223', 1)).dishes).toMatchObject([
@@ -248,7 +251,7 @@ test('limit orders a use from a fast clock by the receivedAt of its push', async
   ]);
 });
 
-test('a page that reports nothing older equals a search of every record', async () => {
+test('a page with no hasOlder flag equals a search of every record', async () => {
   await fc.assert(
     fc.asyncProperty(
       recallRecordsArbitrary,

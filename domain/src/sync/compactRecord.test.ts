@@ -60,7 +60,7 @@ test('a reading with only defaults keeps only its required fields', () => {
 });
 
 // Released apps omit these values, so a changed default would alter their records.
-test('the defaults other than null and [] are the released ones', () => {
+test('the non-null scalar defaults equal the released values', () => {
   const defaultEntries = ENTITY_TYPES.flatMap(entityType =>
     Object.entries<z.ZodType>(RECORD_SCHEMAS[entityType].shape).map(
       ([field, schema]) => [

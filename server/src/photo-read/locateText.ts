@@ -119,7 +119,7 @@ async function refineBox(
   return refined.probability >= MIN_LOCATION_PROBABILITY ? refined.box : null;
 }
 
-/** Returns the box of the display's main text, or `null` if no text stands out. */
+/** Returns the box of the display's main text, or `null` if no location reaches `minProbability`. */
 export async function locateText(
   networks: Networks,
   photo: Photo,

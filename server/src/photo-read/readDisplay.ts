@@ -4,7 +4,7 @@ import {
   NO_PROPOSAL,
   type DisplayProposal,
 } from './decideProposal';
-import { isCutOff } from './isCutOff';
+import { isTextClipped } from './isTextClipped';
 import { locateText } from './locateText';
 import type { Networks } from './networks';
 import { decodePhoto, type Photo } from './photoPixels';
@@ -37,7 +37,7 @@ export async function readDisplay(
     return NO_PROPOSAL;
   }
   const box = await locateText(networks, photo);
-  if (!box || isCutOff(box, photo.width)) {
+  if (!box || isTextClipped(box, photo.width)) {
     return NO_PROPOSAL;
   }
   const recognitions = await recognizeText(networks, photo, box);

@@ -15,7 +15,7 @@ const CROP_SHAPES = [
 
 const MIN_CROP_WIDTH = 3;
 
-/** What one recognizer sees in one crop. */
+/** The output of one recognizer for one crop. */
 export interface Recognition {
   /** In a text, "?" stands for a letter or a colon. */
   textProbabilities: Map<string, number>;

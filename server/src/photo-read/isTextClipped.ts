@@ -5,7 +5,7 @@ const MIN_LEFT_MARGIN = 0.25;
 const MIN_RIGHT_MARGIN = 0.08;
 
 /** Text near a side of the photo may have lost a digit or its minus sign. */
-export function isCutOff(box: RotatedBox, photoWidth: number): boolean {
+export function isTextClipped(box: RotatedBox, photoWidth: number): boolean {
   const left = getPhotoPoint(
     box,
     -box.width / 2 - MIN_LEFT_MARGIN * box.height,
