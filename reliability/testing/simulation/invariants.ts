@@ -163,7 +163,9 @@ async function checkOnlyOwnersHoldInviteCode(
       formatRecordKey({ entityType: 'member', id: device.getActor().userId })
     ];
   const [restaurant] = await device.listRecords('restaurant');
-  expect(restaurant!.inviteCode !== null).toBe(member!.role === 'owner');
+  expect(restaurant!.inviteCode).toEqual(
+    member!.role === 'owner' ? expect.any(String) : null,
+  );
 }
 
 export async function checkInvariants(simulation: Simulation) {
