@@ -12,6 +12,7 @@ import {
   getColumnBounds,
   readTimezone,
   selectEntries,
+  SUBJECT_COLUMNS,
   TIME_COLUMNS,
   type LocalEntry,
 } from './historyEntries';
@@ -25,7 +26,6 @@ export interface CellKey {
   date: string;
 }
 
-const SUBJECT_COLUMNS = { reading: 'applianceId', taskCompletion: 'taskId' };
 const VALUE_COLUMNS = {
   reading: ['valueC', 'minC', 'maxC', 'inRange'],
   taskCompletion: [],
@@ -74,7 +74,7 @@ async function selectOriginalsByDate(
   }));
   const time = sql.ref(TIME_COLUMNS[entityType]);
   const columns = [SUBJECT_COLUMNS[entityType], ...VALUE_COLUMNS[entityType]];
-  // One JSON text per date reaches JavaScript several times faster than one row per original.
+  // Parsing one JSON text per date is faster than the driver's conversion of each row.
   const { rows } = await sql<{ date: string; json: string }>`
     SELECT day.value ->> 'date' AS date, (
       SELECT json_group_array(

@@ -33,6 +33,12 @@ export const TIME_COLUMNS = {
   delivery: 'date',
 } as const;
 
+/** The column that holds the id of the appliance or task. */
+export const SUBJECT_COLUMNS = {
+  reading: 'applianceId',
+  taskCompletion: 'taskId',
+} as const;
+
 export async function readTimezone(database: Database): Promise<string> {
   const restaurant = await database
     .selectFrom('restaurant')

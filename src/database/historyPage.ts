@@ -7,7 +7,11 @@ import {
   type HistoryFilter,
 } from '@frimas/domain/history/historyFilter';
 import type { CorrectableType } from '@frimas/domain/records/entities';
-import { addDays, type DateRange } from '@frimas/domain/time/calendar';
+import {
+  addDays,
+  includesDate,
+  type DateRange,
+} from '@frimas/domain/time/calendar';
 import { getLocalDate } from '@frimas/domain/time/zonedTime';
 import { sql, type RawBuilder } from 'kysely';
 import {
@@ -111,7 +115,7 @@ async function listMatchingEntries(
   // SQL matched any version of an entry, and only its current version counts.
   return entriesByType
     .flat()
-    .filter(({ date }) => range.startDate <= date && date <= range.endDate)
+    .filter(({ date }) => includesDate(range, date))
     .filter(entry => !isOutOfRangeOnly || isOutOfRangeEntry(entry))
     .filter(
       entry => !maxScheduledDate || !isScheduledAfter(entry, maxScheduledDate),

@@ -8,7 +8,7 @@ import {
   getCompletionRange,
 } from '@frimas/domain/inspection/monthGrid';
 import type { Restaurant } from '@frimas/domain/records/restaurant';
-import type { DateRange } from '@frimas/domain/time/calendar';
+import { includesDate, type DateRange } from '@frimas/domain/time/calendar';
 import { sql } from 'kysely';
 import { listGridEntries } from './gridEntries';
 import {
@@ -90,8 +90,8 @@ export function loadInspectionMonth(
         }),
       ),
       outOfRangeEntries: outOfRangeCandidates.filter(isOutOfRangeEntry),
-      maintenanceEntries: maintenanceCandidates.filter(
-        ({ date }) => range.startDate <= date && date <= range.endDate,
+      maintenanceEntries: maintenanceCandidates.filter(({ date }) =>
+        includesDate(range, date),
       ),
     };
   });

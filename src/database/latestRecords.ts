@@ -1,34 +1,24 @@
 import { sql } from 'kysely';
-import { bindList, selectRecords } from './records';
+import { selectEntryRows } from './entryRows';
+import { SUBJECT_COLUMNS, TIME_COLUMNS } from './historyEntries';
+import { bindList } from './records';
 import type { Database, LocalRecord } from './schema';
 
-const HISTORY_TABLES = {
-  reading: {
-    parentTable: 'appliance',
-    parentColumn: 'applianceId',
-    timeColumn: 'takenAt',
-  },
-  taskCompletion: {
-    parentTable: 'cleaningTask',
-    parentColumn: 'taskId',
-    timeColumn: 'doneAt',
-  },
-};
+const SUBJECT_TABLES = { reading: 'appliance', taskCompletion: 'cleaningTask' };
 
 /**
- * Returns each parent's latest original that is not void, with its corrections.
+ * Returns each appliance's or task's latest original that is not void, with its corrections.
  * As in `getEffectiveInstant`, a postdated record, whose own time is after `receivedAt`, counts from `receivedAt`.
  */
 export async function listLatestRecords<
-  Type extends keyof typeof HISTORY_TABLES,
+  Type extends keyof typeof SUBJECT_TABLES,
 >(database: Database, entityType: Type): Promise<LocalRecord<Type>[]> {
-  const { parentTable, parentColumn, timeColumn } = HISTORY_TABLES[entityType];
   const table = sql.table(entityType);
-  const ownTime = sql.ref(timeColumn);
+  const ownTime = sql.ref(TIME_COLUMNS[entityType]);
 
   const validOriginals = sql`
     ${table} AS original
-    WHERE ${sql.ref(parentColumn)} = parent.id
+    WHERE ${sql.ref(SUBJECT_COLUMNS[entityType])} = subject.id
       AND amendsId IS NULL
       AND NOT coalesce((
         SELECT isVoid FROM ${table}
@@ -44,18 +34,14 @@ export async function listLatestRecords<
       AND ${ownTime} > coalesce(lastPostdated.receivedAt, '')
     ORDER BY ${ownTime} DESC, id DESC LIMIT 1`;
 
-  // Each subquery follows an index, so a parent costs two seeks.
+  // Each subquery follows an index, so a subject costs two seeks.
   const { rows } = await sql<{ id: string | null }>`
     SELECT coalesce((${laterId}), lastPostdated.id) AS id
-    FROM ${sql.table(parentTable)} AS parent
+    FROM ${sql.table(SUBJECT_TABLES[entityType])} AS subject
     LEFT JOIN ${table} AS lastPostdated ON lastPostdated.id = (${lastPostdatedId})`.execute(
     database,
   );
 
   const ids = bindList(rows.flatMap(({ id }) => id ?? []));
-  return selectRecords(
-    database,
-    entityType,
-    sql`WHERE id IN ${ids} OR amendsId IN ${ids}`,
-  );
+  return selectEntryRows(database, entityType, sql`id IN ${ids}`);
 }

@@ -6,8 +6,10 @@ import {
 } from '@frimas/domain/readings/readingSeries';
 import { addDays } from '@frimas/domain/time/calendar';
 import { sql } from 'kysely';
+import type { ColumnEncoding } from './columns';
 import { getColumnBounds } from './historyEntries';
-import type { Database, RecordRow } from './schema';
+import type { Database } from './schema';
+import { buildJsonObject } from './selectRows';
 
 export interface ReadingSeriesQuery {
   applianceId: string;
@@ -26,7 +28,15 @@ type OriginalTuple = [
   inRange: 0 | 1,
 ];
 
-type CorrectionRow = Pick<RecordRow<'reading'>, keyof SeriesCorrection>;
+const CORRECTION_COLUMNS: Record<keyof SeriesCorrection, ColumnEncoding> = {
+  id: 'scalar',
+  createdAt: 'scalar',
+  receivedAt: 'scalar',
+  amendsId: 'scalar',
+  isVoid: 'boolean',
+  valueC: 'scalar',
+  inRange: 'boolean',
+};
 
 function parseOriginals(json: string): SeriesOriginal[] {
   const tuples: OriginalTuple[] = JSON.parse(json);
@@ -39,15 +49,6 @@ function parseOriginals(json: string): SeriesOriginal[] {
   }));
 }
 
-function parseCorrections(json: string): SeriesCorrection[] {
-  const rows: CorrectionRow[] = JSON.parse(json);
-  return rows.map(row => ({
-    ...row,
-    inRange: row.inRange === 1,
-    isVoid: row.isVoid === 1,
-  }));
-}
-
 export async function loadReadingSeries(
   database: Database,
   { applianceId, endDate, dayCount, timezone }: ReadingSeriesQuery,
@@ -55,14 +56,12 @@ export async function loadReadingSeries(
   const range = { startDate: addDays(endDate, 1 - dayCount), endDate };
   const { start } = getColumnBounds('reading', range, timezone);
   // A correction keeps its original's `takenAt`, so one index range holds both.
-  // JSON text reaches JavaScript several times faster than one row per reading.
+  // Parsing one JSON text is faster than the driver's conversion of each row.
   const { rows } = await sql<{ originals: string; corrections: string }>`
     SELECT
       json_group_array(json_array(id, takenAt, iif(receivedAt < takenAt, receivedAt, NULL), valueC, inRange))
         FILTER (WHERE amendsId IS NULL) AS originals,
-      json_group_array(json_object(
-        'id', id, 'createdAt', createdAt, 'receivedAt', receivedAt,
-        'amendsId', amendsId, 'isVoid', isVoid, 'valueC', valueC, 'inRange', inRange))
+      json_group_array(${buildJsonObject(CORRECTION_COLUMNS)})
         FILTER (WHERE amendsId IS NOT NULL) AS corrections
     FROM reading
     WHERE applianceId = ${applianceId} AND takenAt >= ${start}`.execute(
@@ -73,7 +72,7 @@ export async function loadReadingSeries(
 
   return buildReadingSeries(
     parseOriginals(originals),
-    parseCorrections(corrections),
+    JSON.parse(corrections),
     range,
     timezone,
   );

@@ -1,10 +1,7 @@
 import { ENTITY_TYPES } from '@frimas/domain/records/entities';
 import * as factories from '@frimas/domain/testing/factories';
-import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
-import { createDatabase } from './createDatabase';
-import { migrateDatabase } from './migrateDatabase';
+import { createSeededDatabase } from '../testing/createSeededDatabase';
 import { listRecords } from './records';
-import { upsertRecords } from './upsertRecords';
 
 const LUNCH_HOURS = { opensAt: '11:00', closesAt: '14:00' };
 const RECORDS_BY_TYPE = {
@@ -25,19 +22,12 @@ const RECORDS_BY_TYPE = {
   lotAssignment: factories.createLotAssignment(),
 };
 
-async function createMigratedDatabase() {
-  const database = createDatabase(createNodeSqlConnection());
-  await migrateDatabase(database);
-  return database;
-}
-
 test.each(ENTITY_TYPES)(
   'a stored %s is read back unchanged',
   async entityType => {
-    const database = await createMigratedDatabase();
     const record = RECORDS_BY_TYPE[entityType];
 
-    await upsertRecords(database, entityType, [record], 'synced');
+    const database = await createSeededDatabase({ [entityType]: [record] });
 
     expect(await listRecords(database, entityType)).toEqual([
       { ...record, syncState: 'synced' },
@@ -46,18 +36,14 @@ test.each(ENTITY_TYPES)(
 );
 
 test('every accepted temperature is read back exactly', async () => {
-  const database = await createMigratedDatabase();
   const valuesC = Array.from(
     { length: 3401 },
     (_, index) => (index - 400) / 10,
   );
 
-  await upsertRecords(
-    database,
-    'reading',
-    valuesC.map(valueC => factories.createReading({ valueC })),
-    'synced',
-  );
+  const database = await createSeededDatabase({
+    reading: valuesC.map(valueC => factories.createReading({ valueC })),
+  });
 
   const readings = await listRecords(database, 'reading');
   expect(readings.map(reading => reading.valueC)).toEqual(valuesC);

@@ -14,11 +14,8 @@ import {
 import { listCountingRecords } from '@frimas/domain/schedule/countingRecords';
 import { getApplianceState } from '@frimas/domain/schedule/snapshot';
 import fc from 'fast-check';
-import { createNodeSqlConnection } from '../../dev/fakes/nodeSqlConnection';
-import { createDatabase } from './createDatabase';
-import { migrateDatabase } from './migrateDatabase';
+import { createSeededDatabase } from '../testing/createSeededDatabase';
 import { loadScheduleSnapshot } from './scheduleSnapshot';
-import { upsertRecords } from './upsertRecords';
 
 interface StoredRecords {
   readings?: Reading[];
@@ -31,24 +28,14 @@ async function loadSnapshot({
   completions = [],
   events = [],
 }: StoredRecords) {
-  const database = createDatabase(createNodeSqlConnection());
-  await migrateDatabase(database);
-  await upsertRecords(database, 'restaurant', [createRestaurant()], 'synced');
-  await upsertRecords(
-    database,
-    'appliance',
-    [createAppliance({ id: APPLIANCE_ID })],
-    'synced',
-  );
-  await upsertRecords(
-    database,
-    'cleaningTask',
-    [createCleaningTask({ id: TASK_ID })],
-    'synced',
-  );
-  await upsertRecords(database, 'reading', readings, 'synced');
-  await upsertRecords(database, 'taskCompletion', completions, 'synced');
-  await upsertRecords(database, 'maintenanceEvent', events, 'synced');
+  const database = await createSeededDatabase({
+    restaurant: [createRestaurant()],
+    appliance: [createAppliance({ id: APPLIANCE_ID })],
+    cleaningTask: [createCleaningTask({ id: TASK_ID })],
+    reading: readings,
+    taskCompletion: completions,
+    maintenanceEvent: events,
+  });
   return (await loadScheduleSnapshot(database))!;
 }
 

@@ -13,6 +13,16 @@ function formatJsonValue(column: string, encoding: ColumnEncoding): string {
   }
 }
 
+/** Returns the SQL for the JSON object of a row's decoded columns. */
+export function buildJsonObject(
+  encodingsByColumn: Record<string, ColumnEncoding>,
+): RawBuilder<string> {
+  const keyValuePairs = Object.entries(encodingsByColumn).map(
+    ([column, encoding]) => `'${column}', ${formatJsonValue(column, encoding)}`,
+  );
+  return sql.raw(`json_object(${keyValuePairs.join()})`);
+}
+
 /**
  * Returns the decoded columns of the rows that `clauses` (`WHERE`, `ORDER BY`, `LIMIT`) select.
  * Parsing one JSON text per row is faster than the driver's conversion of each value.
@@ -23,11 +33,8 @@ export async function selectRows<Row>(
   encodingsByColumn: Record<string, ColumnEncoding>,
   clauses: RawBuilder<unknown>,
 ): Promise<Row[]> {
-  const keyValuePairs = Object.entries(encodingsByColumn).map(
-    ([column, encoding]) => `'${column}', ${formatJsonValue(column, encoding)}`,
-  );
   const { rows } = await sql<{ json: string }>`
-    SELECT json_object(${sql.raw(keyValuePairs.join())}) AS json
+    SELECT ${buildJsonObject(encodingsByColumn)} AS json
     FROM ${sql.table(tableName)} ${clauses}`.execute(database);
   return rows.map(({ json }) => JSON.parse(json));
 }

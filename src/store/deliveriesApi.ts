@@ -6,12 +6,11 @@ import {
 } from '@frimas/domain/traceability/lotOffers';
 import type { WithdrawnLot } from '@frimas/domain/traceability/withdrawnLots';
 import { listRecords } from '../database/records';
+import { loadLotOffers, loadWithdrawnLots } from '../database/deliveries';
 import {
   loadDeliverySuggestions,
-  loadLotOffers,
-  loadWithdrawnLots,
   type DeliverySuggestions,
-} from '../database/deliveries';
+} from '../database/deliverySuggestions';
 import { readActor } from '../database/saveRecords';
 import { baseApi, createQueryFn } from './baseApi';
 import type { StoreContext } from './StoreContext';

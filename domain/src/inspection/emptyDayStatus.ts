@@ -11,7 +11,7 @@ import {
 } from '../schedule/openingHours';
 import { findPreviousSchedule } from '../schedule/previousSchedules';
 import { getTaskPeriod } from '../schedule/taskSchedule';
-import { addDays, listDates } from '../time/calendar';
+import { addDays, includesDate, listDates } from '../time/calendar';
 import { getLocalDate, getTimeMs, type TimeRange } from '../time/zonedTime';
 import type { CellStatus } from './gridCell';
 
@@ -35,7 +35,7 @@ export function createGridCalendar(
   return {
     restaurant,
     currentDate: getLocalDate(nowMs, restaurant.timezone),
-    // Every row of the grid asks for the same dates.
+    // Each grid row calls this with the same dates.
     getDayEndMs: memoize((date: string) => computeDayEndMs(restaurant, date)),
   };
 }
@@ -101,9 +101,8 @@ export function getEmptyTaskStatus(
   }
   const { startDate, endDate } = getTaskPeriod(frequency, date);
   if (
-    completionDates.some(
-      completionDate =>
-        startDate <= completionDate && completionDate <= endDate,
+    completionDates.some(completionDate =>
+      includesDate({ startDate, endDate }, completionDate),
     )
   ) {
     return 'notDue';

@@ -13,6 +13,7 @@ import { listOutOfServicePeriods } from '../schedule/outOfService';
 import {
   getMonthRange,
   getWeekRange,
+  includesDate,
   listDates,
   type DateRange,
 } from '../time/calendar';
@@ -195,7 +196,7 @@ export function buildMonthGrid(input: GridInput<HistoryEntry>): MonthGrid {
   const { range, entries } = input;
   const readings = entries
     .filter(entry => entry.entityType === 'reading')
-    .filter(({ date }) => range.startDate <= date && date <= range.endDate);
+    .filter(({ date }) => includesDate(range, date));
   const completions = entries.filter(
     entry => entry.entityType === 'taskCompletion',
   );

@@ -5,6 +5,7 @@ import {
   type Change,
   type EntityType,
 } from '../records/entities';
+import { receiptSchema } from './parseReceipt';
 
 interface PushedField {
   field: string;
@@ -12,11 +13,10 @@ interface PushedField {
   defaultValue: unknown;
 }
 
-/** The fields of a `Receipt`, which the server reads after a restore. */
-const RECEIPT_FIELDS: PushedField[] = [
-  { field: 'receivedAt', defaultValue: null },
-  { field: 'clockSkewMs', defaultValue: null },
-];
+/** The server reads these fields after a restore. Each is `null` on a record that was never synced. */
+const RECEIPT_FIELDS: PushedField[] = Object.keys(receiptSchema.shape).map(
+  field => ({ field, defaultValue: null }),
+);
 
 const listPushedFields = memoize((entityType: EntityType): PushedField[] => [
   ...Object.entries<z.ZodType>(RECORD_SCHEMAS[entityType].shape).map(
@@ -28,7 +28,7 @@ const listPushedFields = memoize((entityType: EntityType): PushedField[] => [
   ...RECEIPT_FIELDS,
 ]);
 
-/** Returns the record without the fields that a push ignores or would default to the same value. A reading shrinks by half. */
+/** Returns `record` without the fields that the server ignores or that equal their schema's default. */
 export function compactRecord({ entityType, record }: Change): { id: string } {
   const pushedRecord: { id: string; [field: string]: unknown } = {
     id: record.id,

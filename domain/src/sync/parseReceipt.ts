@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../records/fields';
 
-const receiptSchema = z.object({
+export const receiptSchema = z.object({
   receivedAt: instantSchema,
   clockSkewMs: z.int().nullable().default(null),
 });

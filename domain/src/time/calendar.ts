@@ -56,3 +56,10 @@ export function listDates({ startDate, endDate }: DateRange): string[] {
     (_, index) => addDays(startDate, index),
   );
 }
+
+export function includesDate(
+  { startDate, endDate }: DateRange,
+  date: string,
+): boolean {
+  return startDate <= date && date <= endDate;
+}

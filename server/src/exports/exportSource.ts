@@ -10,6 +10,7 @@ import {
 import {
   addDays,
   getMonthRange,
+  includesDate,
   type DateRange,
 } from '@frimas/domain/time/calendar';
 import type { ServerDependencies } from '../dependencies';
@@ -51,13 +52,10 @@ export async function createExportSource(
     range,
     months: splitByMonth(range),
     exportedAtMs: clock.getNowMs(),
-    async listEntries({ startDate, endDate }) {
-      const rows = await readSnapshotRows(database, snapshot, {
-        startDate,
-        endDate,
-      });
+    async listEntries(entryRange) {
+      const rows = await readSnapshotRows(database, snapshot, entryRange);
       return listHistoryEntries(rows, snapshot.restaurant.timezone).filter(
-        ({ date }) => startDate <= date && date <= endDate,
+        ({ date }) => includesDate(entryRange, date),
       );
     },
   };

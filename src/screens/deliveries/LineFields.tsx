@@ -9,7 +9,7 @@ import { Field } from '../../components/Field';
 import { FieldRow } from '../../components/FieldRow';
 import { FormTextField } from '../../components/form/FormFields';
 import { IconButton } from '../../components/IconButton';
-import type { DeliverySuggestions } from '../../database/deliveries';
+import type { DeliverySuggestions } from '../../database/deliverySuggestions';
 import type { DeliveryForm } from './deliveryFormSchema';
 import { NameField } from './NameField';
 

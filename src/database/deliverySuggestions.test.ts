@@ -2,9 +2,12 @@ import type { Delivery } from '@frimas/domain/records/delivery';
 import { createDelivery, createDish } from '@frimas/domain/testing/factories';
 import { createIngredient } from '@frimas/domain/testing/ingredients';
 import { createSeededDatabase } from '../testing/createSeededDatabase';
-import { loadDeliverySuggestions } from './deliveries';
+import { loadDeliverySuggestions } from './deliverySuggestions';
 
-function createDeliveryOf(product: string, fields: Partial<Delivery> = {}) {
+function createProductDelivery(
+  product: string,
+  fields: Partial<Delivery> = {},
+) {
   return createDelivery({
     lines: [{ product, lotOrOrigin: 'L-1', quantity: '' }],
     ...fields,
@@ -14,9 +17,9 @@ function createDeliveryOf(product: string, fields: Partial<Delivery> = {}) {
 test('a supplier’s products are listed once each, newest first', async () => {
   const database = await createSeededDatabase({
     delivery: [
-      createDeliveryOf('Leeks', { date: '2026-03-01' }),
-      createDeliveryOf('Beets', { date: '2026-03-02' }),
-      createDeliveryOf('Beets', { date: '2026-02-28' }),
+      createProductDelivery('Leeks', { date: '2026-03-01' }),
+      createProductDelivery('Beets', { date: '2026-03-02' }),
+      createProductDelivery('Beets', { date: '2026-02-28' }),
     ],
   });
 
@@ -31,11 +34,11 @@ test.each([
   ['a corrected delivery suggests its current product', false, ['Leeks']],
   ['a void delivery suggests no product', true, []],
 ])('%s', async (_title, isVoid, expectedProducts) => {
-  const original = createDeliveryOf('Leaks');
+  const original = createProductDelivery('Leaks');
   const database = await createSeededDatabase({
     delivery: [
       original,
-      createDeliveryOf('Leeks', { amendsId: original.id, isVoid }),
+      createProductDelivery('Leeks', { amendsId: original.id, isVoid }),
     ],
   });
 
